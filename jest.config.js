@@ -1,0 +1,27 @@
+const preset = require('@react-native/jest-preset');
+
+/** Components and phone adapters run once as each phone. `*.ios.test.ts` runs only as iOS. */
+const phone = (platform, otherPlatform) => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  resolver: 'react-native-worklets/jest/resolver.js',
+  testMatch: ['<rootDir>/src/**/*.test.tsx', '<rootDir>/{adapters,test}/phone/**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`],
+  transform: preset.transform,
+  transformIgnorePatterns: [
+    'node_modules/(?!.*(react-native|react-navigation|expo|gorhom|shopify|nanoid))',
+  ],
+});
+
+module.exports = {
+  projects: [
+    {
+      displayName: 'core',
+      testMatch: ['<rootDir>/{src,dev,scripts,adapters/browser}/**/*.test.ts'],
+    },
+    phone('ios', 'android'),
+    phone('android', 'ios'),
+    { displayName: 'native', testMatch: ['<rootDir>/test/native/**/*.test.ts'] },
+  ],
+};

@@ -1,0 +1,77 @@
+import { range } from 'es-toolkit';
+import { DateTime } from 'luxon';
+
+/** An instant in epoch milliseconds, with the IANA zone that it is seen from. */
+export interface Moment {
+  at: number;
+  zone: string;
+}
+
+export interface TimeWindow {
+  from: number;
+  to: number;
+}
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const wallClock = ({ at, zone }: Moment): DateTime => DateTime.fromMillis(at, { zone });
+
+/** A date with no zone. In UTC every day is as long as the next, so arithmetic on it is exact. */
+export const calendarDay = (date: string): DateTime => DateTime.fromISO(date, { zone: 'utc' });
+
+export function isoDate(time: DateTime): string {
+  const date = time.toISODate();
+  if (date === null) throw new RangeError(time.invalidReason ?? undefined);
+  return date;
+}
+
+/** The local date as "YYYY-MM-DD". Dates in this form sort as text. */
+export const dateOf = (moment: Moment): string => isoDate(wallClock(moment));
+
+export const monthOf = (date: string): string => date.slice(0, 7);
+
+export const yearOf = (dateOrMonth: string): string => dateOrMonth.slice(0, 4);
+
+/** Days since 1970-01-01. */
+export const dayNumber = (date: string): number => Date.parse(date) / DAY_MS;
+
+export const dateOfDay = (day: number): string => dateOf({ at: day * DAY_MS, zone: 'utc' });
+
+/** 0 is Sunday. */
+export const weekdayOfDay = (day: number): number => new Date(day * DAY_MS).getUTCDay();
+
+export const addDays = (date: string, days: number): string => dateOfDay(dayNumber(date) + days);
+
+export const addMonths = (month: string, months: number): string =>
+  monthOf(isoDate(calendarDay(month).plus({ months })));
+
+export const datesBetween = (first: string, last: string): string[] =>
+  range(dayNumber(first), dayNumber(last) + 1).map(dateOfDay);
+
+export const datesOfMonth = (month: string): string[] =>
+  datesBetween(`${month}-01`, isoDate(calendarDay(month).endOf('month')));
+
+/** The instants between which a date holds in a zone: 23, 24 or 25 hours. */
+export function windowOfDate(date: string, zone: string): TimeWindow {
+  const startOf = (day: string): number => DateTime.fromISO(day, { zone }).toMillis();
+  return { from: startOf(date), to: startOf(addDays(date, 1)) };
+}
+
+/** Cuts a window wherever the local hour changes. */
+export function splitByHour(
+  window: TimeWindow,
+  zone: string,
+): (TimeWindow & { date: string; hour: number })[] {
+  const parts = [];
+  for (let from = window.from; from < window.to;) {
+    const time = wallClock({ at: from, zone });
+    const intoHour = time.minute * MINUTE_MS + time.second * SECOND_MS + time.millisecond;
+    const to = Math.min(window.to, from + HOUR_MS - intoHour);
+    parts.push({ from, to, date: isoDate(time), hour: time.hour });
+    from = to;
+  }
+  return parts;
+}

@@ -1,0 +1,7 @@
+import type { ComponentType } from 'react';
+
+export interface AnimationProps {
+  size: number;
+}
+
+export type AnimationPlayer = ComponentType<AnimationProps>;

@@ -1,0 +1,26 @@
+import type { AnimationPlayer } from './AnimationPlayer';
+import type { BackupFiles } from './BackupFiles';
+import type { CardSharer } from './CardSharer';
+import type { CrashReporter } from './CrashReporter';
+import type { Device } from './Device';
+import type { KeyValueStore } from './KeyValueStore';
+import type { PhotoFiles, PhotoPicker } from './Photos';
+import type { ReminderScheduler } from './ReminderScheduler';
+import type { SessionAlerts } from './SessionAlerts';
+import type { HealthStore, StepSource } from './StepSource';
+
+/** All that the app needs from a platform. Each entry point supplies one set. */
+export interface Services {
+  storage: KeyValueStore;
+  device: Device;
+  sensor: StepSource;
+  health: HealthStore;
+  alerts: SessionAlerts;
+  reminders: ReminderScheduler;
+  cardSharer: CardSharer;
+  photoPicker: PhotoPicker;
+  photoFiles: PhotoFiles;
+  backupFiles: BackupFiles;
+  crashReporter: CrashReporter;
+  AnimationPlayer: AnimationPlayer;
+}

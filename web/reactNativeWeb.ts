@@ -1,0 +1,60 @@
+import { transformAsync } from '@babel/core';
+import { fileURLToPath } from 'node:url';
+import type { Plugin, UserConfig } from 'vite';
+
+const HOLDS_WORKLETS =
+  /node_modules\/(react-native-(reanimated|worklets|gesture-handler)|@gorhom\/bottom-sheet)\//;
+
+/** Reanimated needs its Babel plugin in a browser too, to learn what each animated style reads. */
+const worklets: Plugin = {
+  name: 'worklets',
+  enforce: 'pre',
+  async transform(code, id) {
+    const needsPlugin = id.includes('node_modules')
+      ? HOLDS_WORKLETS.test(id) && /worklet|reanimated/i.test(code)
+      : code.includes('react-native-reanimated');
+    if (!needsPlugin || !/\.[jt]sx?$/.test(id)) return null;
+    const result = await transformAsync(code, {
+      filename: id,
+      babelrc: false,
+      configFile: false,
+      parserOpts: { plugins: id.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
+      plugins: [
+        [
+          'react-native-worklets/plugin',
+          { omitNativeOnlyData: true, substituteWebPlatformChecks: true },
+        ],
+      ],
+    });
+    return result?.code ? { code: result.code, map: null } : null;
+  },
+};
+
+const plainExtensions = ['.tsx', '.ts', '.mjs', '.js', '.json'];
+const extensions = [...plainExtensions.map(extension => `.web${extension}`), ...plainExtensions];
+const moduleTypes = { '.js': 'jsx' } as const;
+
+/** What Vite needs to run React Native code in a browser. */
+export function reactNativeWeb(isDevelopment: boolean): UserConfig {
+  const define = { __DEV__: String(isDevelopment), global: 'globalThis' };
+  return {
+    plugins: [worklets],
+    define,
+    resolve: {
+      extensions,
+      alias: [
+        { find: /^react-native$/, replacement: 'react-native-web' },
+        { find: /^expo-font$/, replacement: fileURLToPath(new URL('empty.ts', import.meta.url)) },
+      ],
+    },
+    optimizeDeps: {
+      rolldownOptions: {
+        plugins: [worklets],
+        moduleTypes,
+        resolve: { extensions },
+        transform: { define },
+      },
+    },
+    build: { rolldownOptions: { moduleTypes } },
+  };
+}
