@@ -56,7 +56,42 @@ export const lightTheme: Theme = {
 };
 
 /** Artwork keeps its colours in both themes. */
-export const artColors = {};
+export const artColors = {
+  leaf: '#17B8AE',
+  shine: '#FFFFFF',
+  gold: '#FFB920',
+  /** The skin at each level, from its lit side to its shade, and the ink of its number. */
+  ripening: [
+    { light: '#A8DE7A', shade: '#62A843', ink: '#16280A' },
+    { light: '#B8DF68', shade: '#78AB34', ink: '#1D2808' },
+    { light: '#D2E05C', shade: '#97AD2D', ink: '#262806' },
+    { light: '#F0DA58', shade: '#C2A328', ink: '#2E2405' },
+    { light: '#FFBE55', shade: '#E2882C', ink: '#331F05' },
+    { light: '#FFA04D', shade: '#E66C26', ink: '#301504' },
+    { light: '#FF8446', shade: '#E05122', ink: '#2A0E03' },
+    { light: '#FF6E4A', shade: '#DE3C24', ink: '#210603' },
+    { light: '#F04440', shade: '#BC1F24', ink: '#FFFFFF' },
+    { light: '#E03C56', shade: '#9E1634', ink: '#FFFFFF' },
+    { light: '#B8487E', shade: '#701E52', ink: '#FFFFFF' },
+    { light: '#FFEE9E', shade: '#E8A317', ink: '#3A2604' },
+  ],
+  /** Each layer of a flame, from its top to its bottom. */
+  fire: {
+    spark: ['#FFC933', '#FF9419'],
+    flame: ['#FFBA30', '#FF7022'],
+    blaze: ['#FFB02E', '#FF4A2F'],
+    bonfire: ['#FF6A2B', '#E0183D'],
+    bonfireHeart: ['#FFBA30', '#FF7A26'],
+    beacon: ['#B06BFF', '#3D4DF5'],
+    beaconHeart: ['#5CE1FF', '#2AA5FF'],
+    beaconCore: ['#B8F6FF', '#FFFFFF'],
+    core: ['#FFC94A', '#FFF3C4'],
+    nearLog: ['#B9733F', '#86492A'],
+    farLog: ['#8F5230', '#6B3820'],
+    bowl: ['#FFD966', '#E0921A'],
+    bowlRim: ['#FFE591', '#F5B52E'],
+  },
+} as const;
 
 /** One family per weight, since Android cannot pick a weight within a bundled family. */
 export const fonts = {

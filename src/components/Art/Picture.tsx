@@ -1,0 +1,40 @@
+import { useId, type ReactElement } from 'react';
+import Svg, { Defs, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
+import { DRAWING_SIZE, type Drawing, type Gradient } from '../../art/drawing';
+
+function gradientElement(gradient: Gradient, id: string): ReactElement {
+  const stops = gradient.stops.map(({ offset, color, opacity = 1 }) => (
+    <Stop key={offset} offset={offset} stopColor={color} stopOpacity={opacity} />
+  ));
+  const shared = { id, gradientUnits: 'userSpaceOnUse', children: stops } as const;
+  if (gradient.kind === 'radial') {
+    const [cx, cy] = gradient.center;
+    return <RadialGradient key={id} {...shared} cx={cx} cy={cy} r={gradient.radius} />;
+  }
+  const { from, to } = gradient;
+  return <LinearGradient key={id} {...shared} x1={from[0]} y1={from[1]} x2={to[0]} y2={to[1]} />;
+}
+
+/** Draws shapes as a still SVG. */
+export function Picture({ drawing, size }: { drawing: Drawing; size: number }): ReactElement {
+  // A browser resolves an id across the whole page, and a gradient in a hidden screen paints nothing.
+  const instance = useId().replace(/\W/g, '');
+  const gradientId = (index: number): string => `art${instance}-${index}`;
+  return (
+    <Svg width={size} height={size} viewBox={`0 0 ${DRAWING_SIZE} ${DRAWING_SIZE}`}>
+      <Defs>
+        {drawing.map(
+          ({ paint }, index) => paint.kind !== 'solid' && gradientElement(paint, gradientId(index)),
+        )}
+      </Defs>
+      {drawing.map(({ path, paint, opacity }, index) => (
+        <Path
+          key={index}
+          d={path}
+          fill={paint.kind === 'solid' ? paint.color : `url(#${gradientId(index)})`}
+          fillOpacity={opacity}
+        />
+      ))}
+    </Svg>
+  );
+}
