@@ -1,0 +1,16 @@
+import type { BackupFiles } from '../../src/services/BackupFiles';
+import { chooseFile } from './chooseFile';
+import { download } from './download';
+
+export const backupFiles: BackupFiles = {
+  async save(fileName, json) {
+    download(new File([json], fileName, { type: 'application/json' }));
+    return 'saved';
+  },
+
+  async pick() {
+    // No type filter: it would hide a backup that lost its extension on the way here.
+    const file = await chooseFile();
+    return file && { bytes: file.size, readText: () => file.text() };
+  },
+};

@@ -1,0 +1,3 @@
+import { PERMISSIONS } from 'react-native-permissions';
+
+export const cameraPermission = PERMISSIONS.ANDROID.CAMERA;
