@@ -1,0 +1,2 @@
+export { counterSensor as sensor } from './counterSensor';
+export { healthConnect as health } from './healthConnect';
