@@ -1,0 +1,3 @@
+export { alerts } from './alerts';
+export { listenForCommands } from './commands';
+export { reminders } from './reminders';

@@ -1,0 +1,1 @@
+export { androidReminderPlan as reminderPlan } from '../../../src/rules/reminders/reminderPlans';

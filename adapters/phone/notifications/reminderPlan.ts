@@ -1,0 +1,1 @@
+export { iosReminderPlan as reminderPlan } from '../../../src/rules/reminders/reminderPlans';
