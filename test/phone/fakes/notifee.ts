@@ -3,7 +3,7 @@
  * over a native module that plays the phone's notification system.
  */
 import type * as Library from '@notifee/react-native';
-import { maxBy, sortBy } from 'es-toolkit';
+import { maxBy, omit, sortBy } from 'es-toolkit';
 import { NativeModules, Platform } from 'react-native';
 import { DAY_MS } from '../../../src/rules/time/calendar';
 import { fakeAppState } from './appState';
@@ -192,17 +192,8 @@ export const fakeNotifee = Object.assign(state, {
   },
 });
 
-export const {
-  AlarmType,
-  AndroidCategory,
-  AndroidImportance,
-  AndroidNotificationSetting,
-  AndroidVisibility,
-  AuthorizationStatus,
-  EventType,
-  RepeatFrequency,
-  TriggerType,
-} = library;
+// The library's enums, which `export *` would fetch from this fake again.
+Object.assign(exports, omit(library, ['default']));
 
 // Jest has no headless tasks, so events go straight to the listeners registered last.
 export default Object.assign(library.default, {
