@@ -3,8 +3,11 @@ import { artColors } from '../theme';
 import type { Drawing, Shape } from './drawing';
 import { glow, sparkle } from './lights';
 
-/** Fire flickers, a hearth holds still, and the lights show only while the flame is lit. */
+/** Fire flickers, a hearth holds still, a sparkle twinkles and a glow breathes. */
 export type FlameRole = 'fire' | 'hearth' | 'sparkle' | 'glow';
+
+/** The units beyond each side of its square that a moving flame may reach, with its embers. */
+export const FLAME_BLEED = 20;
 
 const { fire } = artColors;
 

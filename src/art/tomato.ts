@@ -1,6 +1,7 @@
 import { artColors } from '../theme';
 import type { Drawing } from './drawing';
 import { glow, sparkle } from './lights';
+import { shrink } from './shrink';
 
 export type TomatoRole = 'body' | 'shine' | 'leaves' | 'stem';
 
@@ -67,7 +68,7 @@ export function emblemArt(level: number): EmblemArt {
     skin === goldenSkin
       ? [
           glow([50, 52], 48, artColors.gold, 1),
-          ...tomato(skin),
+          ...shrink(tomato(skin), 0.92),
           sparkle([87, 19], 10, artColors.gold),
           sparkle([12, 22], 6, artColors.gold),
         ]

@@ -1,12 +1,12 @@
-import type { Drawing, Paint, Shape } from './drawing';
+import type { Drawing, Paint } from './drawing';
 import type { FlameRole } from './flames';
 
 /** Brightness is squeezed into the middle greys, which show on black and on white. */
-const DARKEST = 84;
-const LIGHTEST = 200;
+const DARKEST = 92;
+const LIGHTEST = 208;
 
 /** The grey that a `#RRGGBB` colour has while the flame is out. */
-export function ashen(color: string): string {
+function ashen(color: string): string {
   const channel = (start: number): number => parseInt(color.slice(start, start + 2), 16) / 255;
   const brightness = 0.3 * channel(1) + 0.59 * channel(3) + 0.11 * channel(5);
   const grey = Math.round(DARKEST + (LIGHTEST - DARKEST) * brightness ** 3);
@@ -18,8 +18,7 @@ function ashenPaint(paint: Paint): Paint {
   return { ...paint, stops: paint.stops.map(stop => ({ ...stop, color: ashen(stop.color) })) };
 }
 
-export const showsUnlit = ({ role }: Shape<FlameRole>): boolean =>
-  role === 'fire' || role === 'hearth';
-
 export const unlit = (flame: Drawing<FlameRole>): Drawing<FlameRole> =>
-  flame.filter(showsUnlit).map(shape => ({ ...shape, paint: ashenPaint(shape.paint) }));
+  flame
+    .filter(({ role }) => role !== 'glow')
+    .map(shape => ({ ...shape, paint: ashenPaint(shape.paint) }));

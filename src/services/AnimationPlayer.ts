@@ -1,7 +1,25 @@
 import type { ComponentType } from 'react';
+import type { FlameTier } from '../rules/streak/tiers';
+
+/** A file in assets/animations. */
+export type AnimationName = FlameTier | 'goldenTomato';
+
+/**
+ * How an animation leads into its loop: `stir` from the still, or `ignite` from the grey flame.
+ * In the file it names a state machine, and the state which follows that machine's first pose.
+ */
+export type Opening = 'stir' | 'ignite';
 
 export interface AnimationProps {
+  name: AnimationName;
+  /** Null draws nothing, and lets a player load ahead of time. */
+  opening: Opening | null;
+  /** The side of the square, in points. */
   size: number;
+  /** The first pose has been drawn, so the still can go. */
+  onStart(): void;
+  onFailure(): void;
 }
 
+/** Plays for as long as it is mounted. */
 export type AnimationPlayer = ComponentType<AnimationProps>;
