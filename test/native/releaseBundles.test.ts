@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { extname } from 'node:path';
+import { name as appName } from '../../app.json';
 import { filesUnder } from './support/files';
 import { findHermesc, hermesGaps } from './support/hermes';
 import { buildReleaseBundle, type ReleaseBundle, type Source } from './support/releaseBundle';
@@ -54,6 +55,10 @@ describe.each([
         .map(extname)
         .sort(),
     );
+  });
+
+  test('registers the root that the native project mounts', () => {
+    expect(sources(/^index\.js$/)[0]?.code).toContain(`registerComponent('${appName}'`);
   });
 
   test('supplies Intl.PluralRules', () => {
