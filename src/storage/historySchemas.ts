@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../rules/settings/limits';
-import { count, hourOfDay, instant, intWithin, localDate } from './fieldSchemas';
+import { count, hourOfDay, instant, intWithin, localDate, zoneName } from './fieldSchemas';
 import { sessionSchema } from './sessionSchemas';
 import { stepSourceName } from './settingsSchemas';
 
@@ -67,7 +67,7 @@ export const progressSchema = z.object({
 
 export const healthSyncSchema = z.object({
   syncedTo: instant,
-  zone: z.string(),
+  zone: zoneName,
   /** Steps before this are final: they precede onboarding, or were filed in another zone. */
   sealedAt: instant,
 });

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../rules/settings/limits';
-import { count, hourOfDay, instant, intWithin, localDate } from './fieldSchemas';
+import { count, hourOfDay, instant, intWithin, localDate, zoneName } from './fieldSchemas';
 import { stepSourceName } from './settingsSchemas';
 
 const plan = z.object({
@@ -34,7 +34,7 @@ const span = z.object({
 
 const openSession = sessionBasics.extend({
   state: z.enum(['running', 'paused']),
-  zone: z.string(),
+  zone: zoneName,
   /** Earlier pauses, to the millisecond. */
   pausedSec: z.number().nonnegative(),
   pausedAt: instant.nullable(),

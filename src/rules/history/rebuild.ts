@@ -1,0 +1,18 @@
+import { mapValues, pickBy } from 'es-toolkit';
+import type { Month, Run, Year } from '../../storage/historySchemas';
+import { markDay } from '../streak/runs';
+import { dayNumber } from '../time/calendar';
+import { totalsOfDays } from './totals';
+
+type Months = Record<string, Month>;
+
+export function rebuildMonthTotals(months: Months): Year {
+  const withDays = pickBy(months, month => month.days.length > 0) as Months;
+  return mapValues(withDays, month => totalsOfDays(month));
+}
+
+export const rebuildRuns = (months: Months): Run[] =>
+  Object.values(months)
+    .flatMap(month => month.days)
+    .filter(day => day.sessionsCompleted > 0)
+    .reduce<Run[]>((runs, day) => markDay(runs, dayNumber(day.date), true), []);

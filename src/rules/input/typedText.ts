@@ -1,0 +1,33 @@
+import { DateTime } from 'luxon';
+
+const GROUPED = /^\d{1,3}([,.'’ ])\d{3}(\1\d{3})*$/;
+const ARABIC_DIGIT = /[٠-٩۰-۹]/g;
+const TIME_FORMATS = ['H:mm', 'H', 'Hmm', 'h:mma', 'ha', 'hmma'];
+
+/** Number pads in Arabic, Persian and East Asian locales type digits of their own. */
+const plain = (text: string): string =>
+  text
+    .normalize('NFKC')
+    .replace(ARABIC_DIGIT, digit => String(digit.charCodeAt(0) % 16))
+    .replace(/\s+/g, ' ')
+    .trim();
+
+/** "8000", "8,000", "8 000" and "8.000" are all 8000. A fraction or a word is null. */
+export function parseWholeNumber(text: string): number | null {
+  const typed = plain(text).replace(/ ?([,.]) ?/g, '$1');
+  return /^\d+$/.test(typed) || GROUPED.test(typed) ? Number(typed.replace(/\D/g, '')) : null;
+}
+
+/** "9", "9:00", "09.00", "0900", "9h00" and "9 am" are all "09:00". Anything else is null. */
+export function parseTimeOfDay(text: string): string | null {
+  const typed = plain(text)
+    .toLowerCase()
+    .replace(/(\d) ?[.h:] ?(\d)/, '$1:$2')
+    .replace(/[ .]|h$/g, '');
+  // Luxon would read "17am" as five in the afternoon.
+  if (/^(1[3-9]|2\d)(:?\d\d)?am$/.test(typed)) return null;
+  const time = TIME_FORMATS.map(format =>
+    DateTime.fromFormat(typed, format, { zone: 'utc', locale: 'en-US' }),
+  ).find(candidate => candidate.isValid);
+  return time?.toFormat('HH:mm') ?? null;
+}

@@ -1,0 +1,58 @@
+import type { OpenSession, StepsOrigin } from '../../storage/sessionSchemas';
+import { xpLines } from '../experience/xp';
+import { beltStepsAt } from '../steps/belt';
+import { chooseSteps, estimatedSteps, isUnderWalkingRate } from '../steps/chooseSteps';
+import { metresOf } from '../steps/distance';
+import { sensorStepsAt, sensorStepsInLast } from '../steps/sensor';
+import { activeSec } from './clock';
+import { completionSec, limitSec } from './plans';
+
+const PACE_WINDOW_SEC = 30;
+
+/** What the session screen shows at one instant. */
+export interface LiveFigures {
+  /** Time left, or time spent for End of day. */
+  clockSec: number;
+  fraction: number;
+  secToBonus: number;
+  steps: number;
+  stepsOrigin: StepsOrigin;
+  distanceM: number;
+  stepsPerMin: number;
+  metresPerHour: number;
+  xp: number;
+  /** The sensor has felt next to nothing for a whole active minute. */
+  sensorIsStill: boolean;
+}
+
+function stepsPerMinute(session: OpenSession, origin: StepsOrigin, sec: number): number {
+  if (origin === 'estimate') return estimatedSteps(60);
+  // The sensor is read every few seconds, so its window ends at the last reading.
+  const until = origin === 'desk' ? sec : (session.trail.at(-1)?.sec ?? 0);
+  const stepsAt = origin === 'desk' ? beltStepsAt : sensorStepsAt;
+  const window = Math.min(PACE_WINDOW_SEC, until);
+  const steps = (stepsAt(session, until) ?? 0) - (stepsAt(session, until - window) ?? 0);
+  return window === 0 ? 0 : (steps * 60) / window;
+}
+
+export function liveFigures(session: OpenSession, at: number): LiveFigures {
+  const sec = activeSec(session, at);
+  const { steps, stepsOrigin } = chooseSteps(
+    { sensor: sensorStepsAt(session, sec), desk: beltStepsAt(session, sec) },
+    sec,
+  );
+  const pace = stepsPerMinute(session, stepsOrigin, sec);
+  const lastMinute = sensorStepsInLast(session, 60);
+  return {
+    clockSec: session.plannedMin === null ? sec : limitSec(session) - sec,
+    fraction: sec / limitSec(session),
+    secToBonus: Math.max(0, completionSec(session) - sec),
+    steps,
+    stepsOrigin,
+    distanceM: metresOf(steps, session.strideCm),
+    stepsPerMin: Math.round(pace),
+    metresPerHour: metresOf(pace * 60, session.strideCm),
+    xp: xpLines({ plannedMin: session.plannedMin, activeSec: sec }, steps).total,
+    sensorIsStill: lastMinute !== undefined && isUnderWalkingRate(lastMinute, 60),
+  };
+}
