@@ -1,0 +1,79 @@
+import { attempt, mapKeys, omit } from 'es-toolkit';
+import * as z from 'zod';
+import { awardsSchema } from './awardSchemas';
+import {
+  healthSyncSchema,
+  type Month,
+  monthName,
+  monthSchema,
+  progressSchema,
+  runsSchema,
+  type Year,
+  yearSchema,
+} from './historySchemas';
+import { timerSchema } from './sessionSchemas';
+import { profileSchema, settingsSchema } from './settingsSchemas';
+
+export const FORMAT = { version: 1 };
+
+export const formatSchema = z.object({ version: z.int().positive() });
+
+/** The records that are read at every launch, by key. */
+export const coreSchema = z.object({
+  profile: profileSchema,
+  settings: settingsSchema,
+  timer: timerSchema,
+  progress: progressSchema,
+  pastRuns: runsSchema,
+  awards: awardsSchema,
+  healthSync: healthSyncSchema,
+});
+
+export type CoreRecords = z.infer<typeof coreSchema>;
+
+export const CORE_KEYS = coreSchema.keyof().options;
+
+/** The part of the history that has been read, by "YYYY-MM" and "YYYY". */
+export interface History {
+  months: Record<string, Month>;
+  years: Record<string, Year>;
+}
+
+export interface HistoryRequest {
+  months: string[];
+  years?: string[];
+}
+
+export type AppData = CoreRecords & History;
+
+export const monthKey = (month: string): string => `month:${month}`;
+
+export const yearKey = (year: string): string => `year:${year}`;
+
+export const monthsAmong = (keys: string[]): string[] =>
+  keys.filter(key => schemaOf(key) === monthSchema).map(key => key.slice(monthKey('').length));
+
+/** Undefined for a key that names no record of the user's data. */
+export function schemaOf(key: string): z.ZodType | undefined {
+  const name = key.split(':')[1] ?? '';
+  if (key === monthKey(name) && monthName.safeParse(name).success) return monthSchema;
+  if (key === yearKey(name) && /^\d{4}$/.test(name)) return yearSchema;
+  const coreKey = CORE_KEYS.find(each => each === key);
+  return coreKey && coreSchema.shape[coreKey];
+}
+
+/** Each record in memory, by its key. */
+export const recordsOf = (data: History & Partial<CoreRecords>): Record<string, unknown> => ({
+  ...omit(data, ['months', 'years']),
+  ...mapKeys(data.months, (_, month) => monthKey(month)),
+  ...mapKeys(data.years, (_, year) => yearKey(year)),
+});
+
+export const encodeRecord = (value: unknown, key: string): string =>
+  JSON.stringify(schemaOf(key)?.encode(value) ?? value);
+
+/** Undefined when the text is not a sound record. */
+export function decodeRecord<T>(schema: z.ZodType<T>, text: string): T | undefined {
+  const [, json] = attempt((): unknown => JSON.parse(text));
+  return schema.safeParse(json).data;
+}

@@ -1,0 +1,67 @@
+import type { StoreApi } from 'zustand/vanilla';
+import { withOpen } from '../rules/session/lifecycle';
+import type { Services } from '../services/Services';
+import { Core } from './Core';
+import { type DataActions, dataActions } from './dataActions';
+import { type HealthActions, healthActions } from './healthActions';
+import { type ProfileActions, profileActions } from './profileActions';
+import { followReminders } from './reminderEffects';
+import { sensorTracking } from './sensorTracking';
+import { type SessionActions, sessionActions } from './sessionActions';
+import { followSession } from './sessionEffects';
+import type { AppState } from './state';
+import { keepTicking } from './ticker';
+
+export interface Actions extends SessionActions, HealthActions, ProfileActions, DataActions {
+  enterForeground(): Promise<void>;
+  leaveForeground(): Promise<void>;
+  /** Stops for good and writes nothing more, because another browser tab has taken over. */
+  close(): void;
+}
+
+export interface AppStore {
+  state: StoreApi<AppState>;
+  actions: Actions;
+}
+
+/** Made once per process. It runs with or without a screen, and starts to open at once. */
+export function createAppStore(services: Services, inForeground: boolean): AppStore {
+  const core = new Core(services);
+  const sensor = sensorTracking(core);
+  const actions: Actions = {
+    ...sessionActions(core),
+    ...healthActions(core),
+    ...profileActions(core),
+    ...dataActions(core),
+
+    async enterForeground() {
+      core.state.setState({ inForeground: true });
+      await core.tick();
+      core.state.setState(({ visits }) => ({ visits: visits + 1 }));
+      await Promise.all([
+        sensor.recheck(),
+        actions.syncHealth(),
+        services.reminders
+          .permissionState()
+          .then(notifications => core.state.setState({ notifications })),
+      ]);
+    },
+
+    async leaveForeground() {
+      core.state.setState({ inForeground: false });
+      // The app may never run again, so the copy forces out whatever is still unsaved.
+      await core.change((data, now) => ({
+        ...withOpen(data, open => ({ ...open, seenAt: now.at })),
+      }));
+    },
+
+    close: () => core.state.setState({ phase: 'closed' }),
+  };
+
+  keepTicking(core, sensor.poll);
+  followSession(core, sensor, actions.syncHealth);
+  followReminders(core);
+  void actions.open();
+  if (inForeground) void actions.enterForeground();
+  return { state: core.state, actions };
+}
