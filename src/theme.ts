@@ -7,7 +7,7 @@ export const darkTheme = {
   raised: '#1F2123',
   border: '#262728',
   outline: '#77797C',
-  scrim: 'rgba(0, 0, 0, 0.66)',
+  scrim: 'rgba(0, 0, 0, 0.78)',
   text: '#FFFFFF',
   secondary: '#AAAAAA',
   faint: '#868686',
@@ -24,6 +24,10 @@ export const darkTheme = {
   onStreak: '#2A1200',
   ember: '#4A2812',
   onEmber: '#FFC47F',
+  warmGlow: '#451C06',
+  coolGlow: '#0B3B37',
+  medal: '#FFC94A',
+  medalRim: '#D9931B',
 };
 
 export type Theme = typeof darkTheme;
@@ -53,6 +57,10 @@ export const lightTheme: Theme = {
   onStreak: '#2A1200',
   ember: '#FFE3C7',
   onEmber: '#8A3F00',
+  warmGlow: '#FFE6CC',
+  coolGlow: '#D9F5F0',
+  medal: '#FFC94A',
+  medalRim: '#D9931B',
 };
 
 /** Artwork keeps its colours in both themes. */
@@ -100,7 +108,7 @@ export const fonts = {
   extraBold: 'Manrope-ExtraBold',
 };
 
-export const radius = { card: 18, pill: 14, round: 999 };
+export const radius = { card: 18, button: 16, pill: 14, round: 999 };
 
 export const space = { gutter: 18, gap: 12, tight: 10, inset: 16 };
 

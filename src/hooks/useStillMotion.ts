@@ -1,13 +1,10 @@
-import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { create } from 'zustand';
 
-/** The reduced-motion setting. Reanimated knows it at once, but only as it was at launch. */
-export function useStillMotion(): boolean {
-  const [still, setStill] = useState(useReducedMotion());
-  useEffect(() => {
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setStill);
-    return () => subscription.remove();
-  }, []);
-  return still;
-}
+/** The reduced-motion setting. Everything is still until the system has answered. */
+export const useStillMotion = create<boolean>(set => {
+  const follow = (still: boolean): void => set(still, true);
+  void AccessibilityInfo.isReduceMotionEnabled().then(follow);
+  AccessibilityInfo.addEventListener('reduceMotionChanged', follow);
+  return true;
+});

@@ -55,6 +55,12 @@ export function reactNativeWeb(isDevelopment: boolean): UserConfig {
         transform: { define },
       },
     },
-    build: { rolldownOptions: { moduleTypes } },
+    build: {
+      // Many libraries carry "use client", which means nothing without a server.
+      rolldownOptions: {
+        moduleTypes,
+        checks: { moduleLevelDirective: false, bundlerTimings: false },
+      },
+    },
   };
 }

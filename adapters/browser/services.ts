@@ -1,0 +1,14 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
+export { AnimationPlayer } from './AnimationPlayer';
+export { backupFiles } from './backupFiles';
+export { cardSharer } from './cardSharer';
+export { crashReporter } from './crashReporter';
+export { device } from './device';
+export { alerts } from './alerts';
+export { reminders } from './reminders';
+export { photoFiles } from './photoFiles';
+export { photoPicker } from './photoPicker';
+export { health, sensor } from './steps';
+
+export const storage = createAsyncStorage('ambledoro');

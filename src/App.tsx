@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { GestureRoot } from './components/Common/GestureRoot';
+import { Toasts } from './components/Common/Toasts';
+import { PhaseSwitch } from './components/Navigation/PhaseSwitch';
+import { Appearance } from './contexts/Appearance';
+import { ServicesContext } from './contexts/ServicesContext';
+import { StoreContext } from './contexts/StoreContext';
+import { ProblemScreen } from './screens/ProblemScreen';
+import type { Services } from './services/Services';
+import type { AppStore } from './store/createAppStore';
+
+interface Props {
+  services: Services;
+  store: AppStore;
+  /** Starts the app afresh after its store was closed. */
+  onReopen?(): void;
+}
+
+export function App({ services, store, onReopen }: Props): ReactElement {
+  return (
+    <ServicesContext value={services}>
+      <StoreContext value={store}>
+        <GestureRoot>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <Appearance>
+              <ErrorBoundary
+                onError={error => services.crashReporter.report(error)}
+                fallbackRender={({ resetErrorBoundary }) => (
+                  <ProblemScreen problem="crashed" onAction={resetErrorBoundary} />
+                )}
+              >
+                <PhaseSwitch onReopen={onReopen} />
+              </ErrorBoundary>
+              <Toasts />
+            </Appearance>
+          </SafeAreaProvider>
+        </GestureRoot>
+      </StoreContext>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+import { useTextScale } from '../../contexts/TextScaleContext';
+import { useColors } from '../../contexts/ThemeContext';
+import { fonts, type ThemeColor } from '../../theme';
+
+const FIGURE: TextStyle = { fontFamily: fonts.extraBold, fontVariant: ['tabular-nums'] };
+const LABEL: TextStyle = { fontFamily: fonts.bold, textTransform: 'uppercase', letterSpacing: 0.8 };
+
+/** Text that is large already grows less with the user's text size. */
+export const VARIANTS = {
+  display: { size: 32, maxScale: 1.25, style: { fontFamily: fonts.extraBold } },
+  figure: { size: 22, maxScale: 1.6, style: FIGURE },
+  title: { size: 22, maxScale: 1.6, style: { fontFamily: fonts.extraBold } },
+  heading: { size: 17, maxScale: 1.8, style: { fontFamily: fonts.extraBold } },
+  strong: { size: 15, maxScale: 2, style: { fontFamily: fonts.bold } },
+  body: { size: 15, maxScale: 2, style: { fontFamily: fonts.medium } },
+  caption: { size: 13, maxScale: 2, style: { fontFamily: fonts.medium } },
+  label: { size: 11, maxScale: 2, style: LABEL },
+};
+
+export type Variant = keyof typeof VARIANTS;
+
+export interface TypeProps extends TextProps {
+  variant?: Variant;
+  color?: ThemeColor;
+  centred?: boolean;
+  /** An exact size, for text that is fitted to a shape and so cannot grow. */
+  size?: number;
+}
+
+export function useFontSize(variant: Variant): number {
+  const { size, maxScale } = VARIANTS[variant];
+  return size * Math.min(useTextScale(), maxScale);
+}
+
+/** All of the app's text. */
+export function Type(props: TypeProps): ReactElement {
+  const { variant = 'body', color, centred, size, style, ...rest } = props;
+  const colors = useColors();
+  const scaledSize = useFontSize(variant);
+  const fontSize = size ?? scaledSize;
+  const isQuiet = variant === 'caption' || variant === 'label';
+  return (
+    <Text
+      allowFontScaling={false}
+      style={[
+        VARIANTS[variant].style,
+        { fontSize, lineHeight: Math.round(fontSize * 1.34) },
+        { color: colors[color ?? (isQuiet ? 'secondary' : 'text')] },
+        centred && { textAlign: 'center' },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}

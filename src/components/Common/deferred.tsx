@@ -1,0 +1,38 @@
+import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
+
+const loaders: (() => Promise<unknown>)[] = [];
+
+/**
+ * A component whose code stays out of the launch. Unlike `lazy`, it draws at once when its code is
+ * there, and React never holds it back behind a fallback.
+ */
+export function deferred<Props extends object>(
+  load: () => Promise<ComponentType<Props>>,
+  Meanwhile?: ComponentType<NoInfer<Props>>,
+): ComponentType<Props> {
+  let Loaded: ComponentType<Props> | undefined;
+  const fetchCode = async (): Promise<unknown> => (Loaded ??= await load());
+  loaders.push(fetchCode);
+
+  return function Deferred(props: Props): ReactElement | null {
+    const [isLoaded, setLoaded] = useState(Loaded !== undefined);
+    useEffect(() => {
+      if (isLoaded) return;
+      fetchCode().then(
+        () => setLoaded(true),
+        // Thrown while React updates the state, which takes it to the error boundary.
+        (error: unknown) =>
+          setLoaded(() => {
+            throw error;
+          }),
+      );
+    }, [isLoaded]);
+    const Shown = Loaded ?? Meanwhile;
+    return Shown ? <Shown {...props} /> : null;
+  };
+}
+
+/** Fetches the rest of the app, one part at a time. A part that fails is tried again when shown. */
+export async function preloadDeferred(): Promise<void> {
+  for (const fetchCode of loaders) await fetchCode().catch(() => undefined);
+}

@@ -1,0 +1,27 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { TimerScreen } from '../../screens/TimerScreen';
+import { deferred } from '../Common/deferred';
+import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const StatsScreen = deferred(async () => (await import('../../screens/StatsScreen')).StatsScreen);
+const BadgesScreen = deferred(
+  async () => (await import('../../screens/BadgesScreen')).BadgesScreen,
+);
+const ProfileScreen = deferred(
+  async () => (await import('../../screens/ProfileScreen')).ProfileScreen,
+);
+
+export function MainTabs(): ReactElement {
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+      <Tabs.Screen name="timer" component={TimerScreen} />
+      <Tabs.Screen name="stats" component={StatsScreen} />
+      <Tabs.Screen name="badges" component={BadgesScreen} />
+      <Tabs.Screen name="profile" component={ProfileScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,66 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useActions, useAppState } from '../../contexts/StoreContext';
+import { profileForm } from '../../forms/schemas';
+import { usePhoto } from '../../hooks/usePhoto';
+import { radius, space } from '../../theme';
+import { Button } from '../Common/Button';
+import { Card } from '../Common/Card';
+import { Field } from '../Common/Field';
+import { Pulse } from '../Common/Pulse';
+import { showToast } from '../Common/Toasts';
+import { AvatarPicker } from './AvatarPicker';
+
+export function ProfileForm(): ReactElement {
+  const { t } = useTranslation();
+  const { saveProfile } = useActions();
+  const savedPhoto = usePhoto();
+  const [newPhoto, setNewPhoto] = useState<string | null>();
+  const { control, handleSubmit, reset, formState } = useForm({
+    resolver: zodResolver(profileForm()),
+    values: { displayName: useAppState(state => state.data.profile.displayName) },
+    mode: 'onChange',
+  });
+  const { isDirty, isSubmitting } = formState;
+  const hasEdits = isDirty || newPhoto !== undefined;
+
+  const save = handleSubmit(async ({ displayName }) => {
+    if (!hasEdits || isSubmitting) return;
+    Keyboard.dismiss();
+    if (await saveProfile({ displayName, photo: newPhoto })) {
+      reset({ displayName });
+      setNewPhoto(undefined);
+    } else {
+      showToast('warning', t('notices.saveFailed.text'));
+    }
+  });
+
+  return (
+    <Card style={{ gap: space.inset }}>
+      <AvatarPicker
+        photo={newPhoto === undefined ? savedPhoto : newPhoto}
+        onChange={photo => setNewPhoto(photo === savedPhoto ? undefined : photo)}
+      />
+      <Field
+        control={control}
+        name="displayName"
+        label={t('profile.name')}
+        autoCapitalize="words"
+        testID="name-input"
+        onSubmitEditing={() => void save()}
+      />
+      <Pulse active={hasEdits} cornerRadius={radius.button} testID="save-pulse">
+        <Button
+          kind="secondary"
+          icon={hasEdits ? undefined : 'check'}
+          label={t(hasEdits ? 'common.save' : 'profile.saved')}
+          testID="profile-save"
+          onPress={save}
+        />
+      </Pulse>
+    </Card>
+  );
+}

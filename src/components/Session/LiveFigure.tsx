@@ -1,0 +1,41 @@
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Formats } from '../../format/formats';
+import { originNote } from '../../format/labels';
+import { useFormats } from '../../hooks/useFormats';
+import { useLive } from '../../hooks/useLive';
+import type { LiveFigures } from '../../rules/session/live';
+import type { Figure } from '../Common/Figures';
+
+const VALUES = {
+  steps: (live, formats) => formats.number(live.steps),
+  distance: (live, formats) => formats.distance(live.distanceM),
+  pace: (live, formats) => formats.number(live.stepsPerMin),
+  speed: (live, formats) => formats.distance(live.metresPerHour, 1),
+  xp: (live, formats) => formats.number(live.xp),
+} satisfies Record<string, (live: LiveFigures, formats: Formats) => string>;
+
+interface Props<Extra> {
+  kind: keyof typeof VALUES;
+  as: ComponentType<Figure & Extra>;
+  extra: Extra;
+}
+
+/** One figure of the open session. A tick draws it again only if its text changed. */
+export function LiveFigure<Extra>({ kind, as: Shape, extra }: Props<Extra>): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const value = useLive(live => VALUES[kind](live, formats)) ?? '';
+  const origin = useLive(live => live.stepsOrigin);
+  const labels = {
+    steps: t('common.steps'),
+    distance: formats.distanceUnit,
+    pace: t('session.pace'),
+    speed: formats.speedUnit,
+    xp: t('common.xp'),
+  };
+  const note = origin && kind !== 'xp' ? originNote(origin) : '';
+  return (
+    <Shape value={value} label={labels[kind]} note={note} testID={`session-${kind}`} {...extra} />
+  );
+}

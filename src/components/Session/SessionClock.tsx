@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { clockText } from '../../format/clockText';
+import { sizeToFit } from '../../format/figureWidth';
+import { useIsPaused, useLive } from '../../hooks/useLive';
+import { layout } from '../Common/layout';
+import { Type } from '../Common/Type';
+
+/** Digits fill about half of a line. The rest would be a wide empty band at this size. */
+const BLANK_EM = 0.22;
+
+/** As large as fits `width`. */
+export function SessionClock({ width }: { width: number }): ReactElement {
+  const text = clockText(useLive(live => live.clockSec) ?? 0);
+  const size = sizeToFit(text, width);
+  return (
+    <Type
+      variant="figure"
+      role="timer"
+      size={size}
+      color={useIsPaused() ? 'secondary' : 'accent'}
+      testID="session-clock"
+      style={[layout.untouchable, { marginVertical: -size * BLANK_EM, alignSelf: 'center' }]}
+    >
+      {text}
+    </Type>
+  );
+}

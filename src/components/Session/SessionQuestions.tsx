@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useActions } from '../../contexts/StoreContext';
+import { clockText } from '../../format/clockText';
+import { useLive } from '../../hooks/useLive';
+import { XP } from '../../rules/experience/xp';
+import { Dialog } from '../Common/Dialog';
+import { Type } from '../Common/Type';
+
+interface Props {
+  onClose(): void;
+}
+
+function BonusAtStake(): ReactElement {
+  const { t } = useTranslation();
+  const seconds = useLive(live => live.secToBonus) ?? 0;
+  const values = { time: clockText(seconds), xp: XP.completionBonus };
+  return (
+    <Type color="secondary">
+      {t(seconds > 0 ? 'session.endEarly.message' : 'session.endEarly.earned', values)}
+    </Type>
+  );
+}
+
+export function EndEarlyQuestion({ onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Dialog
+      title={t('session.endEarly.title')}
+      confirm={{ label: t('session.endEarly.confirm'), onPress: useActions().end }}
+      cancelLabel={t('session.keepGoing')}
+      onClose={onClose}
+    >
+      <BonusAtStake />
+    </Dialog>
+  );
+}
+
+export function DiscardQuestion({ onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Dialog
+      title={t('session.discardQuestion.title')}
+      message={t('session.discardQuestion.message')}
+      confirm={{ label: t('session.discard'), kind: 'danger', onPress: useActions().discard }}
+      cancelLabel={t('session.keepGoing')}
+      onClose={onClose}
+    />
+  );
+}

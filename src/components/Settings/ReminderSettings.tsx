@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePlatform } from '../../contexts/ServicesContext';
+import { useActions, useAppState } from '../../contexts/StoreContext';
+import { useColors } from '../../contexts/ThemeContext';
+import { Button } from '../Common/Button';
+import { Card } from '../Common/Card';
+import { Hint } from '../Common/Hint';
+import { SystemSettingsButton } from '../Common/SystemSettingsButton';
+import { NumberSettingField } from './NumberSettingField';
+import { SettingSwitch } from './SettingSwitch';
+
+export function ReminderSettings(): ReactElement {
+  const { t } = useTranslation();
+  const { askForNotifications } = useActions();
+  const { gold } = useColors();
+  const permission = useAppState(state => state.notifications);
+  const host = usePlatform().device.openSystemSettings ? 'phone' : 'browser';
+  return (
+    <>
+      <SettingSwitch
+        setting="remindersOn"
+        label={t('settings.reminders.label')}
+        detail={t(`settings.reminders.detail.${host}`)}
+        testID="reminders-switch"
+      />
+      {permission === 'denied' && (
+        <Card testID="notifications-banner" style={{ borderColor: gold }}>
+          <Hint icon="bell-off-outline" text={t(`settings.reminders.refused.${host}`)} />
+          <SystemSettingsButton />
+        </Card>
+      )}
+      {permission === 'unasked' && (
+        <Button
+          kind="secondary"
+          icon="bell-outline"
+          label={t('settings.reminders.allow')}
+          onPress={askForNotifications}
+        />
+      )}
+      <NumberSettingField name="reminderIntervalMin" testID="interval-input" />
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useActions } from '../../contexts/StoreContext';
+import { RESET_WORD, resetForm } from '../../forms/schemas';
+import { Dialog } from '../Common/Dialog';
+import { Field } from '../Common/Field';
+import { LinkRow } from '../Common/LinkRow';
+
+function ResetQuestion({ onClose }: { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const { resetAllData } = useActions();
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(resetForm()),
+    defaultValues: { word: '' },
+  });
+  const reset = handleSubmit(() =>
+    resetAllData().catch(() => setError('word', { message: t('settings.reset.failed') })),
+  );
+  return (
+    <Dialog
+      title={t('settings.reset.title')}
+      message={t('settings.reset.message')}
+      confirm={{ label: t('settings.reset.label'), kind: 'danger', onPress: reset }}
+      onClose={onClose}
+    >
+      <Field
+        control={control}
+        name="word"
+        label={t('settings.reset.field', { word: RESET_WORD })}
+        autoCapitalize="characters"
+        autoFocus
+        testID="reset-input"
+      />
+    </Dialog>
+  );
+}
+
+export function ResetRow(): ReactElement {
+  const { t } = useTranslation();
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <>
+      <LinkRow
+        icon="delete-forever-outline"
+        tint="danger"
+        label={t('settings.reset.label')}
+        testID="reset-data"
+        onPress={() => setAsking(true)}
+      />
+      {isAsking && <ResetQuestion onClose={() => setAsking(false)} />}
+    </>
+  );
+}

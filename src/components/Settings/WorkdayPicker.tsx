@@ -1,0 +1,87 @@
+import { xor } from 'es-toolkit';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useActions } from '../../contexts/StoreContext';
+import { useTextScale } from '../../contexts/TextScaleContext';
+import { useFormats } from '../../hooks/useFormats';
+import { useSetting } from '../../hooks/useRecords';
+import { radius, size } from '../../theme';
+import { useCardStyle } from '../Common/Card';
+import { Icon } from '../Common/Icon';
+import { Tappable } from '../Common/Tappable';
+import { Type } from '../Common/Type';
+
+interface DayProps {
+  weekday: number;
+  checked: boolean;
+  onPress(): void;
+}
+
+function Workday({ weekday, checked, onPress }: DayProps): ReactElement {
+  const formats = useFormats();
+  const isRoomy = useWindowDimensions().width / useTextScale() >= 350;
+  return (
+    <Tappable
+      role="checkbox"
+      aria-checked={checked}
+      aria-label={formats.weekday(weekday, 'long')}
+      testID={`workday-${weekday}`}
+      onPress={onPress}
+      style={[useCardStyle(checked), styles.day, { minWidth: isRoomy ? '23%' : '31%' }]}
+    >
+      {checked && <Icon name="check" size={14} color="accent" />}
+      <Type variant="strong" color={checked ? 'text' : 'secondary'}>
+        {formats.weekday(weekday, 'short')}
+      </Type>
+    </Tappable>
+  );
+}
+
+export function WorkdayPicker(): ReactElement {
+  const { t } = useTranslation();
+  const { updateSettings } = useActions();
+  const workDays = useSetting('workDays');
+  const [wasRefused, setRefused] = useState(false);
+
+  function toggle(weekday: number): void {
+    const toggled = xor(workDays, [weekday]).sort();
+    setRefused(toggled.length === 0);
+    if (toggled.length > 0) void updateSettings({ workDays: toggled });
+  }
+
+  return (
+    <View role="group" aria-label={t('settings.workDays')} style={styles.group}>
+      <Type variant="label">{t('settings.workDays')}</Type>
+      <View style={styles.days}>
+        {useFormats().week.map(weekday => (
+          <Workday
+            key={weekday}
+            weekday={weekday}
+            checked={workDays.includes(weekday)}
+            onPress={() => toggle(weekday)}
+          />
+        ))}
+      </View>
+      {wasRefused && (
+        <Type variant="caption" color="danger" role="alert">
+          {t('forms.oneWorkday')}
+        </Type>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 6 },
+  days: { flexDirection: 'row', flexWrap: 'wrap', gap: 7 },
+  day: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+    minHeight: size.target,
+    padding: 4,
+    borderRadius: radius.pill,
+  },
+});

@@ -1,0 +1,52 @@
+import { type ReactElement, type RefObject, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
+import { orAfter } from '../../async/orAfter';
+import { usePlatform } from '../../contexts/ServicesContext';
+import { useActions } from '../../contexts/StoreContext';
+import type { CardShape } from '../../storage/settingsSchemas';
+import { Button } from '../Common/Button';
+import { showToast } from '../Common/Toasts';
+import { CARD_PIXELS } from './cardGrid';
+
+/** Some share sheets never answer. The button comes back after this, and a late answer still counts. */
+const PATIENCE_MS = 3000;
+
+interface Props {
+  card: RefObject<View | null>;
+  shape: CardShape;
+  fileName: string;
+  isReady: boolean;
+}
+
+export function SendButton({ card, shape, fileName, isReady }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { cardSharer } = usePlatform();
+  const { countShare } = useActions();
+  const [isSending, setSending] = useState(false);
+
+  async function share(view: View): Promise<void> {
+    const outcome = await cardSharer.share(view, CARD_PIXELS[shape], fileName);
+    if (outcome === 'failed') showToast('warning', t('share.failed'));
+    if (outcome === 'shared' && (await countShare())) showToast('success', t('share.done'));
+  }
+
+  async function send(): Promise<void> {
+    if (isSending || !card.current) return;
+    setSending(true);
+    await orAfter(PATIENCE_MS, share(card.current), undefined);
+    setSending(false);
+  }
+
+  return (
+    <Button
+      icon="share-variant"
+      label={t(isSending ? 'share.sending' : 'share.send')}
+      testID="card-send"
+      disabled={!isReady}
+      aria-busy={isSending}
+      swallowsDoubleTap
+      onPress={send}
+    />
+  );
+}

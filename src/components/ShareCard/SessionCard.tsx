@@ -1,0 +1,111 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { clockText } from '../../format/clockText';
+import { sizeToFit } from '../../format/figureWidth';
+import { originNote, sessionOutcome } from '../../format/labels';
+import { useFormats } from '../../hooks/useFormats';
+import { limitSec } from '../../rules/session/plans';
+import type { SessionFacts } from '../../rules/sharing/cards';
+import type { Session } from '../../storage/sessionSchemas';
+import { Emblem } from '../Art/Emblem';
+import { Medal } from '../Badges/Medal';
+import { Glow } from '../Common/Glow';
+import { layout } from '../Common/layout';
+import { Ring } from '../Common/Ring';
+import { CardDate, CardFrame } from './CardFrame';
+import { useCard } from './cardGrid';
+import { CardRow, CardText, CardTiles } from './CardParts';
+import { CardStreak } from './CardStreak';
+
+function TimeRing({ session }: { session: Session }): ReactElement {
+  const { t } = useTranslation();
+  const { unit, isStory } = useCard();
+  const side = isStory ? 150 : 120;
+  const time = clockText(session.activeSec);
+  const fraction = session.plannedMin === null ? 1 : session.activeSec / limitSec(session);
+  return (
+    <View style={[layout.centre, { width: side * unit, height: side * unit }]}>
+      <Ring diameter={side * unit} thickness={9 * unit} fraction={fraction} />
+      <CardText variant="figure" size={sizeToFit(time, side * 0.66)}>
+        {time}
+      </CardText>
+      <CardText variant="label" size={9.5}>
+        {t('share.focus')}
+      </CardText>
+    </View>
+  );
+}
+
+function Prize({ art, text }: { art: ReactNode; text: string }): ReactElement {
+  return (
+    <CardRow gap={5}>
+      {art}
+      <CardText variant="strong" size={12} color="gold">
+        {text}
+      </CardText>
+    </CardRow>
+  );
+}
+
+function Prizes({ level, badges }: SessionFacts): ReactElement | null {
+  const { t } = useTranslation();
+  const side = 24 * useCard().unit;
+  const [first] = badges;
+  if (level === null && !first) return null;
+  const more = badges.length - 1;
+  return (
+    <CardRow gap={16} style={layout.centre}>
+      {level !== null && (
+        <Prize art={<Emblem level={level} size={side} />} text={t('share.levelUp', { level })} />
+      )}
+      {first && (
+        <Prize
+          art={<Medal badge={first} size={side} unlocked />}
+          text={t(more > 0 ? 'share.badgeAndMore' : 'share.badge', {
+            title: t(`badges.titles.${first.id}`),
+            more,
+          })}
+        />
+      )}
+    </CardRow>
+  );
+}
+
+export function SessionCard(facts: SessionFacts): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { isStory } = useCard();
+  const { session } = facts;
+  const note = originNote(session.stepsOrigin);
+  const xp = t('common.xpGain', { xp: formats.number(facts.xp) });
+  const pace = session.activeSec && (session.steps * 60) / session.activeSec;
+  return (
+    <CardFrame
+      glow={<Glow color="coolGlow" x={isStory ? 50 : 24} y={34} reach={isStory ? 52 : 68} />}
+      corner={<CardDate date={session.date} />}
+    >
+      <CardRow gap={isStory ? 12 : 18} style={{ flexDirection: isStory ? 'column' : 'row' }}>
+        <TimeRing session={session} />
+        <View style={isStory ? layout.centre : layout.fill}>
+          <CardText variant="label" size={10}>
+            {sessionOutcome(session)}
+          </CardText>
+          <CardText variant="display" color="accent" size={isStory ? 48 : sizeToFit(xp, 166, 46)}>
+            {xp}
+          </CardText>
+          <CardStreak days={facts.streakDays} />
+        </View>
+      </CardRow>
+      <Prizes {...facts} />
+      <CardTiles
+        period={t('share.thisSession')}
+        figures={[
+          { value: formats.number(session.steps), label: t('common.steps'), note },
+          { value: formats.distance(session.distanceM), label: formats.distanceUnit, note },
+          { value: formats.number(pace), label: t('session.pace'), note },
+        ]}
+      />
+    </CardFrame>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement, Ref } from 'react';
+import { View } from 'react-native';
+import { ThemeContext } from '../../contexts/ThemeContext';
+import type { CardFacts, CardKind } from '../../rules/sharing/cards';
+import { darkTheme } from '../../theme';
+import { CARD_PIXELS, CardContext, type CardSetting, PIXELS_PER_UNIT } from './cardGrid';
+import { ProgressCard } from './ProgressCard';
+import { SessionCard } from './SessionCard';
+import { StreakCard } from './StreakCard';
+
+export interface ShareCardProps {
+  kind: CardKind;
+  facts: CardFacts;
+  setting: CardSetting;
+  ref: Ref<View>;
+}
+
+export function cardPoints({ shape, unit }: CardSetting): { width: number; height: number } {
+  const { width, height } = CARD_PIXELS[shape];
+  return { width: (width * unit) / PIXELS_PER_UNIT, height: (height * unit) / PIXELS_PER_UNIT };
+}
+
+/** A card at its full size. It is always dark, and ignores the user's text size. */
+export function ShareCard({ kind, facts, setting, ref }: ShareCardProps): ReactElement {
+  return (
+    <ThemeContext value={darkTheme}>
+      <CardContext value={setting}>
+        <View
+          ref={ref}
+          collapsable={false}
+          testID="share-card"
+          style={{ ...cardPoints(setting), backgroundColor: darkTheme.background }}
+        >
+          {kind === 'session' && facts.session && <SessionCard {...facts.session} />}
+          {kind === 'progress' && <ProgressCard {...facts.progress} />}
+          {kind === 'streak' && <StreakCard {...facts.streak} />}
+        </View>
+      </CardContext>
+    </ThemeContext>
+  );
+}

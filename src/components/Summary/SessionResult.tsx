@@ -1,0 +1,64 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { clockText } from '../../format/clockText';
+import { originNote } from '../../format/labels';
+import { useFormats } from '../../hooks/useFormats';
+import { isUnderWalkingRate } from '../../rules/steps/chooseSteps';
+import type { Session } from '../../storage/sessionSchemas';
+import { useCardStyle } from '../Common/Card';
+import { deferred } from '../Common/deferred';
+import { FigureRow } from '../Common/Figures';
+import { LinkRow } from '../Common/LinkRow';
+import { XpBreakdown } from './XpBreakdown';
+
+const StepsDialog = deferred(async () => (await import('./StepsDialog')).StepsDialog);
+
+/** A finished session's figures and XP lines, with the way to correct its steps. */
+export function SessionResult({ session }: { session: Session }): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const card = useCardStyle();
+  const [isEditing, setEditing] = useState(false);
+  const edit = (): void => setEditing(true);
+  const { steps, stepsOrigin, activeSec } = session;
+  const note = originNote(stepsOrigin);
+  return (
+    <>
+      <FigureRow
+        figures={[
+          { value: clockText(activeSec), label: t('summary.active'), testID: 'summary-duration' },
+          {
+            value: formats.number(steps),
+            label: t('common.steps'),
+            note,
+            testID: 'summary-steps',
+            edit: {
+              testID: 'edit-steps',
+              accessibilityHint: t('summary.correct.title'),
+              onPress: edit,
+            },
+          },
+          {
+            value: formats.distance(session.distanceM),
+            label: formats.distanceUnit,
+            note,
+            testID: 'summary-distance',
+          },
+        ]}
+      />
+      {stepsOrigin !== 'edited' && isUnderWalkingRate(steps, activeSec) && (
+        <LinkRow
+          icon="shoe-print"
+          tint="gold"
+          label={t('summary.correct.offer')}
+          detail={t('summary.correct.message')}
+          testID="offer-correction"
+          onPress={edit}
+          style={card}
+        />
+      )}
+      <XpBreakdown session={session} />
+      {isEditing && <StepsDialog session={session} onClose={() => setEditing(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useActions } from '../../contexts/StoreContext';
+import { correctionForm } from '../../forms/schemas';
+import { useFormats } from '../../hooks/useFormats';
+import type { Session } from '../../storage/sessionSchemas';
+import { Dialog } from '../Common/Dialog';
+import { Field } from '../Common/Field';
+
+export function StepsDialog({
+  session,
+  onClose,
+}: {
+  session: Session;
+  onClose(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { correctSteps } = useActions();
+  const formats = useFormats();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(correctionForm(session, formats)),
+    defaultValues: { steps: formats.number(session.steps) },
+  });
+  const submit = handleSubmit(({ steps }) => {
+    void correctSteps(session, steps);
+    onClose();
+  });
+  return (
+    <Dialog
+      title={t('summary.correct.title')}
+      message={t('summary.correct.message')}
+      confirm={{ label: t('common.save'), onPress: submit }}
+      onClose={onClose}
+    >
+      <Field
+        control={control}
+        name="steps"
+        label={t('common.steps')}
+        inputMode="numeric"
+        autoFocus
+        selectTextOnFocus
+        testID="steps-input"
+        onSubmitEditing={() => void submit()}
+      />
+    </Dialog>
+  );
+}

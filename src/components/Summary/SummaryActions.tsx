@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useActions, useAppState } from '../../contexts/StoreContext';
+import type { Session } from '../../storage/sessionSchemas';
+import { Button, ButtonPair } from '../Common/Button';
+import { ShareSessionButton } from './ShareSessionButton';
+
+export function SummaryActions({ session }: { session: Session }): ReactElement {
+  const { t } = useTranslation();
+  const { start, closeSummary } = useActions();
+  const lastPlan = useAppState(state => state.data.timer.lastPlan);
+  return (
+    <>
+      <ButtonPair>
+        <ShareSessionButton session={session} kind="secondary" />
+        <Button
+          kind="secondary"
+          icon="restart"
+          label={t('summary.startAnother')}
+          testID="start-another"
+          swallowsDoubleTap
+          onPress={() => start(lastPlan)}
+        />
+      </ButtonPair>
+      <Button label={t('summary.done')} testID="summary-done" onPress={closeSummary} />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { sizeToFit } from '../../format/figureWidth';
+import { sessionOutcome } from '../../format/labels';
+import { useCountUp } from '../../hooks/useCountUp';
+import { useFormats } from '../../hooks/useFormats';
+import { useRecords } from '../../hooks/useRecords';
+import { xpGainedBy } from '../../rules/awards/sessionRewards';
+import type { Session } from '../../storage/sessionSchemas';
+import { space } from '../../theme';
+import { Type } from '../Common/Type';
+
+const LARGEST = 62;
+
+export function XpHeadline({
+  session,
+  countsUp,
+}: {
+  session: Session;
+  countsUp?: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { number } = useFormats();
+  const gained = xpGainedBy(useRecords(), session);
+  const shown = useCountUp(countsUp ? 0 : gained, gained);
+  const textOf = (xp: number): string => t('common.xpGain', { xp: number(xp) });
+  const size = sizeToFit(textOf(gained), useWindowDimensions().width - 3 * space.gutter, LARGEST);
+  return (
+    <View style={styles.headline}>
+      <Type variant="label" role="heading" testID="summary-outcome" centred>
+        {sessionOutcome(session)}
+      </Type>
+      <Type variant="figure" size={size} color="accent" testID="summary-xp" centred>
+        {textOf(shown)}
+      </Type>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ headline: { paddingTop: space.gap, paddingBottom: 4 } });

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormats } from '../../hooks/useFormats';
+import { useRecords, useToday } from '../../hooks/useRecords';
+import { useStreak } from '../../hooks/useStreak';
+import { keptSessions } from '../../rules/history/lookup';
+import { streakIfCounted } from '../../rules/streak/streak';
+import { EmptyState } from '../Common/EmptyState';
+import { Type } from '../Common/Type';
+import { SessionRow } from '../Session/SessionRow';
+
+export function TodaySessions(): ReactElement {
+  const { t } = useTranslation();
+  const { number } = useFormats();
+  const [data, today, streak] = [useRecords(), useToday(), useStreak()];
+  const sessions = keptSessions(data, today);
+  const nudge =
+    streak.days > 0 && !streak.todayCounts
+      ? t('timer.extendStreak', { days: number(streakIfCounted(data, today)) })
+      : null;
+
+  if (sessions.length === 0) {
+    return <EmptyState title={t('timer.noSessions')} message={nudge ?? t('timer.startOne')} />;
+  }
+  return (
+    <>
+      {nudge !== null && (
+        <Type variant="caption" centred>
+          {nudge}
+        </Type>
+      )}
+      <Type variant="label" role="heading" style={styles.heading}>
+        {t('timer.todaysSessions')}
+      </Type>
+      {sessions.map(session => (
+        <SessionRow key={session.id} session={session} testID="today-session" />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { marginTop: 8 } });

@@ -1,0 +1,78 @@
+import { memoize } from 'es-toolkit';
+import { type DateTime, Duration } from 'luxon';
+import { i18n } from '../locales/i18n';
+import { METRES_PER } from '../rules/steps/distance';
+import { addDays, calendarDay, wallClock } from '../rules/time/calendar';
+import type { Region } from '../services/Device';
+import type { Units } from '../storage/settingsSchemas';
+
+const A_SUNDAY = '2023-01-01';
+
+const DATE_STYLES = {
+  date: { day: 'numeric', month: 'short', year: 'numeric' },
+  day: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  dayAndMonth: { day: 'numeric', month: 'short' },
+  month: { month: 'long', year: 'numeric' },
+  shortMonth: { month: 'short' },
+  year: { year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export interface Formats {
+  number(value: number, decimals?: number): string;
+  /** In the user's units, without the unit. */
+  distance(metres: number, decimals?: number): string;
+  distanceWithUnit(metres: number): string;
+  distanceUnit: string;
+  speedUnit: string;
+  /** "45 min", "2 h 5 min" or "10 h". */
+  duration(seconds: number): string;
+  time(at: number): string;
+  /** A stored "HH:mm" on the user's 12- or 24-hour clock. */
+  timeOfDay(time: string): string;
+  hour(hour: number): string;
+  date(date: string, style: keyof typeof DATE_STYLES): string;
+  weekday(weekday: number, width: 'narrow' | 'short' | 'long'): string;
+  /** The seven weekdays, from the region's first. */
+  week: number[];
+}
+
+export function createFormats(region: Region, units: Units): Formats {
+  const { t } = i18n;
+  // Names of months and days stay in the app's language.
+  const locale = region.locale.startsWith('en') ? region.locale : 'en-GB';
+  const numberFormat = memoize(
+    (decimals: number) =>
+      new Intl.NumberFormat(region.locale, {
+        minimumFractionDigits: decimals,
+        maximumFractionDigits: decimals,
+      }),
+  );
+  const number: Formats['number'] = (value, decimals = 0) => numberFormat(decimals).format(value);
+  const distance: Formats['distance'] = (metres, decimals = 2) =>
+    number(metres / METRES_PER[units], decimals);
+  const distanceUnit = t(`common.distanceUnit.${units}`);
+  const clock = (time: DateTime, twelveHourFormat = 'h:mm a'): string =>
+    time.toFormat(region.uses24HourClock ? 'HH:mm' : twelveHourFormat, { locale: 'en-US' });
+
+  return {
+    number,
+    distance,
+    distanceUnit,
+    distanceWithUnit: metres => `${distance(metres, 1)}\u00a0${distanceUnit}`,
+    speedUnit: t(`common.speedUnit.${units}`),
+    duration(seconds) {
+      const parts = Duration.fromObject({ seconds }).shiftTo('hours', 'minutes', 'seconds');
+      const hours = t('common.hours', { hours: number(parts.hours) });
+      const minutes = t('common.minutes', { minutes: number(parts.minutes) });
+      if (parts.hours === 0) return minutes;
+      return parts.minutes === 0 || parts.hours >= 10 ? hours : `${hours} ${minutes}`;
+    },
+    time: at => clock(wallClock({ at, zone: region.zone })),
+    timeOfDay: time => clock(calendarDay(`${A_SUNDAY}T${time}`)),
+    hour: hour => clock(calendarDay(A_SUNDAY).set({ hour }), 'h a'),
+    date: (date, style) => calendarDay(date).toLocaleString(DATE_STYLES[style], { locale }),
+    weekday: (weekday, width) =>
+      calendarDay(addDays(A_SUNDAY, weekday)).toLocaleString({ weekday: width }, { locale }),
+    week: Array.from({ length: 7 }, (_, index) => (region.firstWeekday + index) % 7),
+  };
+}

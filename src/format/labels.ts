@@ -1,0 +1,29 @@
+import { i18n } from '../locales/i18n';
+import { countsAsCompleted } from '../rules/session/plans';
+import { isEstimated } from '../rules/steps/chooseSteps';
+import type { Totals } from '../storage/historySchemas';
+import type { Session, StepsOrigin } from '../storage/sessionSchemas';
+
+export const levelTitle = (level: number): string =>
+  i18n.t('level.titles', { returnObjects: true })[level - 1] ?? '';
+
+export const sessionName = ({ type, isBreak }: Pick<Session, 'type' | 'isBreak'>): string =>
+  isBreak ? i18n.t('common.walkingBreak') : i18n.t(`common.types.${type}`);
+
+/** The word that marks steps which were not measured. Empty for those that were. */
+export function originNote(origin: StepsOrigin): string {
+  if (origin === 'edited') return i18n.t('common.edited');
+  return isEstimated(origin) ? i18n.t('common.estimated') : '';
+}
+
+export function totalsNote({ steps, estimatedSteps }: Totals): string {
+  if (estimatedSteps === 0) return '';
+  return i18n.t(estimatedSteps < steps ? 'common.partlyEstimated' : 'common.estimated');
+}
+
+/** "Pad session complete", or "Pad session ended early". */
+export function sessionOutcome(session: Session): string {
+  const type = sessionName(session);
+  const name = session.isBreak ? type : i18n.t('summary.typeSession', { type });
+  return i18n.t(countsAsCompleted(session) ? 'summary.complete' : 'summary.endedEarly', { name });
+}

@@ -1,0 +1,2 @@
+/** Only the browser has this shortcut. */
+export const useSpaceKey: (onPress: () => void) => void = () => undefined;

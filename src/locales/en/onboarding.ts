@@ -1,0 +1,17 @@
+export const onboarding = {
+  stepOf: 'Step {{step}} of {{steps}}',
+  next: 'Next',
+  finish: 'Start walking',
+  goal: {
+    title: 'Walk while you work',
+    message: 'Ambledoro turns focus and steps into XP, levels and a streak. No account, no ads.',
+  },
+  work: {
+    title: 'When do you work?',
+    message: 'Reminders to get moving come only inside these hours.',
+  },
+  walking: {
+    title: 'Set up your walk',
+    message: 'Any pad or treadmill desk will do. You can change all of this in Settings.',
+  },
+} as const;

@@ -1,0 +1,25 @@
+export const profile = {
+  name: 'Display name',
+  saved: 'Saved',
+  lifetime: 'All time',
+  share: 'Share progress',
+  photo: {
+    add: 'Add a photo',
+    change: 'Change your photo',
+    title: 'Your photo',
+    camera: 'Take a photo',
+    library: 'Choose from library',
+    remove: 'Remove photo',
+    failed: "Couldn't use that photo. Try another.",
+    refused: {
+      camera: {
+        title: 'Camera access is off',
+        message: 'To take a photo, open system settings and allow Ambledoro to use the camera.',
+      },
+      library: {
+        title: 'Photo access is off',
+        message: 'To choose a photo, open system settings and allow Ambledoro to see your photos.',
+      },
+    },
+  },
+} as const;

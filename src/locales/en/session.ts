@@ -1,0 +1,60 @@
+export const session = {
+  hide: 'Hide the session. It keeps running.',
+  pause: 'Pause',
+  resume: 'Resume',
+  end: 'End',
+  discard: 'Discard',
+  keepGoing: 'Keep going',
+  paused: 'Paused',
+  endsAt: 'Ends at {{time}}',
+  stopsAt: 'Stops by {{time}}',
+  endedEarly: 'ended early',
+  activeFor: '{{time}} active',
+  pace: 'Steps / min',
+  xpSoFar: '{{xp}} XP so far',
+  bonusIn: '+{{xp}} bonus in {{time}}',
+  bonusEarned: '+{{xp}} bonus earned',
+  alertsRefused: 'Notifications are off, so the alert needs the app open.',
+  motionRefused: 'Motion access is off, so steps are estimated.',
+  endEarly: {
+    title: 'End early?',
+    message:
+      'Keep going for {{time}} more to earn the {{xp}} XP bonus and count toward your streak.',
+    earned: 'You have just earned the {{xp}} XP bonus. Ending now loses nothing.',
+    confirm: 'End now',
+  },
+  discardQuestion: {
+    title: 'Discard this session?',
+    message: 'It earns no XP and stays out of your history.',
+  },
+  desk: {
+    label: 'Phone on desk',
+    question: 'Phone on the desk?',
+    beltSpeed: 'Belt speed',
+    detail: {
+      off: 'Estimate steps from belt speed',
+      asking: 'It feels no steps. Tap to estimate them.',
+      on: 'Steps come from belt speed',
+      overruled: 'The phone feels steps, so its count stands',
+    },
+  },
+} as const;
+
+export const summary = {
+  typeSession: '{{type}} session',
+  complete: '{{name}} complete',
+  endedEarly: '{{name}} ended early',
+  active: 'Active',
+  lines: { focus: 'Focus', bonus: 'Completion bonus', steps: 'Steps', goal: 'Daily goal reached' },
+  perMinute: '{{minutes}} min × {{xp}}',
+  perSteps: '1 per {{steps}}',
+  bonusFrom: 'from {{time}}',
+  startAnother: 'Start another',
+  done: 'Done',
+  break: { offer: 'Take a 5-minute walking break', detail: 'It earns XP like any session.' },
+  correct: {
+    offer: 'Walked more than that?',
+    title: 'Correct your steps',
+    message: "Type the count from your pad's display.",
+  },
+} as const;

@@ -1,0 +1,115 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Emblem } from '../components/Art/Emblem';
+import { StillFlame } from '../components/Art/StillFlame';
+import { Tomato } from '../components/Art/Tomato';
+import { Button, RoundButton } from '../components/Common/Button';
+import { Card } from '../components/Common/Card';
+import { layout } from '../components/Common/layout';
+import { ProgressBar } from '../components/Common/ProgressBar';
+import { Screen } from '../components/Common/Screen';
+import { Type } from '../components/Common/Type';
+import { NumberSettingField } from '../components/Settings/NumberSettingField';
+import { WalkingSettings } from '../components/Settings/WalkingSettings';
+import { WorkdayPicker } from '../components/Settings/WorkdayPicker';
+import { WorkHoursFields } from '../components/Settings/WorkHoursFields';
+import { useActions } from '../contexts/StoreContext';
+import type { SettingsForm } from '../hooks/useSettingsForm';
+import { size, space } from '../theme';
+
+const STEPS = ['goal', 'work', 'walking'] as const;
+
+export function OnboardingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { finishOnboarding } = useActions();
+  const [index, setIndex] = useState(0);
+  const form = useRef<SettingsForm>(null);
+  const artSize = Math.min(128, Math.round(useWindowDimensions().height / 8));
+  const step = STEPS[index] ?? 'goal';
+  const isLast = index === STEPS.length - 1;
+
+  async function advance(): Promise<void> {
+    if (form.current && !(await form.current.commit())) return;
+    if (isLast) await finishOnboarding();
+    else setIndex(index + 1);
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.corner}>
+        {index > 0 && (
+          <RoundButton
+            icon="arrow-left"
+            label={t('common.back')}
+            testID="back"
+            onPress={() => setIndex(index - 1)}
+          />
+        )}
+      </View>
+      <View style={styles.progress}>
+        <Type variant="label" centred>
+          {t('onboarding.stepOf', { step: index + 1, steps: STEPS.length })}
+        </Type>
+        <ProgressBar fraction={(index + 1) / STEPS.length} height={5} />
+      </View>
+      <View style={styles.corner} />
+    </View>
+  );
+
+  return (
+    <Screen
+      key={step}
+      header={header}
+      footer={
+        <Button
+          label={t(isLast ? 'onboarding.finish' : 'onboarding.next')}
+          testID="onboarding-next"
+          onPress={advance}
+        />
+      }
+    >
+      <View style={[layout.centre, styles.welcome]}>
+        {step === 'goal' && <Tomato size={artSize} />}
+        {step === 'work' && <StillFlame tier="blaze" lit size={artSize} />}
+        {step === 'walking' && <Emblem level={1} size={artSize} />}
+        <Type variant="display" role="heading" centred>
+          {t(`onboarding.${step}.title`)}
+        </Type>
+        <Type color="secondary" centred>
+          {t(`onboarding.${step}.message`)}
+        </Type>
+      </View>
+      <Card style={{ gap: space.inset }}>
+        {step === 'goal' && (
+          <NumberSettingField
+            ref={form}
+            name="dailyStepGoal"
+            testID="goal-input"
+            onSubmit={advance}
+          />
+        )}
+        {step === 'work' && (
+          <>
+            <WorkHoursFields ref={form} />
+            <WorkdayPicker />
+          </>
+        )}
+        {step === 'walking' && <WalkingSettings />}
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: 6,
+    paddingBottom: 0,
+    gap: space.gutter,
+  },
+  corner: { width: size.target, height: size.target },
+  progress: { flex: 1, gap: 6 },
+  welcome: { flexGrow: 1, gap: 8, paddingBottom: 8 },
+});

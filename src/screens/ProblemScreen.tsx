@@ -1,0 +1,43 @@
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Tomato } from '../components/Art/Tomato';
+import { Button } from '../components/Common/Button';
+import { layout } from '../components/Common/layout';
+import { Screen, screenStyles } from '../components/Common/Screen';
+import { Type } from '../components/Common/Type';
+import { usePlatform } from '../contexts/ServicesContext';
+
+type Props =
+  { problem: 'crashed' | 'unreadable' | 'closed'; onAction(): unknown } | { problem: 'newer' };
+
+/** Takes the whole app's place when it cannot go on. */
+export function ProblemScreen(props: Props): ReactElement {
+  const { t } = useTranslation();
+  const { device } = usePlatform();
+  // A crash in the very first screen comes before anything else has lifted the splash.
+  useEffect(() => void device.hideSplash(), [device]);
+  return (
+    <Screen
+      footer={
+        props.problem !== 'newer' && (
+          <Button
+            label={t(`problems.${props.problem}.action`)}
+            testID="recover"
+            onPress={props.onAction}
+          />
+        )
+      }
+    >
+      <View role="alert" style={[screenStyles.grow, layout.centre, layout.stack]}>
+        <Tomato size={96} />
+        <Type variant="title" role="heading" centred>
+          {t(`problems.${props.problem}.title`)}
+        </Type>
+        <Type color="secondary" centred>
+          {t(`problems.${props.problem}.message`)}
+        </Type>
+      </View>
+    </Screen>
+  );
+}

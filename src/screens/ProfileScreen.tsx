@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, RoundButton } from '../components/Common/Button';
+import { layout } from '../components/Common/layout';
+import { Screen, ScreenTitle } from '../components/Common/Screen';
+import { Type } from '../components/Common/Type';
+import { LevelProgress } from '../components/Level/LevelProgress';
+import { ProfileForm } from '../components/Profile/ProfileForm';
+import { PeriodTotals } from '../components/Stats/PeriodTotals';
+import { useAppState } from '../contexts/StoreContext';
+import { useStack } from '../hooks/useStack';
+
+export function ProfileScreen(): ReactElement {
+  const { t } = useTranslation();
+  const stack = useStack();
+  const totals = useAppState(state => state.data.progress.totals);
+  return (
+    <Screen
+      inTabs
+      footer={
+        <Button
+          icon="share-variant"
+          label={t('profile.share')}
+          testID="share-progress"
+          onPress={() => stack.navigate('Share', { card: 'progress' })}
+        />
+      }
+    >
+      <View style={[layout.row, styles.heading]}>
+        <ScreenTitle title={t('common.tabs.profile')} />
+        <RoundButton
+          kind="secondary"
+          icon="cog-outline"
+          label={t('settings.title')}
+          testID="open-settings"
+          onPress={() => stack.navigate('Settings')}
+        />
+      </View>
+      <ProfileForm />
+      <LevelProgress />
+      <Type variant="label" role="heading">
+        {t('profile.lifetime')}
+      </Type>
+      <PeriodTotals totals={totals} testID="total" />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { justifyContent: 'space-between' } });

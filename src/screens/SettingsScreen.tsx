@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHeader } from '../components/Common/BackHeader';
+import { Card } from '../components/Common/Card';
+import { Screen } from '../components/Common/Screen';
+import { Segments } from '../components/Common/Segments';
+import { Type } from '../components/Common/Type';
+import { BackupRows } from '../components/Settings/BackupRows';
+import { DurationSettings } from '../components/Settings/DurationSettings';
+import { NumberSettingField } from '../components/Settings/NumberSettingField';
+import { ReminderSettings } from '../components/Settings/ReminderSettings';
+import { ResetRow } from '../components/Settings/ResetRow';
+import { WalkingSettings } from '../components/Settings/WalkingSettings';
+import { WorkdayPicker } from '../components/Settings/WorkdayPicker';
+import { WorkHoursFields } from '../components/Settings/WorkHoursFields';
+import { DaysOffSwitch } from '../components/Streak/DaysOffSwitch';
+import { useActions } from '../contexts/StoreContext';
+import { useSetting } from '../hooks/useRecords';
+import { space } from '../theme';
+
+const UNITS = ['km', 'mi'] as const;
+
+function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <Card style={{ gap: space.inset }}>
+      <Type variant="heading" role="heading">
+        {title}
+      </Type>
+      {children}
+    </Card>
+  );
+}
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { updateSettings } = useActions();
+  return (
+    <Screen header={<BackHeader title={t('settings.title')} />}>
+      <Section title={t('settings.sections.goal')}>
+        <NumberSettingField name="dailyStepGoal" testID="goal-input" />
+        <NumberSettingField name="strideCm" testID="stride-input" />
+        <Segments
+          label={t('settings.units.label')}
+          options={UNITS}
+          value={useSetting('units')}
+          labelOf={units => t(`settings.units.${units}`)}
+          onChange={units => updateSettings({ units })}
+          testID="units"
+        />
+      </Section>
+      <Section title={t('settings.sections.walking')}>
+        <WalkingSettings />
+      </Section>
+      <Section title={t('settings.sections.durations')}>
+        <DurationSettings />
+      </Section>
+      <Section title={t('settings.sections.work')}>
+        <WorkHoursFields />
+        <WorkdayPicker />
+        <DaysOffSwitch />
+      </Section>
+      <Section title={t('settings.sections.reminders')}>
+        <ReminderSettings />
+      </Section>
+      <Section title={t('settings.sections.data')}>
+        <BackupRows />
+        <ResetRow />
+      </Section>
+    </Screen>
+  );
+}

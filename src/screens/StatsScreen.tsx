@@ -1,0 +1,121 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../components/Common/EmptyState';
+import { HistoryPending } from '../components/Common/HistoryPending';
+import { layout } from '../components/Common/layout';
+import { Pager } from '../components/Common/Pager';
+import { ScreenFrame, ScreenTitle } from '../components/Common/Screen';
+import { Segments } from '../components/Common/Segments';
+import { SessionRow } from '../components/Session/SessionRow';
+import { PeriodTotals } from '../components/Stats/PeriodTotals';
+import { StepsChart } from '../components/Stats/StepsChart';
+import { useActions } from '../contexts/StoreContext';
+import { useFormats } from '../hooks/useFormats';
+import { useHistory } from '../hooks/useHistory';
+import { usePeriodSessions } from '../hooks/usePeriodSessions';
+import { useRecords, useToday } from '../hooks/useRecords';
+import {
+  historyOfPeriod,
+  lastDateOf,
+  type Period,
+  type PeriodUnit,
+  shiftPeriod,
+  stepBars,
+  totalsOfPeriod,
+} from '../rules/history/periods';
+import { space } from '../theme';
+
+const UNITS = ['day', 'month', 'year'] as const;
+
+function Overview({ period }: { period: Period }): ReactElement {
+  const { t } = useTranslation();
+  const data = useRecords();
+  const load = useHistory(historyOfPeriod(period));
+  if (load.status !== 'ready') return <HistoryPending load={load} />;
+  const totals = totalsOfPeriod(data, period);
+  return (
+    <>
+      {totals.steps > 0 && <StepsChart period={period} bars={stepBars(data, period)} />}
+      <PeriodTotals totals={totals} testID="stats" />
+      {totals.steps + totals.sessionsKept === 0 && (
+        <EmptyState icon="chart-bar" title={t('stats.empty')} message={t('stats.emptyAdvice')} />
+      )}
+    </>
+  );
+}
+
+export function StatsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { syncHealth } = useActions();
+  const [formats, today, { progress }] = [useFormats(), useToday(), useRecords()];
+  const [unit, setUnit] = useState<PeriodUnit>('day');
+  // Null follows today across midnight.
+  const [pickedDate, setPickedDate] = useState<string | null>(null);
+  const period = useMemo(() => ({ unit, date: pickedDate ?? today }), [unit, pickedDate, today]);
+  const { sessions, load, showMore } = usePeriodSessions(period);
+  useFocusEffect(useCallback(() => void syncHealth(), [syncHealth]));
+
+  function page(by: number): void {
+    const next = shiftPeriod(period, by);
+    setPickedDate(lastDateOf(next) === lastDateOf({ unit, date: today }) ? null : next.date);
+  }
+
+  const header = (
+    <View style={layout.stack}>
+      <ScreenTitle title={t('common.tabs.stats')} />
+      <Segments
+        label={t('stats.period')}
+        options={UNITS}
+        value={unit}
+        labelOf={each => t(`stats.units.${each}`)}
+        onChange={setUnit}
+        testID="stats"
+      />
+      <Pager
+        title={
+          unit === 'day' && period.date === today
+            ? t('common.today')
+            : formats.date(period.date, unit)
+        }
+        unit={unit}
+        hasPrevious
+        // After a flight west, the latest session can be dated after today.
+        hasNext={[today, progress.lastStreakDate ?? today].some(date => lastDateOf(period) < date)}
+        onPage={page}
+        testID="stats"
+      />
+      <Overview period={period} />
+    </View>
+  );
+
+  return (
+    <ScreenFrame inTabs>
+      <View style={[layout.fill, layout.column]}>
+        <FlashList
+          data={sessions}
+          keyExtractor={session => session.id}
+          renderItem={({ item }) => (
+            <View style={styles.row}>
+              <SessionRow session={item} showsDate={unit !== 'day'} testID="session-row" />
+            </View>
+          )}
+          ListHeaderComponent={header}
+          ListFooterComponent={
+            sessions.length > 0 && load.status !== 'ready' ? <HistoryPending load={load} /> : null
+          }
+          onEndReached={showMore}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.list}
+        />
+      </View>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { padding: space.gutter },
+  row: { paddingTop: space.gap },
+});

@@ -1,0 +1,25 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="description" content="A Pomodoro timer for people who work on a walking pad." />
+    <meta name="theme-color" media="(prefers-color-scheme: light)" content="#ffffff" />
+    <meta name="theme-color" content="#000000" />
+    <title>Ambledoro</title>
+    <link rel="icon" href="/favicon.svg" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
+    <link rel="stylesheet" href="./page.css" />
+    <script type="module" src="./main.tsx"></script>
+  </head>
+  <body>
+    <main id="root"></main>
+    <div id="splash">
+      <img src="/favicon.svg" alt="Ambledoro" width="96" height="96" />
+      <noscript>Ambledoro needs JavaScript.</noscript>
+    </div>
+  </body>
+</html>
