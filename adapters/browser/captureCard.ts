@@ -1,21 +1,19 @@
+import { round } from 'es-toolkit';
 import { captureRef } from 'react-native-view-shot';
+import { pageStyles } from './pageStyles';
 
-/** react-native-web inserts its rules by script, so its style element has no text to copy. */
-function copyOfPageStyles(): HTMLStyleElement {
-  const style = document.createElement('style');
-  style.textContent = [...document.styleSheets]
-    .flatMap(sheet => [...sheet.cssRules].map(rule => rule.cssText))
-    .join('');
-  return style;
-}
-
-function openEmptyPage(frame: HTMLIFrameElement): Promise<Window> {
+async function openPageOfRatioOne(frame: HTMLIFrameElement): Promise<Document> {
   frame.srcdoc = '<!doctype html>';
-  frame.style.cssText = 'position: fixed; top: 0; visibility: hidden';
-  return new Promise(resolve => {
-    frame.addEventListener('load', () => resolve(frame.contentWindow as Window));
+  frame.style.cssText = 'position: fixed; top: 0; visibility: hidden; border: 0.01px solid';
+  await new Promise(resolve => {
+    frame.addEventListener('load', resolve);
     document.body.append(frame);
   });
+  // Layout snaps to the screen's pixels unless the zoom undoes their density. The thinnest border,
+  // one such pixel wide, tells the density even under device emulation; devicePixelRatio does not.
+  const density = round(1 / parseFloat(getComputedStyle(frame).borderTopWidth), 4);
+  frame.style.zoom = String(1 / density);
+  return Object.assign(frame.contentWindow as Window, { devicePixelRatio: 1 }).document;
 }
 
 /**
@@ -27,12 +25,12 @@ export async function captureCard(
   card: HTMLElement,
   pixels: { width: number; height: number },
 ): Promise<Blob> {
+  const copy = card.cloneNode(true);
   const frame = document.createElement('iframe');
   try {
-    const page = await openEmptyPage(frame);
-    Object.assign(page, { devicePixelRatio: 1 });
-    page.document.head.append(copyOfPageStyles());
-    const copy = page.document.body.appendChild(card.cloneNode(true));
+    const [page, css] = await Promise.all([openPageOfRatioOne(frame), pageStyles()]);
+    page.head.appendChild(page.createElement('style')).textContent = css;
+    page.body.append(copy);
     const dataUri = await captureRef(copy, { ...pixels, format: 'png', result: 'data-uri' });
     return await (await fetch(dataUri)).blob();
   } finally {
