@@ -39,7 +39,6 @@
   position: relative;
   /* In a short window the photo gives way, so that the buttons stay in view. */
   flex: 0 1 min(362px, 80vw);
-  min-height: 96px;
   overflow: hidden;
   border-radius: var(--pill-radius);
   background: var(--raised);
@@ -92,4 +91,23 @@
 
 .crop-dialog button:is(:active, :disabled) {
   opacity: 0.7;
+}
+
+/* A phone on its side has the photo beside the controls. */
+@media (max-height: 420px) and (min-width: 520px) {
+  .crop-dialog[open] {
+    display: grid;
+    grid-template-columns: 230px 1fr;
+    column-gap: var(--gutter);
+    width: 580px;
+  }
+
+  .crop-photo {
+    grid-area: 1 / 1 / span 3;
+    aspect-ratio: 1;
+  }
+
+  .crop-dialog form {
+    align-self: end;
+  }
 }

@@ -69,6 +69,7 @@ export function CropDialog({ photoUri, onClose }: Props): ReactElement {
             image={photoUri}
             aspect={1}
             cropShape="round"
+            objectFit="cover"
             showGrid={false}
             crop={position}
             zoom={zoom}
