@@ -1,5 +1,3 @@
-const preset = require('@react-native/jest-preset');
-
 /** Components and phone adapters run once as each phone. `*.ios.test.ts` runs only as iOS. */
 const phone = (platform, otherPlatform) => ({
   displayName: platform,
@@ -8,7 +6,9 @@ const phone = (platform, otherPlatform) => ({
   resolver: 'react-native-worklets/jest/resolver.js',
   testMatch: ['<rootDir>/src/**/*.test.tsx', '<rootDir>/{adapters,test}/phone/**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`],
-  transform: preset.transform,
+  transform: { '\\.(riv|wav)$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
+  // Its CommonJS build crashes under Reanimated.
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts' },
   transformIgnorePatterns: [
     'node_modules/(?!.*(react-native|react-navigation|expo|gorhom|shopify|nanoid))',
   ],

@@ -1,7 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig, mergeConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
-import { darkTheme } from '../src/theme.ts';
 import { reactNativeWeb } from './reactNativeWeb.mts';
 
 const fromRoot = (path: string): string => fileURLToPath(new URL(`../${path}`, import.meta.url));
@@ -14,8 +13,8 @@ const installable = VitePWA({
   manifest: {
     name: 'Ambledoro',
     short_name: 'Ambledoro',
-    background_color: darkTheme.background,
-    theme_color: darkTheme.background,
+    background_color: 'black',
+    theme_color: 'black',
     icons: [
       { src: 'icon-192.png', sizes: '192x192', type: 'image/png' },
       { src: 'icon-512.png', sizes: '512x512', type: 'image/png' },

@@ -37,3 +37,9 @@ export async function captureCard(
     frame.remove();
   }
 }
+
+/** Captures a dot, which loads the drawing library and the fonts. */
+export async function warmUp(): Promise<void> {
+  const dot = Object.assign(document.createElement('div'), { textContent: '.' });
+  await captureCard(dot, { width: 1, height: 1 });
+}

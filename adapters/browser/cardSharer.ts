@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import type { CardSharer, ShareOutcome } from '../../src/services/CardSharer';
 import { download } from './download';
 
@@ -17,6 +18,8 @@ async function openShareSheet(file: File): Promise<ShareOutcome | 'unavailable'>
 
 export const cardSharer: CardSharer = {
   pixelsPerPoint: () => 1,
+
+  prepare: () => import('./captureCard').then(({ warmUp }) => warmUp()).catch(noop),
 
   async share(card, pixels, fileName) {
     try {

@@ -43,6 +43,8 @@ export function createFormats(region: Region, units: Units): Formats {
   const numberFormat = memoize(
     (decimals: number) =>
       new Intl.NumberFormat(region.locale, {
+        // The bundled font has no other digits.
+        numberingSystem: 'latn',
         minimumFractionDigits: decimals,
         maximumFractionDigits: decimals,
       }),

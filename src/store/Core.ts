@@ -36,6 +36,7 @@ export class Core {
   readonly archive: Archive;
   readonly inTurn = oneAtATime();
   private readonly readClock = watchClock();
+  private readonly waitingForSave: (() => void)[] = [];
   private settledDay: string | null = null;
 
   constructor(readonly services: Services) {
@@ -126,7 +127,12 @@ export class Core {
       return false;
     }
     if (this.current.notice?.kind === 'saveFailed') this.state.setState({ notice: null });
+    for (const resolve of this.waitingForSave.splice(0)) resolve();
     return true;
+  }
+
+  nextSave(): Promise<void> {
+    return new Promise(resolve => this.waitingForSave.push(resolve));
   }
 
   private async apply(rule: Rule, sessionId: string | null = null): Promise<boolean> {

@@ -11,6 +11,7 @@ import { type SessionActions, sessionActions } from './sessionActions';
 import { followSession } from './sessionEffects';
 import type { AppState } from './state';
 import { keepTicking } from './ticker';
+import { watch } from './watch';
 
 export interface Actions extends SessionActions, HealthActions, ProfileActions, DataActions {
   enterForeground(): Promise<void>;
@@ -61,6 +62,11 @@ export function createAppStore(services: Services, inForeground: boolean): AppSt
   keepTicking(core, sensor.poll);
   followSession(core, sensor, actions.syncHealth);
   followReminders(core);
+  watch(
+    core,
+    state => state.phase,
+    (_, previous) => previous === 'onboarding' && actions.syncHealth(),
+  );
   void actions.open();
   if (inForeground) void actions.enterForeground();
   return { state: core.state, actions };

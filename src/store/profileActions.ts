@@ -57,6 +57,7 @@ export function profileActions(core: Core): ProfileActions {
       }));
       // Until the new path is stored, the old file is the one that a restart would look for.
       if (isStored) await sweepPhotos(core);
+      else void core.nextSave().then(() => sweepPhotos(core));
       return true;
     },
 

@@ -10,7 +10,6 @@ import { fakeStepCounter } from './fakes/stepCounter';
 jest.mock('@notifee/react-native', () => require('./fakes/notifee'));
 jest.mock('expo-audio', () => require('./fakes/audio'));
 jest.mock('expo-haptics', () => require('./fakes/haptics'));
-jest.mock('../../assets/sounds/chime.wav', () => 1);
 
 beforeEach(() => {
   jest.useFakeTimers({ now: instantOf('09:00') });

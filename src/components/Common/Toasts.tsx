@@ -6,6 +6,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { useActions, useAppState } from '../../contexts/StoreContext';
 import { useColors } from '../../contexts/ThemeContext';
 import { size, space } from '../../theme';
+import { RoundButton } from './Button';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { layout } from './layout';
@@ -40,7 +41,7 @@ function ToastCard({
   const { icon, color } = type === 'success' ? KINDS.success : KINDS.warning;
   if (!isVisible) return null;
   return (
-    <View style={[layout.column, styles.margin]}>
+    <View style={[layout.column, styles.margin, !props.onRetry && layout.untouchable]}>
       <Card
         role="alert"
         testID="toast"
@@ -56,11 +57,15 @@ function ToastCard({
           {props.detail ? <Type variant="caption">{props.detail}</Type> : null}
         </View>
         {props.onRetry && (
-          <Tappable testID="retry-save" onPress={props.onRetry} style={styles.retry}>
-            <Type variant="strong" color="accent">
-              {t('common.retry')}
-            </Type>
-          </Tappable>
+          <>
+            {' '}
+            <Tappable testID="retry-save" onPress={props.onRetry} style={styles.retry}>
+              <Type variant="strong" color="accent">
+                {t('common.retry')}
+              </Type>
+            </Tappable>
+            <RoundButton icon="close" label={t('common.close')} onPress={() => Toast.hide()} />
+          </>
         )}
       </Card>
     </View>
@@ -92,6 +97,6 @@ export function Toasts(): ReactElement {
 
 const styles = StyleSheet.create({
   margin: { paddingHorizontal: space.gap },
-  toast: { paddingVertical: space.tight, minHeight: size.control },
+  toast: { gap: 8, paddingVertical: space.tight, paddingRight: 8, minHeight: size.control },
   retry: { minHeight: size.target, minWidth: size.target, justifyContent: 'center' },
 });

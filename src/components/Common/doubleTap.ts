@@ -12,10 +12,10 @@ interface Tap {
 let firstTap: Tap | null = null;
 
 /** A press from a keyboard or a screen reader has no place, and so is never a second tap. */
-const tapOf = (event?: GestureResponderEvent): Tap => ({
+const tapOf = (event?: Partial<GestureResponderEvent>): Tap => ({
   at: Date.now(),
-  x: event?.nativeEvent.pageX || NaN,
-  y: event?.nativeEvent.pageY || NaN,
+  x: event?.nativeEvent?.pageX || NaN,
+  y: event?.nativeEvent?.pageY || NaN,
 });
 
 export function expectSecondTap(event?: GestureResponderEvent): void {

@@ -8,6 +8,7 @@ import { nameLength } from '../../rules/input/displayName';
 import { Emblem } from '../Art/Emblem';
 import { Tomato } from '../Art/Tomato';
 import { layout } from '../Common/layout';
+import { CardGlow, type CardGlowProps } from './CardGlow';
 import { useCard } from './cardGrid';
 import { CardRow, CardText } from './CardParts';
 
@@ -47,7 +48,7 @@ export function CardDate({ date }: { date: string }): ReactElement {
 }
 
 interface Props {
-  glow: ReactNode;
+  glow: CardGlowProps;
   /** What stands opposite the brand. */
   corner: ReactNode;
   /** The card has the level already, so its byline need not. */
@@ -66,7 +67,7 @@ export function CardFrame({ glow, corner, showsLevel, children }: Props): ReactE
   };
   return (
     <>
-      {glow}
+      <CardGlow {...glow} />
       <View style={[layout.fill, styles.apart, margins]}>
         <CardRow gap={8} style={styles.apart}>
           <CardRow gap={7}>

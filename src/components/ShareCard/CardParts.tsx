@@ -17,7 +17,14 @@ const NARROWEST_EM = 3.7;
 export function CardText({ size, style, ...rest }: TypeProps & { size: number }): ReactElement {
   const { unit } = useCard();
   const spacing = rest.variant === 'label' && { letterSpacing: 0.6 * unit };
-  return <Type size={size * unit} style={[spacing, style]} {...rest} />;
+  // A browser's capture lays text out with tabular digits, but draws it without them.
+  return (
+    <Type
+      size={size * unit}
+      style={[{ fontVariant: ['proportional-nums'] }, spacing, style]}
+      {...rest}
+    />
+  );
 }
 
 interface RowProps {

@@ -4,7 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../contexts/ThemeContext';
 import { radius, size, space } from '../../theme';
 import { layout } from '../Common/layout';
-import { cardPoints, ShareCard, type ShareCardProps } from './ShareCard';
+import { cardPoints } from './cardGrid';
+import { ShareCard, type ShareCardProps } from './ShareCard';
 
 /** The height of the screen's header and controls. */
 const SURROUNDINGS = 380;

@@ -8,7 +8,6 @@ import { BADGES } from '../../rules/badges/catalog';
 import { levelStanding } from '../../rules/experience/levels';
 import type { ProgressFacts, WeekDay } from '../../rules/sharing/cards';
 import { Emblem } from '../Art/Emblem';
-import { Glow } from '../Common/Glow';
 import { ProgressBar } from '../Common/ProgressBar';
 import { CardFrame } from './CardFrame';
 import { useCard } from './cardGrid';
@@ -71,7 +70,7 @@ export function ProgressCard(facts: ProgressFacts): ReactElement {
   const note = totalsNote(weekTotals);
   return (
     <CardFrame
-      glow={<Glow color="coolGlow" x={isStory ? 50 : 20} y={30} reach={isStory ? 52 : 68} />}
+      glow={{ color: 'coolGlow', ...(isStory ? { x: 180, y: 200 } : { x: 74, y: 110 }) }}
       corner={<CardStreak days={facts.streakDays} />}
       showsLevel
     >

@@ -1,4 +1,4 @@
-import { type ReactElement, type RefObject, useState } from 'react';
+import { type ReactElement, type RefObject, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { orAfter } from '../../async/orAfter';
@@ -24,6 +24,7 @@ export function SendButton({ card, shape, fileName, isReady }: Props): ReactElem
   const { cardSharer } = usePlatform();
   const { countShare } = useActions();
   const [isSending, setSending] = useState(false);
+  useEffect(() => void cardSharer.prepare?.(), [cardSharer]);
 
   async function share(view: View): Promise<void> {
     const outcome = await cardSharer.share(view, CARD_PIXELS[shape], fileName);

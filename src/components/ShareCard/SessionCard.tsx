@@ -10,7 +10,6 @@ import type { SessionFacts } from '../../rules/sharing/cards';
 import type { Session } from '../../storage/sessionSchemas';
 import { Emblem } from '../Art/Emblem';
 import { Medal } from '../Badges/Medal';
-import { Glow } from '../Common/Glow';
 import { layout } from '../Common/layout';
 import { Ring } from '../Common/Ring';
 import { CardDate, CardFrame } from './CardFrame';
@@ -82,7 +81,7 @@ export function SessionCard(facts: SessionFacts): ReactElement {
   const pace = session.activeSec && (session.steps * 60) / session.activeSec;
   return (
     <CardFrame
-      glow={<Glow color="coolGlow" x={isStory ? 50 : 24} y={34} reach={isStory ? 52 : 68} />}
+      glow={{ color: 'coolGlow', ...(isStory ? { x: 180, y: 225 } : { x: 84, y: 124 }) }}
       corner={<CardDate date={session.date} />}
     >
       <CardRow gap={isStory ? 12 : 18} style={{ flexDirection: isStory ? 'column' : 'row' }}>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ThemeContext } from '../../contexts/ThemeContext';
 import type { CardFacts, CardKind } from '../../rules/sharing/cards';
 import { darkTheme } from '../../theme';
-import { CARD_PIXELS, CardContext, type CardSetting, PIXELS_PER_UNIT } from './cardGrid';
+import { CardContext, cardPoints, type CardSetting } from './cardGrid';
 import { ProgressCard } from './ProgressCard';
 import { SessionCard } from './SessionCard';
 import { StreakCard } from './StreakCard';
@@ -13,11 +13,6 @@ export interface ShareCardProps {
   facts: CardFacts;
   setting: CardSetting;
   ref: Ref<View>;
-}
-
-export function cardPoints({ shape, unit }: CardSetting): { width: number; height: number } {
-  const { width, height } = CARD_PIXELS[shape];
-  return { width: (width * unit) / PIXELS_PER_UNIT, height: (height * unit) / PIXELS_PER_UNIT };
 }
 
 /** A card at its full size. It is always dark, and ignores the user's text size. */

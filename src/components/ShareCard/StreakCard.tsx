@@ -7,7 +7,6 @@ import { useFormats } from '../../hooks/useFormats';
 import type { StreakFacts } from '../../rules/sharing/cards';
 import { tierOf } from '../../rules/streak/tiers';
 import { StillFlame } from '../Art/StillFlame';
-import { Glow } from '../Common/Glow';
 import { CardDate, CardFrame } from './CardFrame';
 import { useCard } from './cardGrid';
 import { CardRow, CardText, CardTiles } from './CardParts';
@@ -25,7 +24,7 @@ export function StreakCard(facts: StreakFacts): ReactElement {
   const note = totalsNote(totals);
   return (
     <CardFrame
-      glow={<Glow color="warmGlow" x={isStory ? 50 : 26} y={32} reach={isStory ? 56 : 66} />}
+      glow={{ color: 'warmGlow', ...(isStory ? { x: 180, y: 210 } : { x: 96, y: 116 }) }}
       corner={<CardDate date={today} />}
     >
       <CardRow

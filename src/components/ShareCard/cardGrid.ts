@@ -26,3 +26,8 @@ export function useCard(): CardSetting & { isStory: boolean } {
   if (!card) throw new Error('CardContext is missing');
   return { ...card, isStory: card.shape === 'story' };
 }
+
+export function cardPoints({ shape, unit }: CardSetting): { width: number; height: number } {
+  const { width, height } = CARD_PIXELS[shape];
+  return { width: (width * unit) / PIXELS_PER_UNIT, height: (height * unit) / PIXELS_PER_UNIT };
+}

@@ -1,8 +1,8 @@
 import { DateTime } from 'luxon';
 
-const GROUPED = /^\d{1,3}([,.'’ ])\d{3}(\1\d{3})*$/;
+const GROUPED = /^\d{1,3}([,.'’٬ ])\d{3}(\1\d{3})*$/;
 const ARABIC_DIGIT = /[٠-٩۰-۹]/g;
-const TIME_FORMATS = ['H:mm', 'H', 'Hmm', 'h:mma', 'ha', 'hmma'];
+const TIME_FORMATS = ['H:mm', 'H:mm:ss', 'H', 'Hmm', 'h:mma', 'ha', 'hmma'];
 
 /** Number pads in Arabic, Persian and East Asian locales type digits of their own. */
 const plain = (text: string): string =>

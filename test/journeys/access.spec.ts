@@ -1,0 +1,75 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test } from './support/app';
+import { tour } from './support/tour';
+
+for (const colorScheme of ['dark', 'light'] as const) {
+  test(`no screen has a serious axe finding in the ${colorScheme} theme`, async ({ app, page }) => {
+    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+    await tour(app, async place => {
+      const { violations } = await new AxeBuilder({ page }).analyze();
+      const serious = violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html.slice(0, 200)}`));
+      expect.soft(serious, place).toEqual([]);
+    });
+  });
+}
+
+/** Runs in the page. Finds words that are split across lines, or stick out of a box or the screen. */
+function clippedWords() {
+  const faults = [];
+  const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  while (texts.nextNode()) {
+    const node = texts.currentNode;
+    if (!node.parentElement.checkVisibility()) continue;
+    for (const word of node.data.matchAll(/[\p{L}\p{N}][\p{L}\p{N},:]*/gu)) {
+      const range = new Range();
+      range.setStart(node, word.index);
+      range.setEnd(node, word.index + word[0].length);
+      const { left, right } = range.getBoundingClientRect();
+      let isClipped = range.getClientRects().length > 1;
+      for (let box = node.parentElement; box; box = box.parentElement) {
+        const edges = box.getBoundingClientRect();
+        isClipped ||= edges.width > 0 && (left < edges.left - 1 || right > edges.right + 1);
+        if (getComputedStyle(box).position === 'absolute' && box === node.parentElement) break;
+      }
+      if (isClipped) faults.push(word[0]);
+    }
+  }
+  return faults;
+}
+
+for (const scale of [1, 2]) {
+  test(`nothing is clipped at 320 × 568 with text at ${scale * 100}%`, async ({ app, page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await app.scaleText(scale);
+    await tour(app, async place =>
+      expect.soft(await page.evaluate(clippedWords), place).toEqual([]),
+    );
+  });
+}
+
+test('a keyboard alone can onboard, run a session and end it', async ({ app, page }) => {
+  const press = async (id, key = 'Enter') => {
+    await expect(app.el(id)).toBeVisible();
+    const isFocused = () => app.el(id).evaluate(element => element === document.activeElement);
+    for (let tabs = 0; tabs < 30 && !(await isFocused()); tabs++) await page.keyboard.press('Tab');
+    await expect(app.el(id)).toBeFocused();
+    await page.keyboard.press(key);
+  };
+  await app.open();
+  await press('onboarding-next');
+  await press('workday-6', 'Space');
+  await expect(app.el('workday-6')).toBeChecked();
+  await press('onboarding-next');
+  await press('pad-mode-switch', 'Space');
+  await press('onboarding-next');
+  await press('type-quick', 'Space');
+  await press('start-session');
+  await app.says('Quick · 5 min');
+  await press('end-session', 'Space');
+  await press('confirm');
+  await press('summary-done');
+  await press('tab-stats');
+  await app.shows({ 'session-row': /Quick/ });
+});
