@@ -13,7 +13,7 @@ const NAMES = [
 const MAC_CHROME = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
 
 function installedChromium(): string | undefined {
-  const folders = (process.env.PATH ?? '').split(delimiter);
+  const folders: string[] = (process.env.PATH ?? '').split(delimiter);
   const onPath = NAMES.flatMap(name => folders.map(folder => join(folder, name)));
   return (
     process.env.CHROME_PATH || [...onPath, MAC_CHROME, chromium.executablePath()].find(existsSync)

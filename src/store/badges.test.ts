@@ -125,3 +125,12 @@ test('a discarded session earns nothing', async () => {
   await app.do('discard');
   expect([unlocked(app), app.xp, app.day().steps, app.sessions()]).toEqual([[], 0, 0, []]);
 });
+
+test.each([
+  [59, []],
+  [60, ['earlyBird']],
+])('an early session ended after %i seconds earns %j', async (seconds, badgeIds) => {
+  const app = await openApp({ at: '08:00' });
+  await app.walk(PAD, 0, seconds);
+  expect(unlocked(app)).toEqual(badgeIds);
+});

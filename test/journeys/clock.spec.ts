@@ -1,4 +1,4 @@
-import { expect, test, timeOf } from './support/app';
+import { test, timeOf } from './support/app';
 
 async function tenMinutesIn(app, [start, later] = ['11:00', '11:10']) {
   await app.onboard({ at: '2027-01-07T00:00Z' });

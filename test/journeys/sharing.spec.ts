@@ -11,11 +11,14 @@ async function send(app) {
   return file;
 }
 
-test('all six cards are PNGs of the right size, with the story’s ends left clear', async ({
-  app,
-}) => {
+const withWidestName = data => ({
+  ...data,
+  profile: { ...data.profile, displayName: 'W'.repeat(30) },
+});
+
+test('all six cards are PNGs of the right size, with their edges left clear', async ({ app }) => {
   await app.onboard();
-  await app.restore(await demoBackup({ days: 30 }));
+  await app.restore(await demoBackup({ days: 30 }, withWidestName));
   await app.tap('start-session');
   await app.runOut();
   await app.dismissRewards();
@@ -29,11 +32,11 @@ test('all six cards are PNGs of the right size, with the story’s ends left cle
       expect(bytes.length).toBeLessThan(1_000_000);
       expect(await shareOfPixels(bytes, isBright)).toBeGreaterThan(0.03);
       const margin = shape === 'story' ? 250 : 30;
-      for (const top of [0, height - margin]) {
-        expect(
-          await shareOfPixels(bytes, isBright, { left: 0, top, width: 1080, height: margin }),
-        ).toBe(0);
-      }
+      const edges = [
+        ...[0, height - margin].map(top => ({ left: 0, top, width: 1080, height: margin })),
+        ...[0, 1020].map(left => ({ left, top: 0, width: 60, height })),
+      ];
+      for (const edge of edges) expect(await shareOfPixels(bytes, isBright, edge)).toBe(0);
     }
   }
   await app.restart();

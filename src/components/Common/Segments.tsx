@@ -6,7 +6,7 @@ import { radius, size } from '../../theme';
 import { Tappable } from './Tappable';
 import { Type } from './Type';
 
-const SEGMENT_WIDTH = 64;
+const SEGMENT_WIDTH = 76;
 
 interface Props<Value> {
   label: string;

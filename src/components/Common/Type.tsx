@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { useTextScale } from '../../contexts/TextScaleContext';
@@ -7,8 +8,10 @@ import { fonts, type ThemeColor } from '../../theme';
 const FIGURE: TextStyle = { fontFamily: fonts.extraBold, fontVariant: ['tabular-nums'] };
 const LABEL: TextStyle = { fontFamily: fonts.bold, textTransform: 'uppercase', letterSpacing: 0.8 };
 
+const SHRINKS_TO = 14;
+
 /** Text that is large already grows less with the user's text size. */
-export const VARIANTS = {
+const VARIANTS = {
   display: { size: 32, maxScale: 1.25, style: { fontFamily: fonts.extraBold } },
   figure: { size: 22, maxScale: 1.6, style: FIGURE },
   title: { size: 22, maxScale: 1.6, style: { fontFamily: fonts.extraBold } },
@@ -19,7 +22,7 @@ export const VARIANTS = {
   label: { size: 11, maxScale: 2, style: LABEL },
 };
 
-export type Variant = keyof typeof VARIANTS;
+type Variant = keyof typeof VARIANTS;
 
 export interface TypeProps extends TextProps {
   variant?: Variant;
@@ -31,7 +34,7 @@ export interface TypeProps extends TextProps {
 
 export function useFontSize(variant: Variant): number {
   const { size, maxScale } = VARIANTS[variant];
-  return size * Math.min(useTextScale(), maxScale);
+  return clamp(size * useTextScale(), Math.min(size, SHRINKS_TO), size * maxScale);
 }
 
 /** All of the app's text. */

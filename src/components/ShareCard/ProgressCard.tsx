@@ -88,7 +88,11 @@ export function ProgressCard(facts: ProgressFacts): ReactElement {
             label: t('share.inSevenDays', { what: formats.distanceUnit }),
             note,
           },
-          { value: `${facts.badgesUnlocked} / ${BADGES.length}`, label: t('share.badgesSoFar') },
+          {
+            value: `${facts.badgesUnlocked} / ${BADGES.length}`,
+            label: t('common.tabs.badges'),
+            note: t('share.allTime'),
+          },
         ]}
       />
     </CardFrame>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useColors } from '../../contexts/ThemeContext';
 import { clockText } from '../../format/clockText';
 import { sizeToFit } from '../../format/figureWidth';
 import { originNote, sessionOutcome } from '../../format/labels';
@@ -17,14 +18,20 @@ import { useCard } from './cardGrid';
 import { CardRow, CardText, CardTiles } from './CardParts';
 import { CardStreak } from './CardStreak';
 
-function TimeRing({ session }: { session: Session }): ReactElement {
+function TimeRing({ session, isCrowded }: { session: Session; isCrowded: boolean }): ReactElement {
   const { t } = useTranslation();
   const { unit, isStory } = useCard();
-  const side = isStory ? 150 : 120;
+  const side = (isStory ? 150 : 120) - (isCrowded ? 16 : 0);
+  const disc = {
+    width: side * unit,
+    height: side * unit,
+    borderRadius: side * unit,
+    backgroundColor: useColors().background,
+  };
   const time = clockText(session.activeSec);
   const fraction = session.plannedMin === null ? 1 : session.activeSec / limitSec(session);
   return (
-    <View style={[layout.centre, { width: side * unit, height: side * unit }]}>
+    <View style={[layout.centre, disc]}>
       <Ring diameter={side * unit} thickness={9 * unit} fraction={fraction} />
       <CardText variant="figure" size={sizeToFit(time, side * 0.66)}>
         {time}
@@ -47,11 +54,10 @@ function Prize({ art, text }: { art: ReactNode; text: string }): ReactElement {
   );
 }
 
-function Prizes({ level, badges }: SessionFacts): ReactElement | null {
+function Prizes({ level, badges }: SessionFacts): ReactElement {
   const { t } = useTranslation();
   const side = 24 * useCard().unit;
   const [first] = badges;
-  if (level === null && !first) return null;
   const more = badges.length - 1;
   return (
     <CardRow gap={16} style={layout.centre}>
@@ -74,8 +80,9 @@ function Prizes({ level, badges }: SessionFacts): ReactElement | null {
 export function SessionCard(facts: SessionFacts): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { isStory } = useCard();
+  const { isStory, author } = useCard();
   const { session } = facts;
+  const hasPrizes = facts.level !== null || facts.badges.length > 0;
   const note = originNote(session.stepsOrigin);
   const xp = t('common.xpGain', { xp: formats.number(facts.xp) });
   const pace = session.activeSec && (session.steps * 60) / session.activeSec;
@@ -85,7 +92,7 @@ export function SessionCard(facts: SessionFacts): ReactElement {
       corner={<CardDate date={session.date} />}
     >
       <CardRow gap={isStory ? 12 : 18} style={{ flexDirection: isStory ? 'column' : 'row' }}>
-        <TimeRing session={session} />
+        <TimeRing session={session} isCrowded={hasPrizes && (isStory || author !== null)} />
         <View style={isStory ? layout.centre : layout.fill}>
           <CardText variant="label" size={10}>
             {sessionOutcome(session)}
@@ -96,7 +103,7 @@ export function SessionCard(facts: SessionFacts): ReactElement {
           <CardStreak days={facts.streakDays} />
         </View>
       </CardRow>
-      <Prizes {...facts} />
+      {hasPrizes && <Prizes {...facts} />}
       <CardTiles
         period={t('share.thisSession')}
         figures={[

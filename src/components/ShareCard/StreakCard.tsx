@@ -36,7 +36,7 @@ export function StreakCard(facts: StreakFacts): ReactElement {
           <CardText
             variant="display"
             size={countSize}
-            style={{ marginVertical: -0.2 * countSize * unit }}
+            style={{ marginTop: -0.24 * countSize * unit, marginBottom: -0.14 * countSize * unit }}
           >
             {count}
           </CardText>

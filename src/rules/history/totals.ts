@@ -34,8 +34,10 @@ function totalsOfDay(day: DailySummary, sessions: Session[]): Totals {
   const kept = sessionsOfDay(day, sessions);
   const completed = kept.filter(countsAsCompleted);
   const ofType = (type: SessionType): number => completed.filter(each => each.type === type).length;
+  // A session ended within its first minute earned nothing, and is no start to speak of.
+  const started = kept.filter(session => session.xpAwarded > 0);
   const startedIn = ([from, to]: readonly [number, number]): number =>
-    kept.filter(({ slices: [first] }) => first && from <= first.hour && first.hour < to).length;
+    started.filter(({ slices: [first] }) => first && from <= first.hour && first.hour < to).length;
   return {
     xp: day.xp,
     steps: day.steps,
