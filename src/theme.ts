@@ -112,4 +112,4 @@ export const radius = { card: 18, button: 16, pill: 14, round: 999 };
 
 export const space = { gutter: 18, gap: 12, tight: 10, inset: 16 };
 
-export const size = { target: 48, control: 56, column: 480 };
+export const size = { target: 48, control: 56, column: 480, listOverscan: 160 };

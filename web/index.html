@@ -12,6 +12,9 @@
     <title>Ambledoro</title>
     <link rel="icon" href="/favicon.svg" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
+    <link rel="preload" href="../assets/fonts/Manrope-Medium.ttf" as="font" crossorigin />
+    <link rel="preload" href="../assets/fonts/Manrope-Bold.ttf" as="font" crossorigin />
+    <link rel="preload" href="../assets/fonts/Manrope-ExtraBold.ttf" as="font" crossorigin />
     <link rel="stylesheet" href="./page.css" />
     <script type="module" src="./main.tsx"></script>
   </head>
@@ -21,5 +24,9 @@
       <img src="/favicon.svg" alt="Ambledoro" width="96" height="96" />
       <noscript>Ambledoro needs JavaScript.</noscript>
     </div>
+    <script>
+      // The first use of a time zone is slow. Here it overlaps with loading the app.
+      new Intl.DateTimeFormat();
+    </script>
   </body>
 </html>

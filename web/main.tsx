@@ -1,6 +1,5 @@
 import * as services from '#services';
 import { createRoot } from 'react-dom/client';
-import { enableScreens } from 'react-native-screens';
 import { App } from '../src/App';
 import { launch } from '../src/launch';
 import { i18n } from '../src/locales/i18n';
@@ -18,8 +17,6 @@ async function main(): Promise<void> {
     void navigator.storage.persist();
   });
 
-  // Takes tabs that are out of view off the page, and so out of the keyboard's way.
-  enableScreens();
   createRoot(document.getElementById('root') as HTMLElement).render(
     <App services={services} store={store} onReopen={() => location.reload()} />,
   );

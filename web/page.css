@@ -53,3 +53,8 @@ body,
 input:focus-visible {
   outline-offset: -2px;
 }
+
+/* Keeps a covered screen from the keyboard. With `display: none`, its lists would draw every row. */
+[aria-hidden='true'] :is([data-testid='screen'], [data-testid='tabs']) {
+  visibility: hidden;
+}

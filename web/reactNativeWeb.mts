@@ -44,6 +44,13 @@ export function reactNativeWeb(isDevelopment: boolean): UserConfig {
       extensions,
       alias: [
         { find: /^react-native$/, replacement: 'react-native-web' },
+        // Paper asks for the entry that bundles the whole icon font a second time.
+        {
+          find: /^@react-native-vector-icons\/material-design-icons$/,
+          replacement: fileURLToPath(
+            import.meta.resolve('@react-native-vector-icons/material-design-icons/static'),
+          ),
+        },
         { find: /^expo-font$/, replacement: fileURLToPath(new URL('empty.ts', import.meta.url)) },
       ],
     },

@@ -2,11 +2,21 @@ import { fileURLToPath } from 'node:url';
 import { defineConfig, mergeConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import { reactNativeWeb } from './reactNativeWeb.mts';
+import { usedIconsOnly } from './usedIconsOnly.mts';
 
 const fromRoot = (path: string): string => fileURLToPath(new URL(`../${path}`, import.meta.url));
 
 /** The module that supplies the services. A test build names one with stand-ins. */
 const services = process.env.AMBLEDORO_SERVICES ?? 'adapters/browser/services.ts';
+
+/** What the first screen needs, in several files, which a browser compiles side by side. */
+const launchChunks = Object.entries({
+  react: /node_modules.(react|react-dom|scheduler)[\\/]/,
+  'react-native': /node_modules.react-native-web/,
+  navigation: /node_modules.@react-navigation/,
+  libraries: /node_modules/,
+  app: /[\\/](src|adapters)[\\/]/,
+}).map(([name, test]) => ({ name, test, tags: ['$initial'] }));
 
 const installable = VitePWA({
   injectRegister: 'script-defer',
@@ -33,8 +43,12 @@ export default defineConfig(({ command }) =>
   mergeConfig(reactNativeWeb(command === 'serve'), {
     root: fromRoot('web'),
     base: './',
-    plugins: [installable],
+    plugins: [usedIconsOnly(fromRoot('src'), fromRoot('build')), installable],
     resolve: { alias: [{ find: '#services', replacement: fromRoot(services) }] },
-    build: { outDir: fromRoot('dist'), emptyOutDir: true, chunkSizeWarningLimit: 1500 },
+    build: {
+      outDir: fromRoot('dist'),
+      emptyOutDir: true,
+      rolldownOptions: { output: { codeSplitting: { groups: launchChunks } } },
+    },
   }),
 );

@@ -1,5 +1,6 @@
 import { round } from 'es-toolkit';
 import { captureRef } from 'react-native-view-shot';
+import type { Pixels } from '../../src/services/CardSharer';
 import { pageStyles } from './pageStyles';
 
 async function openPageOfRatioOne(frame: HTMLIFrameElement): Promise<Document> {
@@ -16,16 +17,22 @@ async function openPageOfRatioOne(frame: HTMLIFrameElement): Promise<Document> {
   return Object.assign(frame.contentWindow as Window, { devicePixelRatio: 1 }).document;
 }
 
+/** view-shot copies every style of every shape in an SVG, which is slow. */
+function flattenArtwork(copy: HTMLElement): void {
+  for (const svg of copy.querySelectorAll('svg')) {
+    const image = new Image(svg.width.baseVal.value, svg.height.baseVal.value);
+    image.src = `data:image/svg+xml,${encodeURIComponent(new XMLSerializer().serializeToString(svg))}`;
+    svg.replaceWith(image);
+  }
+}
+
 /**
  * view-shot copies the whole page around an element, and draws at that page's pixel ratio. So it
- * is given a page with only the card on it and a ratio of 1: the capture then takes the same time
- * in any size of app, and gives the same image on any screen.
+ * is given a page with only a copy of the card on it and a ratio of 1: the capture then takes the
+ * same time in any size of app, and gives the same image on any screen.
  */
-export async function captureCard(
-  card: HTMLElement,
-  pixels: { width: number; height: number },
-): Promise<Blob> {
-  const copy = card.cloneNode(true);
+export async function captureCard(copy: HTMLElement, pixels: Pixels): Promise<Blob> {
+  flattenArtwork(copy);
   const frame = document.createElement('iframe');
   try {
     const [page, css] = await Promise.all([openPageOfRatioOne(frame), pageStyles()]);
@@ -36,10 +43,4 @@ export async function captureCard(
   } finally {
     frame.remove();
   }
-}
-
-/** Captures a dot, which loads the drawing library and the fonts. */
-export async function warmUp(): Promise<void> {
-  const dot = Object.assign(document.createElement('div'), { textContent: '.' });
-  await captureCard(dot, { width: 1, height: 1 });
 }

@@ -23,6 +23,7 @@ function installShareSheet(answer) {
 
 beforeEach(() => {
   jest.resetAllMocks();
+  document.body.textContent = expect.getState().currentTestName;
   captureCard.mockResolvedValue(new Blob(['png']));
   installShareSheet(async () => {});
 });
@@ -71,4 +72,13 @@ test('after a sheet that never answers, the next card is downloaded', async () =
   expect(await share()).toBe('shared');
   expect(download).toHaveBeenCalledTimes(1);
   expect(onAnswer).not.toHaveBeenCalled();
+});
+
+test('an image drawn ahead is sent only while the card is unchanged', async () => {
+  cardSharer.prepare(document.body, { width: 1080, height: 1080 });
+  await share();
+  expect(captureCard).toHaveBeenCalledTimes(1);
+  document.body.textContent = 'other figures';
+  await share();
+  expect(captureCard.mock.lastCall[0].textContent).toBe('other figures');
 });

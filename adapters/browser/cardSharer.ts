@@ -1,6 +1,20 @@
-import { noop } from 'es-toolkit';
-import type { CardSharer, ShareOutcome } from '../../src/services/CardSharer';
+import type { View } from 'react-native';
+import type { CardSharer, Pixels, ShareOutcome } from '../../src/services/CardSharer';
 import { download } from './download';
+
+let latest: { markup: string; png: Promise<Blob> } | null = null;
+
+/** Kept while the card is unchanged, since a browser opens its sheet only just after a tap. */
+function imageOf(view: View, pixels: Pixels): Promise<Blob> {
+  // In react-native-web, a View's ref is its element.
+  const card = view as unknown as HTMLElement;
+  if (latest?.markup === card.outerHTML) return latest.png;
+  const copy = card.cloneNode(true) as HTMLElement;
+  const png = import('./captureCard').then(({ captureCard }) => captureCard(copy, pixels));
+  latest = { markup: card.outerHTML, png };
+  png.catch(() => (latest = null));
+  return png;
+}
 
 async function openShareSheet(file: File): Promise<ShareOutcome | 'unavailable'> {
   const content = { files: [file] };
@@ -19,13 +33,11 @@ async function openShareSheet(file: File): Promise<ShareOutcome | 'unavailable'>
 export const cardSharer: CardSharer = {
   pixelsPerPoint: () => 1,
 
-  prepare: () => import('./captureCard').then(({ warmUp }) => warmUp()).catch(noop),
+  prepare: (card, pixels) => void imageOf(card, pixels),
 
   async share(card, pixels, fileName) {
     try {
-      const { captureCard } = await import('./captureCard');
-      // In react-native-web, a View's ref is its element.
-      const png = await captureCard(card as unknown as HTMLElement, pixels);
+      const png = await imageOf(card, pixels);
       const file = new File([png], fileName, { type: 'image/png' });
       const outcome = await openShareSheet(file);
       if (outcome !== 'unavailable') return outcome;

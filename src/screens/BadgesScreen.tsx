@@ -15,7 +15,7 @@ import { useAppState } from '../contexts/StoreContext';
 import { useTextScale } from '../contexts/TextScaleContext';
 import { type Badge, BADGES } from '../rules/badges/catalog';
 import { unlockedBadges } from '../rules/badges/evaluate';
-import { space } from '../theme';
+import { size, space } from '../theme';
 
 const TILE_WIDTH = 112;
 const MOST_COLUMNS = 3;
@@ -68,6 +68,7 @@ export function BadgesScreen(): ReactElement {
         <FlashList
           data={rows}
           renderItem={({ item }) => drawRow(item)}
+          drawDistance={size.listOverscan}
           ListHeaderComponent={Collection}
           contentContainerStyle={styles.grid}
           testID="badge-grid"

@@ -26,7 +26,7 @@ import {
   stepBars,
   totalsOfPeriod,
 } from '../rules/history/periods';
-import { space } from '../theme';
+import { size, space } from '../theme';
 
 const UNITS = ['day', 'month', 'year'] as const;
 
@@ -106,6 +106,7 @@ export function StatsScreen(): ReactElement {
           ListFooterComponent={
             sessions.length > 0 && load.status !== 'ready' ? <HistoryPending load={load} /> : null
           }
+          drawDistance={size.listOverscan}
           onEndReached={showMore}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.list}

@@ -21,7 +21,7 @@ function clippedWords() {
   const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   while (texts.nextNode()) {
     const node = texts.currentNode;
-    if (!node.parentElement.checkVisibility()) continue;
+    if (!node.parentElement.checkVisibility({ visibilityProperty: true })) continue;
     for (const word of node.data.matchAll(/[\p{L}\p{N}][\p{L}\p{N},:]*/gu)) {
       const range = new Range();
       range.setStart(node, word.index);

@@ -24,7 +24,7 @@ export function ScreenFrame({ inTabs, children }: FrameProps): ReactElement {
     paddingBottom: inTabs ? 0 : insets.bottom,
   };
   return (
-    <View style={[layout.fill, frame]}>
+    <View testID="screen" style={[layout.fill, frame]}>
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
         {children}
       </KeyboardAvoidingView>

@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
 
 const loaders: (() => Promise<unknown>)[] = [];
@@ -16,23 +17,22 @@ export function deferred<Props extends object>(
 
   return function Deferred(props: Props): ReactElement | null {
     const [isLoaded, setLoaded] = useState(Loaded !== undefined);
+    const [failure, setFailure] = useState<unknown>();
     useEffect(() => {
       if (isLoaded) return;
-      fetchCode().then(
-        () => setLoaded(true),
-        // Thrown while React updates the state, which takes it to the error boundary.
-        (error: unknown) =>
-          setLoaded(() => {
-            throw error;
-          }),
-      );
+      fetchCode().then(() => setLoaded(true), setFailure);
     }, [isLoaded]);
     const Shown = Loaded ?? Meanwhile;
+    if (!Shown && failure) throw failure;
     return Shown ? <Shown {...props} /> : null;
   };
 }
 
 /** Fetches the rest of the app, one part at a time. A part that fails is tried again when shown. */
 export async function preloadDeferred(): Promise<void> {
-  for (const fetchCode of loaders) await fetchCode().catch(() => undefined);
+  for (const fetchCode of loaders) {
+    await fetchCode().catch(() => undefined);
+    // Lets a tap through between parts.
+    await delay(0);
+  }
 }

@@ -69,6 +69,8 @@ export function RootStack(): ReactElement {
           screenOptions={{
             headerShown: false,
             cardStyle: layout.fill,
+            // A list keeps its measurements and its place while another screen covers it.
+            detachPreviousScreen: false,
             ...(still && { animation: 'none' }),
           }}
         >

@@ -24,7 +24,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const labelSize = Math.min(useFontSize('label'), LARGEST_LABEL);
   const bar = { borderTopWidth: 1, borderColor: colors.border, paddingBottom: insets.bottom };
   return (
-    <View style={bar}>
+    <View testID="tabs" style={bar}>
       <View role="tablist" style={[layout.column, styles.tabs]}>
         {TABS.map(({ name, icon }) => {
           const selected = state.routes[state.index]?.name === name;

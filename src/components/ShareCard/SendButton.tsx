@@ -11,6 +11,8 @@ import { CARD_PIXELS } from './cardGrid';
 
 /** Some share sheets never answer. The button comes back after this, and a late answer still counts. */
 const PATIENCE_MS = 3000;
+/** A card that has been on show this long is likely the one to be sent. */
+const SETTLED_MS = 300;
 
 interface Props {
   card: RefObject<View | null>;
@@ -24,7 +26,15 @@ export function SendButton({ card, shape, fileName, isReady }: Props): ReactElem
   const { cardSharer } = usePlatform();
   const { countShare } = useActions();
   const [isSending, setSending] = useState(false);
-  useEffect(() => void cardSharer.prepare?.(), [cardSharer]);
+
+  // After every render, since this button renders whenever the card beside it does.
+  useEffect(() => {
+    const timer = setTimeout(
+      () => card.current && cardSharer.prepare?.(card.current, CARD_PIXELS[shape]),
+      SETTLED_MS,
+    );
+    return () => clearTimeout(timer);
+  });
 
   async function share(view: View): Promise<void> {
     const outcome = await cardSharer.share(view, CARD_PIXELS[shape], fileName);

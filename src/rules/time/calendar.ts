@@ -38,7 +38,7 @@ export const yearOf = (dateOrMonth: string): string => dateOrMonth.slice(0, 4);
 /** Days since 1970-01-01. */
 export const dayNumber = (date: string): number => Date.parse(date) / DAY_MS;
 
-export const dateOfDay = (day: number): string => dateOf({ at: day * DAY_MS, zone: 'utc' });
+export const dateOfDay = (day: number): string => new Date(day * DAY_MS).toISOString().slice(0, 10);
 
 /** 0 is Sunday. */
 export const weekdayOfDay = (day: number): number => new Date(day * DAY_MS).getUTCDay();
