@@ -42,9 +42,8 @@ export function createFormats(region: Region, units: Units): Formats {
   const locale = region.locale.startsWith('en') ? region.locale : 'en-GB';
   const numberFormat = memoize(
     (decimals: number) =>
-      new Intl.NumberFormat(region.locale, {
-        // The bundled font has no other digits.
-        numberingSystem: 'latn',
+      // The bundled font has only Latin digits.
+      new Intl.NumberFormat(`${region.locale}-u-nu-latn`, {
         minimumFractionDigits: decimals,
         maximumFractionDigits: decimals,
       }),

@@ -1,4 +1,3 @@
-import { createFormats } from '../../format/formats';
 import { nameLength } from './displayName';
 import { parseTimeOfDay, parseWholeNumber } from './typedText';
 
@@ -18,8 +17,8 @@ test.each([
 ])('%j is 8000', text => expect(parseWholeNumber(text)).toBe(8000));
 
 test.each(['en-IN', 'de-CH', 'fr-FR', 'ar-EG', 'fa-IR', 'bn-BD', 'mr-IN', 'my-MM'])(
-  'a number as a field shows it in %s is understood',
-  locale => expect(parseWholeNumber(createFormats({ locale }, 'km').number(49_876))).toBe(49_876),
+  'a number in the digits and groups of %s is understood',
+  locale => expect(parseWholeNumber((49_876).toLocaleString(locale))).toBe(49_876),
 );
 
 test.each(['', '8.5', '8,00', '80,00', '8k', '-8000', '1e4', '1,000.000', 'eight'])(

@@ -1,14 +1,18 @@
 import { DateTime } from 'luxon';
 
 const GROUPED = /^\d{1,3}([,.'’٬ ])\d{3}(\1\d{3})*$/;
-const ARABIC_DIGIT = /[٠-٩۰-۹]/g;
 const TIME_FORMATS = ['H:mm', 'H:mm:ss', 'H', 'Hmm', 'h:mma', 'ha', 'hmma'];
 
-/** Number pads in Arabic, Persian and East Asian locales type digits of their own. */
+/** Many number pads type digits of their own. Unicode's zeros end in 0, or in 6 in Indic scripts. */
+function latinDigit(digit: string): string {
+  const isIndic = digit >= '\u0966' && digit <= '\u0def';
+  return String((digit.charCodeAt(0) - (isIndic ? 6 : 0)) % 16);
+}
+
 const plain = (text: string): string =>
   text
     .normalize('NFKC')
-    .replace(ARABIC_DIGIT, digit => String(digit.charCodeAt(0) % 16))
+    .replace(/\p{Nd}/gu, latinDigit)
     .replace(/\s+/g, ' ')
     .trim();
 
