@@ -15,7 +15,7 @@ const isCancel = (error: unknown): boolean =>
 /** Brings a picked document into the cache for as long as `inspect` takes. */
 async function withLocalCopy<T>(uri: string, inspect: (path: string) => Promise<T>): Promise<T> {
   const [copy] = await keepLocalCopy({
-    files: [{ uri, fileName: 'backup.json' }],
+    files: [{ uri, fileName: 'picked.json' }],
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') throw new Error(copy.copyError);
