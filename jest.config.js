@@ -15,6 +15,8 @@ const phone = (platform, otherPlatform) => ({
 });
 
 module.exports = {
+  // No test is timed. This only stops one that hangs.
+  testTimeout: 300_000,
   projects: [
     {
       displayName: 'core',

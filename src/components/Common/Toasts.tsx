@@ -58,7 +58,6 @@ function ToastCard({
         </View>
         {props.onRetry && (
           <>
-            {' '}
             <Tappable testID="retry-save" onPress={props.onRetry} style={styles.retry}>
               <Type variant="strong" color="accent">
                 {t('common.retry')}
