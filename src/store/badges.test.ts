@@ -79,7 +79,6 @@ test.each(uniq(BADGES.map(badge => badge.metric)))(
       reached = target;
     }
   },
-  120_000,
 );
 
 test('there are 52, each with its own title, icon and rule', () => {

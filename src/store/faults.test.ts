@@ -170,4 +170,4 @@ test('after ten years, launch and finish touch the same records as after one, an
   expect(omit(decade, ['bytes'])).toEqual({ reads: year.reads, keys: year.keys });
   expect(decade.keys).toEqual(['timer', 'progress', 'awards', 'month:2027-01', 'year:2027']);
   expect(decade.bytes / year.bytes).toBeLessThan(1.2);
-}, 60_000);
+});

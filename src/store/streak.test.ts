@@ -193,4 +193,4 @@ test('it agrees with a naive count over random histories, zones and deletions', 
       numRuns: 20,
     },
   );
-}, 60_000);
+});

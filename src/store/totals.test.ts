@@ -93,4 +93,4 @@ test('whatever happens, the kept totals equal those rebuilt from history', async
     expect(Object.keys(records).filter(key => key.startsWith('damaged'))).toEqual([]);
   };
   await fc.assert(fc.asyncProperty(moves, access, access, holds), { seed: 2, numRuns: 40 });
-}, 60_000);
+});

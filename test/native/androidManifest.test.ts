@@ -32,7 +32,7 @@ describe('permissions', () => {
     const decided = entries.map(nameOf);
     expect(merged.filter(name => !decided.includes(name))).toEqual([]);
     expect(merged).toEqual(expect.arrayContaining(entries.filter(isRemoval).map(nameOf)));
-  }, 60_000);
+  });
 
   test('to schedule exact alarms ends where USE_EXACT_ALARM takes over', () => {
     const entry = declared('uses-permission', 'android.permission.SCHEDULE_EXACT_ALARM');
