@@ -58,3 +58,8 @@ input:focus-visible {
 [aria-hidden='true'] :is([data-testid='screen'], [data-testid='tabs']) {
   visibility: hidden;
 }
+
+/* A `hidden` overflow would scroll to a focused button that is still sliding in, and stay there. */
+[data-testid='sheet'] > div {
+  overflow: clip !important;
+}

@@ -35,8 +35,7 @@ export function Sheet({ label, onClose, footer, children }: Props): ReactElement
   return (
     <Overlay label={label} onClose={onClose}>
       <Scrim onPress={onClose} />
-      {/* It takes the focus first, or a browser would scroll to a button that is still sliding in. */}
-      <GestureHandlerRootView tabIndex={-1} style={[layout.column, styles.stage]}>
+      <GestureHandlerRootView testID="sheet" style={[layout.column, styles.stage]}>
         <BottomSheet
           enablePanDownToClose
           enableDynamicSizing={!footer}

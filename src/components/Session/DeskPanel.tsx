@@ -38,7 +38,7 @@ function BeltSpeed(): ReactElement {
 }
 
 /** The "Phone on desk" switch. It turns into a question when the sensor feels no steps. */
-export function DeskPanel(): ReactElement {
+export function DeskPanel({ compact }: { compact: boolean }): ReactElement {
   const { t } = useTranslation();
   const { gold } = useColors();
   const isOn = useSetting('phoneOnDesk');
@@ -49,7 +49,9 @@ export function DeskPanel(): ReactElement {
   const mode = isOn ? whenOn : whenOff;
   const part = { flexGrow: 1, flexShrink: 1, flexBasis: PART_WIDTH * useTextScale() };
   return (
-    <Card style={[styles.panel, mode === 'asking' && { borderColor: gold }]}>
+    <Card
+      style={[styles.panel, compact && styles.compact, mode === 'asking' && { borderColor: gold }]}
+    >
       <View style={part}>
         <SettingSwitch
           setting="phoneOnDesk"
@@ -69,4 +71,5 @@ export function DeskPanel(): ReactElement {
 
 const styles = StyleSheet.create({
   panel: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 32, rowGap: 4, paddingVertical: 8 },
+  compact: { paddingVertical: 0 },
 });

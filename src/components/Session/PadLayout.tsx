@@ -17,12 +17,15 @@ import { BonusCountdown } from './XpSoFar';
 const CONTROLS_WIDTH = 104;
 /** The clock's least share of the screen's width, with a margin over the promised 60%. */
 const CLOCK_SHARE = 0.64;
+/** A phone on its side is shorter than this, and has no height to spare. */
+const ROOMY_HEIGHT = 440;
 
 /** Large print, to be read from a metre away. It fills the window, upright or on its side. */
 export function PadLayout(): ReactElement {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isWide = width > height;
+  const isShort = height < ROOMY_HEIGHT;
   const room =
     width - insets.left - insets.right - 2 * space.gutter - (isWide ? CONTROLS_WIDTH : 0);
   const clockWidth = Math.min(room, Math.max(width * CLOCK_SHARE, height * 1.3));
@@ -37,8 +40,8 @@ export function PadLayout(): ReactElement {
       <View style={[layout.fill, isWide && styles.beside]}>
         <View style={layout.fill}>
           <SessionHeader>{isWide && status}</SessionHeader>
-          <ScrollView contentContainerStyle={styles.body}>
-            <View style={layout.stack}>
+          <ScrollView contentContainerStyle={[styles.body, isShort && styles.packed]}>
+            <View style={isShort ? styles.packed : layout.stack}>
               <SessionClock width={clockWidth} />
               <SessionBar />
               {!isWide && <View style={layout.spread}>{status}</View>}
@@ -46,10 +49,10 @@ export function PadLayout(): ReactElement {
             <LargeFigures
               width={room}
               columns={isWide ? 4 : 2}
-              largest={isWide ? Math.min(room / 14, height / 9) : Math.min(room / 7, height / 17)}
+              largest={isWide ? Math.min(room / 14, height / 10) : Math.min(room / 7, height / 17)}
             />
             <View style={styles.aside}>
-              <DeskPanel />
+              <DeskPanel compact={isShort} />
               <SessionHints />
             </View>
           </ScrollView>
@@ -71,6 +74,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gutter,
     paddingBottom: space.tight,
   },
+  packed: { gap: 4, paddingBottom: 2 },
   aside: { width: '100%', maxWidth: 720, alignSelf: 'center', gap: space.tight },
   controlsBeside: { width: CONTROLS_WIDTH, justifyContent: 'center', paddingRight: space.gutter },
   controlsBelow: { paddingTop: space.tight, paddingBottom: space.inset },

@@ -1,9 +1,9 @@
 import { xor } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useActions } from '../../contexts/StoreContext';
-import { useTextScale } from '../../contexts/TextScaleContext';
+import { useLargeText } from '../../contexts/TextScaleContext';
 import { useFormats } from '../../hooks/useFormats';
 import { useSetting } from '../../hooks/useRecords';
 import { radius, size } from '../../theme';
@@ -20,7 +20,7 @@ interface DayProps {
 
 function Workday({ weekday, checked, onPress }: DayProps): ReactElement {
   const formats = useFormats();
-  const isRoomy = useWindowDimensions().width / useTextScale() >= 350;
+  const minWidth = useLargeText() ? '31%' : '22.8%';
   return (
     <Tappable
       role="checkbox"
@@ -28,9 +28,13 @@ function Workday({ weekday, checked, onPress }: DayProps): ReactElement {
       aria-label={formats.weekday(weekday, 'long')}
       testID={`workday-${weekday}`}
       onPress={onPress}
-      style={[useCardStyle(checked), styles.day, { minWidth: isRoomy ? '23%' : '31%' }]}
+      style={[useCardStyle(checked), styles.day, { minWidth }]}
     >
-      {checked && <Icon name="check" size={14} color="accent" />}
+      {checked && (
+        <View style={styles.tick}>
+          <Icon name="check" size={12} color="accent" />
+        </View>
+      )}
       <Type variant="strong" color={checked ? 'text' : 'secondary'}>
         {formats.weekday(weekday, 'short')}
       </Type>
@@ -76,12 +80,11 @@ const styles = StyleSheet.create({
   group: { gap: 6 },
   days: { flexDirection: 'row', flexWrap: 'wrap', gap: 7 },
   day: {
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 3,
     minHeight: size.target,
     padding: 4,
     borderRadius: radius.pill,
   },
+  tick: { position: 'absolute', top: 3, right: 5 },
 });

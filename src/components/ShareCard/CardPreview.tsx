@@ -9,7 +9,7 @@ import { ShareCard, type ShareCardProps } from './ShareCard';
 
 /** The height of the screen's header and controls. */
 const SURROUNDINGS = 380;
-const LEAST_HEIGHT = 284;
+const LEAST_HEIGHT = 232;
 
 /** The very view that is captured, shrunk by its parent. A capture ignores a parent's transform. */
 export function CardPreview({
