@@ -36,7 +36,12 @@ const moduleTypes = { '.js': 'jsx' } as const;
 
 /** What Vite needs to run React Native code in a browser. */
 export function reactNativeWeb(isDevelopment: boolean): UserConfig {
-  const define = { __DEV__: String(isDevelopment), global: 'globalThis' };
+  const define = {
+    __DEV__: String(isDevelopment),
+    global: 'globalThis',
+    // Reanimated reads it, and a browser has no `process`.
+    'process.env.JEST_WORKER_ID': 'undefined',
+  };
   return {
     plugins: [worklets],
     define,

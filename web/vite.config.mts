@@ -43,6 +43,8 @@ export default defineConfig(({ command }) =>
   mergeConfig(reactNativeWeb(command === 'serve'), {
     root: fromRoot('web'),
     base: './',
+    // A browser keeps data by address, so another port would show an empty app.
+    preview: { port: 4725, strictPort: true },
     plugins: [usedIconsOnly(fromRoot('src'), fromRoot('build')), installable],
     resolve: { alias: [{ find: '#services', replacement: fromRoot(services) }] },
     build: {
