@@ -108,7 +108,7 @@ export const fonts = {
   extraBold: 'Manrope-ExtraBold',
 };
 
-export const radius = { card: 18, button: 16, pill: 14, round: 999 };
+export const radius = { card: 18, button: 16, pill: 14 };
 
 export const space = { gutter: 18, gap: 12, tight: 10, inset: 16 };
 

@@ -16,7 +16,7 @@ function fourfoldPath([x, y]: Point, radius: number, [near, far]: Point): string
   ].join(' ');
 }
 
-export const circlePath = (center: Point, radius: number): string =>
+const circlePath = (center: Point, radius: number): string =>
   fourfoldPath(center, radius, [QUARTER_CIRCLE, 1]);
 
 export function sparkle(center: Point, radius: number, color: string): Shape<'sparkle'> {

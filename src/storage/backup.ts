@@ -1,6 +1,8 @@
 import { attempt, mapValues } from 'es-toolkit';
 import * as z from 'zod';
 import { inBatches, type OnProgress } from '../async/inBatches';
+import { nameLength, tidyName } from '../rules/input/displayName';
+import { LIMITS } from '../rules/settings/limits';
 import type { PickedFile } from '../services/BackupFiles';
 import type { Archive } from './Archive';
 import { instant } from './fieldSchemas';
@@ -25,6 +27,17 @@ const fileSchema = headerSchema.extend({
   exportedAt: instant,
   photo: z.base64().nullable(),
   records: z.record(z.string(), z.unknown()),
+});
+
+/** A name edited in the file must fit a card, as a typed one does. */
+const restoredCore = coreSchema.extend({
+  profile: coreSchema.shape.profile.extend({
+    displayName: z
+      .string()
+      .overwrite(tidyName)
+      .min(1)
+      .refine(name => nameLength(name) <= LIMITS.nameLength.max),
+  }),
 });
 
 export interface Backup {
@@ -96,7 +109,7 @@ export async function readBackup(file: PickedFile, onProgress: OnProgress): Prom
   if (checked(headerSchema, json).format.version > FORMAT.version) throw new BackupRefusal('newer');
 
   const { exportedAt, photo, records } = checked(fileSchema, json);
-  const core = checked(coreSchema, records);
+  const core = checked(restoredCore, records);
   const texts: Record<string, string> = { format: JSON.stringify(FORMAT) };
   await inBatches(Object.entries(records), onProgress, batch => {
     for (const [key, record] of batch) {

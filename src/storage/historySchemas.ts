@@ -77,5 +77,4 @@ export type Month = z.infer<typeof monthSchema>;
 export type Totals = z.infer<typeof totals>;
 export type Year = z.infer<typeof yearSchema>;
 export type Run = z.infer<typeof runsSchema>[number];
-export type ProgressState = z.infer<typeof progressSchema>;
 export type HealthSync = z.infer<typeof healthSyncSchema>;

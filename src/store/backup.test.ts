@@ -22,6 +22,10 @@ const comparable = text => JSON.parse(text.replace(/photo-\d+/, 'photo'));
 
 test.each([
   ['as it was exported', text => text],
+  [
+    'with the name spaced and accented another way',
+    text => text.replace(' <b>', '\u00a0<b>\\n').normalize('NFD'),
+  ],
   ['with a byte-order mark', text => `\ufeff${text}`],
   [
     'indented, with Windows line ends',
@@ -78,6 +82,12 @@ test.each([
     text => text.replace('"version":1', '"version":2').replace('"records"', '"other"'),
     'newer',
     [],
+  ],
+  [
+    'a name too long',
+    text => text.replace('<b>', 'W'.repeat(30)),
+    'damaged',
+    ['profile', 'displayName'],
   ],
   ['a missing record', text => text.replace(/"settings":.*\n/, ''), 'damaged', ['settings']],
   [

@@ -1,6 +1,10 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
-export const tidyName = (text: string): string => text.replace(/[\s\u200b]+/g, ' ').trim();
+export const tidyName = (text: string): string =>
+  text
+    .normalize('NFC')
+    .replace(/[\s\p{Cc}\u200b]+/gu, ' ')
+    .trim();
 
 /** As a person counts: a family emoji or an accented letter is one character. */
 export const nameLength = (text: string): number => countGraphemes(tidyName(text));

@@ -60,7 +60,7 @@ export function planSync(data: AppData, now: Moment): SyncPlan {
 const startsIn = (window: TimeWindow, { from }: { from: number }): boolean =>
   window.from <= from && from < window.to;
 
-export function sessionsIn(data: AppData, windows: TimeWindow[]): Session[] {
+function sessionsIn(data: AppData, windows: TimeWindow[]): Session[] {
   const sessions = Object.values(data.months)
     .flatMap(month => month.sessions)
     .filter(({ slices }) => slices.some(slice => windows.some(window => startsIn(window, slice))));
