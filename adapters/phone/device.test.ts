@@ -1,4 +1,5 @@
 import { Linking } from 'react-native';
+import { dateOf } from '../../src/rules/time/calendar';
 import { fakeBootSplash } from '../../test/phone/fakes/bootSplash';
 import { fakeKeepAwake } from '../../test/phone/fakes/keepAwake';
 import { fakeLocalization, Weekday } from '../../test/phone/fakes/localization';
@@ -32,6 +33,12 @@ test('the region follows the system while the app is open', () => {
     uses24HourClock: true,
     firstWeekday: 1,
   });
+});
+
+test.each([null, 'Asia/Renamed'])('the zone %p gives way to the engine’s local time', timeZone => {
+  fakeLocalization.calendar.timeZone = timeZone;
+  const at = new Date(2027, 0, 7, 23, 30).getTime();
+  expect(dateOf({ at, zone: device.region().zone })).toBe('2027-01-07');
 });
 
 test('one release lets the screen sleep, however often it was kept awake', async () => {

@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getCalendars, getLocales, Weekday } from 'expo-localization';
+import { Info } from 'luxon';
 import { Linking } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import type { Device } from '../../src/services/Device';
@@ -14,7 +15,8 @@ export const device: Device = {
     // Not from Intl: Hermes keeps the zone that it started with.
     const [{ timeZone, uses24hourClock, firstWeekday }] = getCalendars();
     return {
-      zone: timeZone ?? 'UTC',
+      // Hermes may not know a zone by the phone's name for it, as with Asia/Kolkata.
+      zone: timeZone && Info.normalizeZone(timeZone).isValid ? timeZone : 'system',
       locale: intlLocale(languageTag),
       units: unitsOfRegion(regionCode),
       uses24HourClock: uses24hourClock ?? true,

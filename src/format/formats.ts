@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize, round } from 'es-toolkit';
 import { type DateTime, Duration } from 'luxon';
 import { i18n } from '../locales/i18n';
 import { METRES_PER } from '../rules/steps/distance';
@@ -48,7 +48,9 @@ export function createFormats(region: Region, units: Units): Formats {
         maximumFractionDigits: decimals,
       }),
   );
-  const number: Formats['number'] = (value, decimals = 0) => numberFormat(decimals).format(value);
+  // Rounded first, since iOS would take a half to the even digit.
+  const number: Formats['number'] = (value, decimals = 0) =>
+    numberFormat(decimals).format(round(value, decimals));
   const distance: Formats['distance'] = (metres, decimals = 2) =>
     number(metres / METRES_PER[units], decimals);
   const distanceUnit = t(`common.distanceUnit.${units}`);

@@ -56,6 +56,11 @@ test('the Summary of a session with next to no steps offers the correction', asy
   await app.celebrate();
   await app.tap('offer-correction');
   expect(app.screen.getByTestId('steps-input')).toHaveDisplayValue('12');
+
+  await app.happen(() => app.screen.getByTestId('steps-input').props.onChangeText('9,000'));
+  await app.tap('confirm');
+  const { announceForAccessibility } = require('react-native').AccessibilityInfo;
+  expect(announceForAccessibility).toHaveBeenLastCalledWith(expect.stringContaining('6,250'));
 });
 
 test('a health store that never answers holds up nothing, and is read on opening Stats', async () => {

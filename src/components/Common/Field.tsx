@@ -1,9 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { useColors } from '../../contexts/ThemeContext';
 import { fonts, radius, size } from '../../theme';
 import { Type, useFontSize } from './Type';
+import { Warning } from './Warning';
 
 interface Props<Values extends FieldValues, Parsed> extends TextInputProps {
   control: Control<Values, unknown, Parsed>;
@@ -18,10 +19,16 @@ interface Props<Values extends FieldValues, Parsed> extends TextInputProps {
 export function Field<Values extends FieldValues, Parsed>(
   props: Props<Values, Parsed>,
 ): ReactElement {
-  const { control, name, label, hint, onLeave, ...input } = props;
+  const { control, name, label, hint, onLeave, autoFocus, ...input } = props;
   const colors = useColors();
   const { field, fieldState } = useController({ control, name });
   const [isFocused, setFocused] = useState(false);
+  const element = useRef<TextInput>(null);
+  useImperativeHandle(field.ref, () => element.current);
+  useEffect(() => {
+    // With the input's own `autoFocus`, iOS ignores `selectTextOnFocus`.
+    if (autoFocus) element.current?.focus();
+  }, [autoFocus]);
   const error = fieldState.error?.message;
   const calmBorder = isFocused ? colors.accent : colors.outline;
   const look = {
@@ -34,7 +41,7 @@ export function Field<Values extends FieldValues, Parsed>(
     <View style={styles.field}>
       <Type variant="label">{label}</Type>
       <TextInput
-        ref={field.ref}
+        ref={element}
         value={field.value}
         onChangeText={field.onChange}
         onFocus={() => setFocused(true)}
@@ -52,11 +59,7 @@ export function Field<Values extends FieldValues, Parsed>(
         style={[styles.input, look]}
         {...input}
       />
-      {error !== undefined && (
-        <Type variant="caption" color="danger" role="alert">
-          {error}
-        </Type>
-      )}
+      {error !== undefined && <Warning text={error} />}
       {error === undefined && hint !== undefined && <Type variant="caption">{hint}</Type>}
     </View>
   );

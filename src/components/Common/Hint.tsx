@@ -2,22 +2,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
-import { Type } from './Type';
+import { Warning } from './Warning';
 
 interface Props {
   icon: IconName;
   text: string;
-  testID?: string;
 }
 
 /** One line about something that is not working as the user might expect. */
-export function Hint({ icon, text, testID }: Props): ReactElement {
+export function Hint({ icon, text }: Props): ReactElement {
   return (
-    <View role="alert" testID={testID} style={styles.hint}>
+    <View style={styles.hint}>
       <Icon name={icon} size={16} color="gold" />
-      <Type variant="caption" style={layout.shrink}>
-        {text}
-      </Type>
+      <Warning text={text} color="secondary" style={layout.shrink} />
     </View>
   );
 }

@@ -34,40 +34,43 @@ export function Sheet({ label, onClose, footer, children }: Props): ReactElement
   );
   return (
     <Overlay label={label} onClose={onClose}>
-      <Scrim onPress={onClose} />
-      <GestureHandlerRootView testID="sheet" style={[layout.column, styles.stage]}>
-        <BottomSheet
-          enablePanDownToClose
-          enableDynamicSizing={!footer}
-          snapPoints={footer ? FULL_HEIGHT : undefined}
-          topInset={insets.top + space.tight}
-          animationConfigs={SLIDE}
-          onClose={onClose}
-          handleComponent={null}
-          backgroundComponent={null}
-          // By default the whole sheet reads as one slider, which hides what is in it.
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          style={[styles.sheet, surface]}
-        >
-          <View style={styles.close}>
-            <RoundButton
-              icon="close"
-              label={t('common.close')}
-              testID="sheet-close"
-              onPress={onClose}
-            />
-          </View>
-          <BottomSheetScrollView>
-            <View style={screenStyles.content} tabIndex={0}>
-              {children}
+      {/* On Android a gesture root takes every touch, so the scrim goes inside it. */}
+      <GestureHandlerRootView style={layout.fill}>
+        <Scrim onPress={onClose} />
+        <View testID="sheet" style={[layout.column, styles.stage]}>
+          <BottomSheet
+            enablePanDownToClose
+            enableDynamicSizing={!footer}
+            snapPoints={footer ? FULL_HEIGHT : undefined}
+            topInset={insets.top + space.tight}
+            animationConfigs={SLIDE}
+            onClose={onClose}
+            handleComponent={null}
+            backgroundComponent={null}
+            // By default the whole sheet reads as one slider, which hides what is in it.
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            style={[styles.sheet, surface]}
+          >
+            <View style={styles.close}>
+              <RoundButton
+                icon="close"
+                label={t('common.close')}
+                testID="sheet-close"
+                onPress={onClose}
+              />
             </View>
-            {!isPinned && end}
-          </BottomSheetScrollView>
-          {isPinned && end}
-          <View style={[styles.grip, { backgroundColor: colors.outline }]} />
-        </BottomSheet>
+            <BottomSheetScrollView>
+              <View style={screenStyles.content} tabIndex={0}>
+                {children}
+              </View>
+              {!isPinned && end}
+            </BottomSheetScrollView>
+            {isPinned && end}
+            <View style={[styles.grip, { backgroundColor: colors.outline }]} />
+          </BottomSheet>
+        </View>
       </GestureHandlerRootView>
     </Overlay>
   );

@@ -11,6 +11,7 @@ import { useCardStyle } from '../Common/Card';
 import { Icon } from '../Common/Icon';
 import { Tappable } from '../Common/Tappable';
 import { Type } from '../Common/Type';
+import { Warning } from '../Common/Warning';
 
 interface DayProps {
   weekday: number;
@@ -67,11 +68,7 @@ export function WorkdayPicker(): ReactElement {
           />
         ))}
       </View>
-      {wasRefused && (
-        <Type variant="caption" color="danger" role="alert">
-          {t('forms.oneWorkday')}
-        </Type>
-      )}
+      {wasRefused && <Warning text={t('forms.oneWorkday')} />}
     </View>
   );
 }
