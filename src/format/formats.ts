@@ -26,7 +26,7 @@ export interface Formats {
   speedUnit: string;
   /** "45 min", "2 h 5 min" or "10 h". */
   duration(seconds: number): string;
-  time(at: number): string;
+  time(at: number, zone?: string): string;
   /** A stored "HH:mm" on the user's 12- or 24-hour clock. */
   timeOfDay(time: string): string;
   hour(hour: number): string;
@@ -70,7 +70,7 @@ export function createFormats(region: Region, units: Units): Formats {
       if (parts.hours === 0) return minutes;
       return parts.minutes === 0 || parts.hours >= 10 ? hours : `${hours} ${minutes}`;
     },
-    time: at => clock(wallClock({ at, zone: region.zone })),
+    time: (at, zone = region.zone) => clock(wallClock({ at, zone })),
     timeOfDay: time => clock(calendarDay(`${A_SUNDAY}T${time}`)),
     hour: hour => clock(calendarDay(A_SUNDAY).set({ hour }), 'h a'),
     date: (date, style) => calendarDay(date).toLocaleString(DATE_STYLES[style], { locale }),

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useTextScale } from '../contexts/TextScaleContext';
 
-const ROOMY_HEIGHT = 520;
+const ROOMY_HEIGHT = 340;
 
 /** Whether buttons can stay at the bottom and still leave the content enough of the screen. */
 export const usePinsFooter = (): boolean =>

@@ -2,7 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { isEqual } from 'es-toolkit';
 import { type Ref, useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { type Control, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
+import { showToast } from '../components/Common/Toasts';
 import { useActions } from '../contexts/StoreContext';
 import type { Settings } from '../storage/settingsSchemas';
 
@@ -22,12 +24,15 @@ export function useSettingsForm(
   values: Texts,
   ref?: Ref<SettingsForm>,
 ): SettingsForm & { control: Control<Texts, unknown, Partial<Settings>> } {
+  const { t } = useTranslation();
   const { updateSettings } = useActions();
   const { control, trigger, getValues } = useForm({ resolver: zodResolver(schema), values });
 
-  function applyIfSound(): void {
-    const { data } = schema.safeParse(getValues());
+  /** Returns what is wrong, if anything is. */
+  function applyIfSound(): string | undefined {
+    const { data, error } = schema.safeParse(getValues());
     if (data && !isEqual(data, schema.safeParse(values).data)) void updateSettings(data);
+    return error?.issues[0]?.message;
   }
 
   function commit(): Promise<boolean> {
@@ -35,7 +40,10 @@ export function useSettingsForm(
     return trigger();
   }
 
-  const onUnmount = useEffectEvent(applyIfSound);
+  const onUnmount = useEffectEvent(() => {
+    const detail = applyIfSound();
+    if (detail) showToast('warning', t('forms.notChanged'), { detail });
+  });
   useEffect(() => () => onUnmount(), []);
   useImperativeHandle(ref, () => ({ commit }));
   return { control, commit };

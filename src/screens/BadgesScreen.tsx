@@ -13,6 +13,7 @@ import { Tappable } from '../components/Common/Tappable';
 import { Type } from '../components/Common/Type';
 import { useAppState } from '../contexts/StoreContext';
 import { useTextScale } from '../contexts/TextScaleContext';
+import { useListPadding } from '../hooks/useListPadding';
 import { type Badge, BADGES } from '../rules/badges/catalog';
 import { unlockedBadges } from '../rules/badges/evaluate';
 import { size, space } from '../theme';
@@ -41,6 +42,7 @@ function Collection(): ReactElement {
 export function BadgesScreen(): ReactElement {
   const { t } = useTranslation();
   const card = useCardStyle();
+  const padding = useListPadding(space.gutter - HALF_GAP);
   const [opened, setOpened] = useState<Badge | null>(null);
   const fitting = Math.floor(useWindowDimensions().width / useTextScale() / TILE_WIDTH);
   const columns = Math.min(MOST_COLUMNS, Math.max(1, fitting));
@@ -64,16 +66,14 @@ export function BadgesScreen(): ReactElement {
 
   return (
     <ScreenFrame inTabs>
-      <View style={[layout.fill, layout.column]}>
-        <FlashList
-          data={rows}
-          renderItem={({ item }) => drawRow(item)}
-          drawDistance={size.listOverscan}
-          ListHeaderComponent={Collection}
-          contentContainerStyle={styles.grid}
-          testID="badge-grid"
-        />
-      </View>
+      <FlashList
+        data={rows}
+        renderItem={({ item }) => drawRow(item)}
+        drawDistance={size.listOverscan}
+        ListHeaderComponent={Collection}
+        contentContainerStyle={padding}
+        testID="badge-grid"
+      />
       {opened && (
         <Sheet label={t(`badges.titles.${opened.id}`)} onClose={() => setOpened(null)}>
           <View testID="badge-sheet" style={styles.sheet}>
@@ -86,7 +86,6 @@ export function BadgesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { padding: space.gutter - HALF_GAP },
   collection: { gap: 8, padding: HALF_GAP, paddingBottom: space.gap },
   row: { flexDirection: 'row' },
   tile: { flexGrow: 1, alignItems: 'center', gap: 6, padding: 8, paddingVertical: space.gap },

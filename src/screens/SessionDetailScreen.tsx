@@ -37,8 +37,8 @@ export function SessionDetailScreen({ route, navigation }: Props): ReactElement 
   }
 
   const times = {
-    from: formats.time(session.startedAt),
-    to: formats.time(session.endedAt),
+    from: formats.time(session.startedAt, session.zone),
+    to: formats.time(session.endedAt, session.zone),
     paused: clockText(session.pausedSec),
   };
   return (

@@ -15,6 +15,7 @@ import { StepsChart } from '../components/Stats/StepsChart';
 import { useActions } from '../contexts/StoreContext';
 import { useFormats } from '../hooks/useFormats';
 import { useHistory } from '../hooks/useHistory';
+import { useListPadding } from '../hooks/useListPadding';
 import { usePeriodSessions } from '../hooks/usePeriodSessions';
 import { useRecords, useToday } from '../hooks/useRecords';
 import {
@@ -50,6 +51,7 @@ function Overview({ period }: { period: Period }): ReactElement {
 export function StatsScreen(): ReactElement {
   const { t } = useTranslation();
   const { syncHealth } = useActions();
+  const padding = useListPadding(space.gutter);
   const [formats, today, { progress }] = [useFormats(), useToday(), useRecords()];
   const [unit, setUnit] = useState<PeriodUnit>('day');
   // Null follows today across midnight.
@@ -93,30 +95,27 @@ export function StatsScreen(): ReactElement {
 
   return (
     <ScreenFrame inTabs>
-      <View style={[layout.fill, layout.column]}>
-        <FlashList
-          data={sessions}
-          keyExtractor={session => session.id}
-          renderItem={({ item }) => (
-            <View style={styles.row}>
-              <SessionRow session={item} showsDate={unit !== 'day'} testID="session-row" />
-            </View>
-          )}
-          ListHeaderComponent={header}
-          ListFooterComponent={
-            sessions.length > 0 && load.status !== 'ready' ? <HistoryPending load={load} /> : null
-          }
-          drawDistance={size.listOverscan}
-          onEndReached={showMore}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={styles.list}
-        />
-      </View>
+      <FlashList
+        data={sessions}
+        keyExtractor={session => session.id}
+        renderItem={({ item }) => (
+          <View style={styles.row}>
+            <SessionRow session={item} showsDate={unit !== 'day'} testID="session-row" />
+          </View>
+        )}
+        ListHeaderComponent={header}
+        ListFooterComponent={
+          sessions.length > 0 && load.status !== 'ready' ? <HistoryPending load={load} /> : null
+        }
+        drawDistance={size.listOverscan}
+        onEndReached={showMore}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={padding}
+      />
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { padding: space.gutter },
   row: { paddingTop: space.gap },
 });

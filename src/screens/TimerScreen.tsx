@@ -45,7 +45,7 @@ export function TimerScreen(): ReactElement {
       <StepsToday compact={isShort} />
       {isRunning ? <SessionInProgress /> : <SessionChooser {...choice} />}
       {!pinsButton && button}
-      <TodaySessions />
+      <TodaySessions isRunning={isRunning} />
     </Screen>
   );
 }

@@ -16,6 +16,7 @@ const sessionBasics = z.object({
   ...plan.shape,
   isBreak: z.boolean(),
   startedAt: instant,
+  zone: zoneName,
   strideCm: intWithin(LIMITS.strideCm),
 });
 
@@ -34,7 +35,6 @@ const span = z.object({
 
 const openSession = sessionBasics.extend({
   state: z.enum(['running', 'paused']),
-  zone: zoneName,
   /** Earlier pauses, to the millisecond. */
   pausedSec: z.number().nonnegative(),
   pausedAt: instant.nullable(),
@@ -43,7 +43,8 @@ const openSession = sessionBasics.extend({
   spans: z.array(span),
   /** The sensor's running total by active second. */
   trail: z.array(z.object({ sec: count, steps: count })),
-  /** Belt speeds by active second. Empty unless the phone is on the desk. */
+  isOnDesk: z.boolean(),
+  /** Belt speeds by active second. They outlast the switch, in case it is turned on again. */
   belt: z.array(z.object({ fromSec: count, kmh: z.number().positive() })),
 });
 

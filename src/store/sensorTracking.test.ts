@@ -99,6 +99,8 @@ describe('phone on desk', () => {
     await app.do('updateSettings', { beltKmh: 6 });
     await app.sleep(1);
     expect(app.live).toMatchObject({ steps: 1200, stepsPerMin: 200, metresPerHour: 6000 });
+    for (const phoneOnDesk of [false, true]) await app.do('updateSettings', { phoneOnDesk });
+    expect(app.live.steps).toBe(1200);
   });
 
   test.each([

@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit';
-import { demoBackup, expect, test } from './support/app';
+import { demoBackup, expect, test, timeOf } from './support/app';
 
 test('Stats adds up a day, a month and a year, and lists a year’s sessions to the first', async ({
   app,
@@ -70,4 +70,17 @@ test('a badge shows its date once unlocked, and its rule and progress until then
     expect(seen.size).toBe(52);
   }).toPass({ intervals: [100] });
   expect([...seen]).toContainEqual(expect.stringContaining('Goal Reached2,400 / 10,000'));
+});
+
+test('a session walked in another zone keeps its local time', async ({ app }) => {
+  await app.onboard();
+  await app.restore(
+    await demoBackup({
+      days: 1,
+      sessionsPerDay: 1,
+      now: { at: timeOf('10:00'), zone: 'Asia/Tokyo' },
+    }),
+  );
+  await app.tap('tab-stats', 'stats-month');
+  await app.shows({ 'session-row': /6 Jan · 08:30/ });
 });

@@ -1,4 +1,4 @@
-import { demoBackup, expect, test } from './support/app';
+import { demoBackup, expect, test, timeOf } from './support/app';
 import { changesOverTime } from './support/pixels';
 
 test('pad mode keeps the screen awake, and fills 60% of any window with the clock', async ({
@@ -177,11 +177,27 @@ test('the tab shows the countdown, Space pauses, and zero chimes and notifies', 
   await expect(page).toHaveTitle(/^24:5\d/);
   await page.keyboard.press('Space');
   await app.says('Paused');
+  await app.tap('desk-switch', 'belt-up');
   await page.keyboard.press('Space');
   await app.says('Ends at');
+  await app.shows({ 'belt-speed': '3.1 km/h' });
   await page.evaluate(() => (document.hasFocus = () => false));
   await page.clock.fastForward('24:30');
   await page.clock.runFor(31_000);
   await expect.poll(() => page.evaluate(() => window.alerts)).toEqual(['chime', 'session-end']);
   await expect(page).toHaveTitle('Ambledoro');
+});
+
+test('the Summary counts up to the XP, which it states from the start', async ({ app, page }) => {
+  await app.onboard();
+  await page.clock.pauseAt(timeOf('11:00'));
+  await app.tap('start-session');
+  await app.runOut();
+  await app.shows({
+    'summary-xp': '+94 XP',
+    'xp-count-up': '+0 XP',
+    'summary-streak': /^A streak begins/,
+  });
+  await page.clock.resume();
+  await expect(app.el('xp-count-up')).toHaveCount(0);
 });

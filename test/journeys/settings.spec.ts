@@ -37,6 +37,14 @@ test('each setting takes effect at once, and lasts', async ({ app }) => {
   await app.shows({ 'summary-steps': '2,496', 'summary-distance': '1.55' });
 });
 
+test('leaving with a wrong value says that it was not applied, and why', async ({ app }) => {
+  await app.onboard();
+  await app.tap('tab-profile', 'open-settings');
+  await app.el('stride-input').fill('72.5');
+  await app.tap('back');
+  await app.shows({ toast: /not changed.*whole number/ });
+});
+
 test('the open tab reminds at 10:00 and 11:00, and not at 18:00', async ({ app, page }) => {
   await app.recordAlerts();
   await app.onboard({ at: '09:00' });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Modal } from 'react-native';
+import { BrowserBack } from './BrowserBack';
 import type { OverlayProps } from './Overlay';
 
 export { Fragment as OverlayHost } from 'react';
@@ -8,6 +9,7 @@ export { Fragment as OverlayHost } from 'react';
 export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>
+      <BrowserBack onBack={onClose} />
       {children}
     </Modal>
   );

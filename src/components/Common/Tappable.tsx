@@ -6,13 +6,13 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { expectSecondTap, isSecondTap } from './doubleTap';
+import { isSecondTap } from './doubleTap';
 import { spaceKeyProps } from './spaceKeyProps';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
   onPress?: () => unknown;
-  /** For a control that changes the screen: a double tap must not press what takes its place. */
+  /** For an action that is costly to repeat or to follow by mistake. */
   swallowsDoubleTap?: boolean;
 }
 
@@ -21,9 +21,7 @@ export function Tappable(props: TappableProps): ReactElement {
   const { style, onPress, swallowsDoubleTap, role = 'button', ...rest } = props;
 
   function press(event?: GestureResponderEvent): void {
-    if (isSecondTap(event)) return;
-    if (swallowsDoubleTap) expectSecondTap(event);
-    void onPress?.();
+    if (!isSecondTap(event, { name: rest.testID, once: swallowsDoubleTap })) void onPress?.();
   }
 
   return (

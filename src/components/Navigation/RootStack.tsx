@@ -12,6 +12,7 @@ import { ActiveSessionScreen } from '../../screens/ActiveSessionScreen';
 import { SummaryScreen } from '../../screens/SummaryScreen';
 import type { AppState } from '../../store/state';
 import { RewardQueue } from '../Celebration/RewardQueue';
+import { BrowserBack } from '../Common/BrowserBack';
 import { deferred } from '../Common/deferred';
 import { layout } from '../Common/layout';
 import { OverlayHost } from '../Common/Overlay';
@@ -66,6 +67,12 @@ export function RootStack(): ReactElement {
     >
       <OverlayHost>
         <Stack.Navigator
+          screenLayout={screen => (
+            <>
+              {screen.route.name !== 'Tabs' && <BrowserBack onBack={screen.navigation.goBack} />}
+              {screen.children}
+            </>
+          )}
           screenOptions={{
             headerShown: false,
             cardStyle: layout.fill,

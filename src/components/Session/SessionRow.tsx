@@ -32,7 +32,7 @@ export const SessionRow = memo(function SessionRow({
   const isCompleted = countsAsCompleted(session);
   const when = [
     showsDate && formats.date(session.date, 'dayAndMonth'),
-    formats.time(session.startedAt),
+    formats.time(session.startedAt, session.zone),
     !isCompleted && t('session.endedEarly'),
   ];
   const what = [

@@ -32,6 +32,7 @@ function ResetQuestion({ onClose }: { onClose(): void }): ReactElement {
         autoCapitalize="characters"
         autoFocus
         testID="reset-input"
+        onSubmitEditing={() => void reset()}
       />
     </Dialog>
   );

@@ -41,6 +41,7 @@ export function StreakMoment({ ignites }: { ignites: boolean }): ReactElement | 
   if (days === 0) return null;
 
   const isLit = todayCounts && hasCaught;
+  const shown = hasCaught ? days : days - 1;
   const milestone = nextMilestone(days);
   const whenCounted = milestone
     ? t('streak.moment.toMilestone', { count: milestone - days, milestone })
@@ -54,7 +55,9 @@ export function StreakMoment({ ignites }: { ignites: boolean }): ReactElement | 
       {isLit && <Glow color="warmGlow" x={0} reach={95} />}
       <Flame tier={tierOf(days)} lit={isLit} size={54} visible={isFocused} testID="summary-flame" />
       <View style={layout.fill}>
-        <RollingText text={t('streak.title', { days: number(hasCaught ? days : days - 1) })} />
+        <RollingText
+          text={shown > 0 ? t('streak.title', { days: number(shown) }) : t('streak.moment.begins')}
+        />
         <Type variant="caption">{todayCounts ? whenCounted : t('streak.moment.open')}</Type>
       </View>
     </Card>

@@ -26,16 +26,28 @@ export function XpHeadline({
   const shown = useCountUp(countsUp ? 0 : gained, gained);
   const textOf = (xp: number): string => t('common.xpGain', { xp: number(xp) });
   const size = sizeToFit(textOf(gained), useWindowDimensions().width - 3 * space.gutter, LARGEST);
+  const figure = { variant: 'figure', size, color: 'accent', centred: true } as const;
   return (
     <View style={styles.headline}>
       <Type variant="label" role="heading" testID="summary-outcome" centred>
         {sessionOutcome(session)}
       </Type>
-      <Type variant="figure" size={size} color="accent" testID="summary-xp" centred>
-        {textOf(shown)}
-      </Type>
+      {/* A screen reader gets the true figure at once, and never the count on its way there. */}
+      <View>
+        <Type {...figure} testID="summary-xp" style={shown !== gained && styles.unseen}>
+          {textOf(gained)}
+        </Type>
+        {shown !== gained && (
+          <Type {...figure} aria-hidden testID="xp-count-up" style={StyleSheet.absoluteFill}>
+            {textOf(shown)}
+          </Type>
+        )}
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ headline: { paddingTop: space.gap, paddingBottom: 4 } });
+const styles = StyleSheet.create({
+  headline: { paddingTop: space.gap, paddingBottom: 4 },
+  unseen: { color: 'transparent' },
+});

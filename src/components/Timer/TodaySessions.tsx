@@ -10,7 +10,7 @@ import { EmptyState } from '../Common/EmptyState';
 import { Type } from '../Common/Type';
 import { SessionRow } from '../Session/SessionRow';
 
-export function TodaySessions(): ReactElement {
+export function TodaySessions({ isRunning }: { isRunning: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const { number } = useFormats();
   const [data, today, streak] = [useRecords(), useToday(), useStreak()];
@@ -21,6 +21,7 @@ export function TodaySessions(): ReactElement {
       : null;
 
   if (sessions.length === 0) {
+    if (isRunning) return null;
     return <EmptyState title={t('timer.noSessions')} message={nudge ?? t('timer.startOne')} />;
   }
   return (

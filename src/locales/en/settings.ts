@@ -57,6 +57,7 @@ export const settings = {
 } as const;
 
 export const forms = {
+  notChanged: 'That setting was not changed',
   wholeNumber: 'Type a whole number, with no decimals or letters.',
   dailyStepGoal: 'Choose a goal from {{min}} to {{max}} steps.',
   strideCm: 'Choose a stride from {{min}} to {{max}} cm.',

@@ -31,6 +31,7 @@ export const streak = {
     legend: 'A dashed ring is a day off.',
   },
   moment: {
+    begins: 'A streak begins',
     toMilestone_one: 'Today counts. One more day to {{milestone}}.',
     toMilestone_other: 'Today counts. {{count}} more days to {{milestone}}.',
     counted: 'Today counts.',

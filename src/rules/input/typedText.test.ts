@@ -54,5 +54,7 @@ test.each([
 });
 
 test('a name is as long as a person would say', () => {
-  expect(['👨‍👩‍👧‍👦', 'e\u0301', '🇳🇴', ' a  b ', '\u200b '].map(nameLength)).toEqual([1, 1, 1, 3, 0]);
+  expect(['👨‍👩‍👧‍👦', 'e\u0301', '🇳🇴', ' a  b ', '\u200b ', '\u200d\u2060'].map(nameLength)).toEqual([
+    1, 1, 1, 3, 0, 0,
+  ]);
 });

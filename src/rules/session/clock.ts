@@ -21,6 +21,7 @@ export function openSession(
     seenAt: now.at,
     spans: [spanFrom(now.at)],
     trail: [],
+    isOnDesk: false,
     belt: [],
   };
 }

@@ -28,7 +28,7 @@ export const isKept = (session: Session): boolean => session.state !== 'discarde
 export function finish(open: OpenSession, endedAt: number, stepSource: StepSourceName): Session {
   const seconds = activeSec(open, endedAt);
   return tallied({
-    ...pick(open, ['id', 'date', 'type', 'plannedMin', 'isBreak', 'startedAt', 'strideCm']),
+    ...pick(open, ['id', 'date', 'type', 'plannedMin', 'isBreak', 'startedAt', 'zone', 'strideCm']),
     state: seconds >= limitSec(open) ? 'completed' : 'ended',
     endedAt,
     activeSec: seconds,

@@ -49,7 +49,7 @@ export function liveFigures(session: OpenSession, at: number): LiveFigures {
     secToBonus: Math.max(0, completionSec(session) - sec),
     steps,
     stepsOrigin,
-    distanceM: metresOf(steps, session.strideCm),
+    distanceM: Math.round(metresOf(steps, session.strideCm)),
     stepsPerMin: Math.round(pace),
     metresPerHour: metresOf(pace * 60, session.strideCm),
     xp: xpLines({ plannedMin: session.plannedMin, activeSec: sec }, steps).total,

@@ -6,8 +6,11 @@ import { LIMITS } from '../settings/limits';
 import { METRES_PER, metresOf } from './distance';
 
 /** The steps, not rounded, that the belt's speeds add up to by an active second. */
-export function beltStepsAt({ belt, strideCm }: OpenSession, sec: number): number | undefined {
-  if (belt.length === 0) return undefined;
+export function beltStepsAt(
+  { isOnDesk, belt, strideCm }: OpenSession,
+  sec: number,
+): number | undefined {
+  if (!isOnDesk) return undefined;
   const metres = sumBy(belt, ({ fromSec, kmh }, index) => {
     const toSec = Math.min(sec, belt[index + 1]?.fromSec ?? sec);
     return (kmh * METRES_PER.km * Math.max(0, toSec - fromSec)) / 3600;
@@ -18,12 +21,13 @@ export function beltStepsAt({ belt, strideCm }: OpenSession, sec: number): numbe
 
 /** Turning the switch on covers the session so far. A new speed applies from now. */
 export function followBelt(session: OpenSession, settings: Settings, at: number): OpenSession {
-  const kmh = settings.walkingPadMode && settings.phoneOnDesk ? settings.beltKmh : undefined;
-  if (kmh === session.belt.at(-1)?.kmh) return session;
-  if (kmh === undefined) return { ...session, belt: [] };
+  const [isOnDesk, kmh] = [settings.walkingPadMode && settings.phoneOnDesk, settings.beltKmh];
+  if (!isOnDesk || kmh === session.belt.at(-1)?.kmh) {
+    return isOnDesk === session.isOnDesk ? session : { ...session, isOnDesk };
+  }
   const fromSec = session.belt.length === 0 ? 0 : activeSec(session, at);
   const earlier = session.belt.filter(speed => speed.fromSec < fromSec);
-  return { ...session, belt: [...earlier, { fromSec, kmh }] };
+  return { ...session, isOnDesk, belt: [...earlier, { fromSec, kmh }] };
 }
 
 /** The speed one tenth up or down, in the units that the user sees. */
