@@ -17,7 +17,7 @@ test('the browser’s Back closes one thing at a time, and leaves only from the 
   await expect(app.el('sheet-flame')).toBeVisible();
   await back();
   await expect(app.el('sheet-flame')).toHaveCount(0);
-  await back();
+  await page.evaluate(() => void setTimeout(() => history.back(), 100));
   await expect(page).toHaveURL('about:blank');
 });
 
@@ -25,23 +25,15 @@ test.describe('on a touch screen', () => {
   test.use({ hasTouch: true });
 
   test('a double tap never presses what the first tap opened', async ({ app, page }) => {
-    const devTools = await page.context().newCDPSession(page);
+    // The taps' times are set, so that they are as close together on a slow machine.
+    const stampEvents = value =>
+      void Object.defineProperty(Event.prototype, 'timeStamp', { value, configurable: true });
+    let time = 1e9;
     async function doubleTap(id, opens) {
-      await app.el(id).hover();
       const { x, y, width, height } = await app.el(id).boundingBox();
-      const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
-      // Stamped, so that the two are as close on a slow machine.
-      for (const timestamp of [0, 0.15].map(delay => Date.now() / 1000 + delay)) {
-        await devTools.send('Input.dispatchTouchEvent', {
-          type: 'touchStart',
-          touchPoints,
-          timestamp,
-        });
-        await devTools.send('Input.dispatchTouchEvent', {
-          type: 'touchEnd',
-          touchPoints: [],
-          timestamp,
-        });
+      for (const gap of [1000, 150]) {
+        await page.evaluate(stampEvents, (time += gap));
+        await page.touchscreen.tap(x + width / 2, y + height / 2);
         await app.el(opens).hover();
       }
     }

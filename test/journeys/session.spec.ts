@@ -38,7 +38,7 @@ test('with pad mode off, it shows the ring and offers no break', async ({ app })
   await app.shows({
     'session-clock': '08:42',
     'session-steps': '1,564',
-    'session-distance': '1.09',
+    'session-distance': '1.10',
     'session-pace': '96',
     'session-xp': '47 XP so far',
     'session-bonus': '+20 bonus in 3:42',

@@ -6,7 +6,7 @@ import { outsideXp, XP } from '../experience/xp';
 import { isKept } from '../session/finished';
 import { countsAsCompleted } from '../session/plans';
 import { isEstimated } from '../steps/chooseSteps';
-import { metresOf } from '../steps/distance';
+import { wholeMetres } from '../steps/distance';
 import { stepsBySlice } from '../steps/slices';
 
 interface Walk {
@@ -70,7 +70,7 @@ export function settleDay(
   return {
     ...day,
     steps,
-    distanceM: Math.round(sumBy(walks, walk => metresOf(walk.steps, walk.strideCm))),
+    distanceM: wholeMetres(walks),
     goal,
     goalMet,
     goalSessionId: goalMet ? crossedBy : null,

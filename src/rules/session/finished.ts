@@ -3,7 +3,7 @@ import type { OpenSession, Session, Slice } from '../../storage/sessionSchemas';
 import type { StepSourceName } from '../../storage/settingsSchemas';
 import { xpLines } from '../experience/xp';
 import { chooseSteps } from '../steps/chooseSteps';
-import { metresOf } from '../steps/distance';
+import { wholeMetres } from '../steps/distance';
 import { countsOf, slicesOf } from '../steps/slices';
 import { activeSec, pause, pausedSecUntil } from './clock';
 import { limitSec } from './plans';
@@ -16,7 +16,7 @@ type Untallied = Omit<Session, keyof Tally | 'distanceM' | 'xpAwarded'>;
 const withSteps = (session: Untallied, tally: Tally): Session => ({
   ...session,
   ...tally,
-  distanceM: Math.round(metresOf(tally.steps, session.strideCm)),
+  distanceM: wholeMetres([{ steps: tally.steps, strideCm: session.strideCm }]),
   xpAwarded: xpLines(session, tally.steps).total,
 });
 

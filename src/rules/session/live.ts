@@ -2,7 +2,7 @@ import type { OpenSession, StepsOrigin } from '../../storage/sessionSchemas';
 import { xpLines } from '../experience/xp';
 import { beltStepsAt } from '../steps/belt';
 import { chooseSteps, estimatedSteps, isUnderWalkingRate } from '../steps/chooseSteps';
-import { metresOf } from '../steps/distance';
+import { metresOf, wholeMetres } from '../steps/distance';
 import { sensorStepsAt, sensorStepsInLast } from '../steps/sensor';
 import { activeSec } from './clock';
 import { completionSec, limitSec } from './plans';
@@ -49,7 +49,7 @@ export function liveFigures(session: OpenSession, at: number): LiveFigures {
     secToBonus: Math.max(0, completionSec(session) - sec),
     steps,
     stepsOrigin,
-    distanceM: Math.round(metresOf(steps, session.strideCm)),
+    distanceM: wholeMetres([{ steps, strideCm: session.strideCm }]),
     stepsPerMin: Math.round(pace),
     metresPerHour: metresOf(pace * 60, session.strideCm),
     xp: xpLines({ plannedMin: session.plannedMin, activeSec: sec }, steps).total,
