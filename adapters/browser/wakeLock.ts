@@ -1,8 +1,9 @@
 import { noop } from 'es-toolkit';
+import { oneAtATime } from '../../src/async/oneAtATime';
 
 let isWanted = false;
 let lock: WakeLockSentinel | undefined;
-let lastChange = Promise.resolve();
+const inTurn = oneAtATime();
 
 async function takeOrRelease(): Promise<void> {
   if (!isWanted) await lock?.release();
@@ -14,8 +15,7 @@ async function takeOrRelease(): Promise<void> {
  * battery saver or an older browser refuses the lock, and the screen then dims as usual.
  */
 function queueChange(): Promise<void> {
-  lastChange = lastChange.then(takeOrRelease).catch(noop);
-  return lastChange;
+  return inTurn(takeOrRelease).catch(noop);
 }
 
 export function keepScreenAwake(awake: boolean): Promise<void> {

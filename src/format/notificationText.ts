@@ -1,5 +1,6 @@
 import { i18n } from '../locales/i18n';
 import type { Reminder } from '../rules/reminders/upcomingReminders';
+import { clockSec } from '../rules/session/plans';
 import { SECOND_MS } from '../rules/time/calendar';
 import type { SessionAlert } from '../services/SessionAlerts';
 import { clockText } from './clockText';
@@ -15,11 +16,10 @@ function valuesOf({ type, plannedMin, activeMs }: SessionAlert): {
   clock: string;
 } {
   const activeSec = Math.floor(activeMs / SECOND_MS);
-  const shownSec = plannedMin === null ? activeSec : Math.max(0, plannedMin * 60 - activeSec);
   return {
     type: i18n.t(`common.types.${type}`),
     minutes: String(plannedMin),
-    clock: clockText(shownSec),
+    clock: clockText(clockSec({ plannedMin, activeSec })),
   };
 }
 

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { chunk } from 'es-toolkit';
+import { chunk, clamp } from 'es-toolkit';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -45,7 +45,7 @@ export function BadgesScreen(): ReactElement {
   const padding = useListPadding(space.gutter - HALF_GAP);
   const [opened, setOpened] = useState<Badge | null>(null);
   const fitting = Math.floor(useWindowDimensions().width / useTextScale() / TILE_WIDTH);
-  const columns = Math.min(MOST_COLUMNS, Math.max(1, fitting));
+  const columns = clamp(fitting, 1, MOST_COLUMNS);
   const rows = useMemo(() => chunk(BADGES, columns), [columns]);
 
   const drawRow = (badges: Badge[]): ReactElement => (

@@ -1,5 +1,6 @@
-import { limitAsync, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit';
 import { AppState } from 'react-native';
+import { oneAtATime } from '../../../src/async/oneAtATime';
 import { SECOND_MS } from '../../../src/rules/time/calendar';
 import type { SessionAlert, SessionAlerts } from '../../../src/services/SessionAlerts';
 import { chimeAndBuzz } from './chime';
@@ -19,7 +20,7 @@ interface AwaitedEnd {
   isTakenOver: boolean;
 }
 
-const inOrder = limitAsync((task: () => Promise<void>) => task(), 1);
+const inOrder = oneAtATime();
 let awaited: AwaitedEnd | null = null;
 let stopWatching = noop;
 

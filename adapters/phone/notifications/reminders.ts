@@ -1,4 +1,5 @@
-import { difference, intersection, limitAsync } from 'es-toolkit';
+import { difference, intersection } from 'es-toolkit';
+import { oneAtATime } from '../../../src/async/oneAtATime';
 import { reminderText } from '../../../src/format/notificationText';
 import type { PlannedReminder } from '../../../src/rules/reminders/reminderPlans';
 import { LIMITS } from '../../../src/rules/settings/limits';
@@ -14,7 +15,7 @@ const ID_PREFIX = 'reminder-';
 /** Gone before the next one arrives, so that they never pile up. */
 const SHOWN_FOR_MS = LIMITS.reminderIntervalMin.min * MINUTE_MS;
 
-const inOrder = limitAsync((task: () => Promise<void>) => task(), 1);
+const inOrder = oneAtATime();
 let newestSettings: ReminderSettings | null = null;
 
 /** A force stop wipes Android's alarms but not Notifee's list, so that list alone is no proof. */

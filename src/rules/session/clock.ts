@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import type { OpenSession, SessionPlan, Span } from '../../storage/sessionSchemas';
 import { dateOf, HOUR_MS, type Moment, SECOND_MS } from '../time/calendar';
 import { limitSec } from './plans';
@@ -32,7 +33,7 @@ const unpausedStart = (session: OpenSession): number =>
 
 export function activeMs(session: OpenSession, at: number): number {
   const elapsed = (session.pausedAt ?? at) - unpausedStart(session);
-  return Math.max(0, Math.min(elapsed, limitSec(session) * SECOND_MS));
+  return clamp(elapsed, 0, limitSec(session) * SECOND_MS);
 }
 
 export const activeSec = (session: OpenSession, at: number): number =>

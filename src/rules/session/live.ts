@@ -5,13 +5,12 @@ import { chooseSteps, estimatedSteps, isUnderWalkingRate } from '../steps/choose
 import { metresOf, wholeMetres } from '../steps/distance';
 import { sensorStepsAt, sensorStepsInLast } from '../steps/sensor';
 import { activeSec } from './clock';
-import { completionSec, limitSec } from './plans';
+import { clockSec, completionSec, limitSec } from './plans';
 
 const PACE_WINDOW_SEC = 30;
 
 /** What the session screen shows at one instant. */
 export interface LiveFigures {
-  /** Time left, or time spent for End of day. */
   clockSec: number;
   fraction: number;
   secToBonus: number;
@@ -37,6 +36,7 @@ function stepsPerMinute(session: OpenSession, origin: StepsOrigin, sec: number):
 
 export function liveFigures(session: OpenSession, at: number): LiveFigures {
   const sec = activeSec(session, at);
+  const effort = { plannedMin: session.plannedMin, activeSec: sec };
   const { steps, stepsOrigin } = chooseSteps(
     { sensor: sensorStepsAt(session, sec), desk: beltStepsAt(session, sec) },
     sec,
@@ -44,7 +44,7 @@ export function liveFigures(session: OpenSession, at: number): LiveFigures {
   const pace = stepsPerMinute(session, stepsOrigin, sec);
   const lastMinute = sensorStepsInLast(session, 60);
   return {
-    clockSec: session.plannedMin === null ? sec : limitSec(session) - sec,
+    clockSec: clockSec(effort),
     fraction: sec / limitSec(session),
     secToBonus: Math.max(0, completionSec(session) - sec),
     steps,
@@ -52,7 +52,7 @@ export function liveFigures(session: OpenSession, at: number): LiveFigures {
     distanceM: wholeMetres([{ steps, strideCm: session.strideCm }]),
     stepsPerMin: Math.round(pace),
     metresPerHour: metresOf(pace * 60, session.strideCm),
-    xp: xpLines({ plannedMin: session.plannedMin, activeSec: sec }, steps).total,
+    xp: xpLines(effort, steps).total,
     sensorIsStill: lastMinute !== undefined && isUnderWalkingRate(lastMinute, 60),
   };
 }

@@ -24,6 +24,10 @@ export const clampDuration = (minutes: number): number =>
 export const limitSec = ({ plannedMin }: Planned): number =>
   plannedMin === null ? OPEN_ENDED_CAP_SEC : plannedMin * 60;
 
+/** What the clock shows: time left, or time spent for End of day. */
+export const clockSec = (effort: Effort): number =>
+  effort.plannedMin === null ? effort.activeSec : Math.max(0, limitSec(effort) - effort.activeSec);
+
 /** The active time from which a session counts as completed. */
 export const completionSec = ({ plannedMin }: Planned): number =>
   plannedMin === null ? OPEN_ENDED_COMPLETION_SEC : (plannedMin * 60 * COMPLETION_PERCENT) / 100;

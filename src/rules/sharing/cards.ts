@@ -7,7 +7,7 @@ import { unlockedBadges } from '../badges/evaluate';
 import { dayOf, findSession, keptSessions } from '../history/lookup';
 import { historyAround, historyBetween, totalsBetween } from '../history/periods';
 import { countedRuns, isCounted } from '../streak/runs';
-import { streakAsOf, streakOf } from '../streak/streak';
+import { type Chain, streakAsOf, streakOf } from '../streak/streak';
 import { addDays, dateOfDay, datesBetween, dayNumber } from '../time/calendar';
 
 export interface WeekDay {
@@ -52,14 +52,12 @@ export type CardKind = keyof CardFacts;
 
 const weekUpTo = (today: string): [string, string] => [addDays(today, -6), today];
 
-function streakDates(data: AppData, today: string): [string, string] {
-  const { chain } = streakOf(data, today);
-  return chain ? [dateOfDay(chain.first), dateOfDay(chain.last)] : weekUpTo(today);
-}
+const datesOf = ({ first, last }: Chain): [string, string] => [dateOfDay(first), dateOfDay(last)];
 
 /** The history that `cardFacts` reads. */
 export function historyForCards(data: AppData, today: string, ref?: SessionRef): HistoryRequest {
-  const streak = historyBetween(...streakDates(data, today));
+  const { chain } = streakOf(data, today);
+  const streak = historyBetween(...(chain ? datesOf(chain) : weekUpTo(today)));
   const others = [historyBetween(...weekUpTo(today)), historyAround(ref?.date ?? today)];
   return { ...streak, months: [streak, ...others].flatMap(request => request.months) };
 }
@@ -73,6 +71,7 @@ export function cardFacts(data: AppData, today: string, ref?: SessionRef): CardF
     steps: dayOf(data, date).steps,
     counted: isCounted(runs, dayNumber(date)),
   }));
+  const weekTotals = totalsBetween(data, ...weekUpTo(today));
   const session = ref ? findSession(data, ref) : keptSessions(data, today)[0];
   return {
     session: session
@@ -87,13 +86,13 @@ export function cardFacts(data: AppData, today: string, ref?: SessionRef): CardF
       totalXp: data.progress.totalXp,
       streakDays: days,
       week,
-      weekTotals: totalsBetween(data, ...weekUpTo(today)),
+      weekTotals,
       badgesUnlocked: unlockedBadges(data.awards).length,
     },
     streak: {
       days,
       week,
-      totals: totalsBetween(data, ...streakDates(data, today)),
+      totals: chain ? totalsBetween(data, ...datesOf(chain)) : weekTotals,
       spansDaysOff: chain !== null && chain.last - chain.first >= days,
     },
   };
