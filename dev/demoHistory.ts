@@ -19,8 +19,8 @@ import {
 } from '../src/rules/time/calendar';
 import { Archive } from '../src/storage/Archive';
 import { writeBackup } from '../src/storage/backup';
-import type { AppData } from '../src/storage/records';
-import type { Session } from '../src/storage/sessionSchemas';
+import type { AppData } from '../src/model/records';
+import type { Session } from '../src/model/session';
 import { createMemoryStorage } from '../test/standIns/memoryStorage';
 
 export interface DemoOptions {

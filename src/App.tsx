@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { GestureRoot } from './components/Common/GestureRoot';
-import { Toasts } from './components/Common/Toasts';
+import { GestureRoot } from './components/Overlays/GestureRoot';
+import { Toasts } from './components/Feedback/Toasts';
 import { PhaseSwitch } from './components/Navigation/PhaseSwitch';
 import { Appearance } from './contexts/Appearance';
 import { ServicesContext } from './contexts/ServicesContext';

@@ -1,4 +1,4 @@
-import type { Units } from '../../src/storage/settingsSchemas';
+import type { Units } from '../../src/model/settings';
 
 const LANGUAGE_SCRIPT_REGION = /^[a-z]{2,3}(-[a-z]{4})?(-([a-z]{2}|\d{3}))?\b/i;
 

@@ -4,7 +4,7 @@ import { i18n } from '../locales/i18n';
 import { METRES_PER } from '../rules/steps/distance';
 import { addDays, calendarDay, wallClock } from '../rules/time/calendar';
 import type { Region } from '../services/Device';
-import type { Units } from '../storage/settingsSchemas';
+import type { Units } from '../model/settings';
 
 const A_SUNDAY = '2023-01-01';
 

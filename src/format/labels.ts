@@ -1,8 +1,8 @@
 import { i18n } from '../locales/i18n';
 import { countsAsCompleted } from '../rules/session/plans';
 import { isEstimated } from '../rules/steps/chooseSteps';
-import type { Totals } from '../storage/historySchemas';
-import type { Session, StepsOrigin } from '../storage/sessionSchemas';
+import type { Totals } from '../model/history';
+import type { Session, StepsOrigin } from '../model/session';
 
 export const levelTitle = (level: number): string =>
   i18n.t('level.titles', { returnObjects: true })[level - 1] ?? '';

@@ -5,9 +5,9 @@ import { i18n } from '../locales/i18n';
 import { nameLength, tidyName } from '../rules/input/displayName';
 import { parseTimeOfDay, parseWholeNumber } from '../rules/input/typedText';
 import { correctionLimit } from '../rules/session/finished';
-import { LIMITS, type Range } from '../rules/settings/limits';
-import type { Session } from '../storage/sessionSchemas';
-import type { Settings } from '../storage/settingsSchemas';
+import { LIMITS, type Range } from '../model/limits';
+import type { Session } from '../model/session';
+import type { Settings } from '../model/settings';
 
 /** A form whose fields are all typed as text. */
 export type TextForm<Parsed> = z.ZodType<Parsed, Record<keyof Parsed, string>>;

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useActions, useAppState } from '../contexts/StoreContext';
-import type { HistoryRequest } from '../storage/records';
+import type { HistoryRequest } from '../model/records';
 
 export interface HistoryLoad {
   status: 'loading' | 'ready' | 'failed';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { keptSessions } from '../rules/history/lookup';
 import { monthsOfYear, type Period, totalsOfMonth } from '../rules/history/periods';
 import { monthOf } from '../rules/time/calendar';
-import type { Session } from '../storage/sessionSchemas';
+import type { Session } from '../model/session';
 import { type HistoryLoad, useHistory } from './useHistory';
 import { useRecords } from './useRecords';
 

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
-import { usePlatform } from '../contexts/ServicesContext';
+import { usePlatformServices } from '../contexts/ServicesContext';
 import { useAppState } from '../contexts/StoreContext';
 
 /** The saved photo as base64: undefined while it loads, null with no photo or a lost file. */
 export function usePhoto(): string | null | undefined {
-  const { photoFiles } = usePlatform();
+  const { photoFiles } = usePlatformServices();
   const path = useAppState(state => state.data.profile.avatarUri);
   const [loaded, setLoaded] = useState<{ path: string; photo: string | null }>();
 

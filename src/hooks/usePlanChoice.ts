@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useAppState } from '../contexts/StoreContext';
 import { clampDuration } from '../rules/session/plans';
-import type { SessionPlan, SessionType } from '../storage/sessionSchemas';
+import type { SessionPlan, SessionType } from '../model/session';
 import { useSetting } from './useRecords';
 
 export interface PlanChoice {

@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import { shallow } from 'zustand/shallow';
 import { useAppState } from '../contexts/StoreContext';
-import type { AppData } from '../storage/records';
-import type { Settings } from '../storage/settingsSchemas';
+import type { AppData } from '../model/records';
+import type { Settings } from '../model/settings';
 
 const settledPart = (data: AppData): object => ({
   ...data,

@@ -4,9 +4,9 @@ import { type Ref, useEffect, useEffectEvent, useImperativeHandle } from 'react'
 import { type Control, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
-import { showToast } from '../components/Common/Toasts';
+import { showToast } from '../components/Feedback/Toasts';
 import { useActions } from '../contexts/StoreContext';
-import type { Settings } from '../storage/settingsSchemas';
+import type { Settings } from '../model/settings';
 
 type Texts = Record<string, string>;
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScreenFrame } from '../components/Common/Screen';
+import { ScreenFrame } from '../components/Layout/Screen';
 import { PadLayout } from '../components/Session/PadLayout';
 import { RingLayout } from '../components/Session/RingLayout';
 import { useHasOpenSession } from '../hooks/useLive';

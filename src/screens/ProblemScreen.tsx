@@ -2,11 +2,11 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Tomato } from '../components/Art/Tomato';
-import { Button } from '../components/Common/Button';
-import { layout } from '../components/Common/layout';
-import { Screen, screenStyles } from '../components/Common/Screen';
-import { Type } from '../components/Common/Type';
-import { usePlatform } from '../contexts/ServicesContext';
+import { Button } from '../components/Controls/Button';
+import { layout } from '../components/Layout/layout';
+import { Screen, screenStyles } from '../components/Layout/Screen';
+import { Type } from '../components/Text/Type';
+import { usePlatformServices } from '../contexts/ServicesContext';
 
 type Props =
   { problem: 'crashed' | 'unreadable' | 'closed'; onAction(): unknown } | { problem: 'newer' };
@@ -14,7 +14,7 @@ type Props =
 /** Takes the whole app's place when it cannot go on. */
 export function ProblemScreen(props: Props): ReactElement {
   const { t } = useTranslation();
-  const { device } = usePlatform();
+  const { device } = usePlatformServices();
   // A crash in the very first screen comes before anything else has lifted the splash.
   useEffect(() => void device.hideSplash(), [device]);
   return (

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, RoundButton } from '../components/Common/Button';
-import { layout } from '../components/Common/layout';
-import { Screen, ScreenTitle } from '../components/Common/Screen';
-import { Type } from '../components/Common/Type';
+import { Button, RoundButton } from '../components/Controls/Button';
+import { layout } from '../components/Layout/layout';
+import { Screen, ScreenTitle } from '../components/Layout/Screen';
+import { Type } from '../components/Text/Type';
 import { LevelProgress } from '../components/Level/LevelProgress';
 import { ProfileForm } from '../components/Profile/ProfileForm';
 import { PeriodTotals } from '../components/Stats/PeriodTotals';

@@ -1,11 +1,11 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHeader } from '../components/Common/BackHeader';
-import { Button } from '../components/Common/Button';
-import { Dialog } from '../components/Common/Dialog';
-import { Screen, ScreenFrame } from '../components/Common/Screen';
-import { Type } from '../components/Common/Type';
+import { BackHeader } from '../components/Navigation/BackHeader';
+import { Button } from '../components/Controls/Button';
+import { Dialog } from '../components/Overlays/Dialog';
+import { Screen, ScreenFrame } from '../components/Layout/Screen';
+import { Type } from '../components/Text/Type';
 import type { StackRoutes } from '../components/Navigation/routes';
 import { SessionResult } from '../components/Summary/SessionResult';
 import { ShareSessionButton } from '../components/Summary/ShareSessionButton';

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHeader } from '../components/Common/BackHeader';
-import { Card } from '../components/Common/Card';
-import { Screen } from '../components/Common/Screen';
-import { Segments } from '../components/Common/Segments';
-import { Type } from '../components/Common/Type';
+import { BackHeader } from '../components/Navigation/BackHeader';
+import { Card } from '../components/Layout/Card';
+import { Screen } from '../components/Layout/Screen';
+import { Segments } from '../components/Controls/Segments';
+import { Type } from '../components/Text/Type';
 import { BackupRows } from '../components/Settings/BackupRows';
 import { DurationSettings } from '../components/Settings/DurationSettings';
 import { NumberSettingField } from '../components/Settings/NumberSettingField';

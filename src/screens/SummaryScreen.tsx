@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
-import { Card } from '../components/Common/Card';
-import { Screen, ScreenFrame } from '../components/Common/Screen';
+import { Card } from '../components/Layout/Card';
+import { Screen, ScreenFrame } from '../components/Layout/Screen';
 import { LevelProgress } from '../components/Level/LevelProgress';
 import { DaysOffSwitch } from '../components/Streak/DaysOffSwitch';
 import { StreakMoment } from '../components/Streak/StreakMoment';

@@ -1,4 +1,4 @@
-import type { Units } from '../storage/settingsSchemas';
+import type { Units } from '../model/settings';
 
 export interface Region {
   /** An IANA name, such as "Europe/Oslo". */

@@ -1,5 +1,5 @@
 import type { Moment, TimeWindow } from '../rules/time/calendar';
-import type { Settings } from '../storage/settingsSchemas';
+import type { Settings } from '../model/settings';
 
 export type NotificationPermission = 'granted' | 'denied' | 'unasked';
 

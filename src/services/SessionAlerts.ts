@@ -1,4 +1,4 @@
-import type { SessionType } from '../storage/sessionSchemas';
+import type { SessionType } from '../model/session';
 
 export interface SessionAlert {
   type: SessionType;

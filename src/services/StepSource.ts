@@ -1,4 +1,4 @@
-import type { CounterTally } from '../storage/sessionSchemas';
+import type { CounterTally } from '../model/session';
 
 /** "failed" is a passing fault, such as a locked phone or a rate limit, and is tried again. */
 export type StepFault = 'unavailable' | 'denied' | 'failed';

@@ -2,20 +2,12 @@ import { attempt, mapValues } from 'es-toolkit';
 import * as z from 'zod';
 import { inBatches, type OnProgress } from '../async/inBatches';
 import { nameLength, tidyName } from '../rules/input/displayName';
-import { LIMITS } from '../rules/settings/limits';
+import { LIMITS } from '../model/limits';
 import type { PickedFile } from '../services/BackupFiles';
 import type { Archive } from './Archive';
-import { instant } from './fieldSchemas';
-import {
-  type AppData,
-  type CoreRecords,
-  coreSchema,
-  encodeRecord,
-  FORMAT,
-  formatSchema,
-  recordsOf,
-  schemaOf,
-} from './records';
+import { instant } from '../model/fields';
+import { type AppData, type CoreRecords, coreSchema } from '../model/records';
+import { encodeRecord, FORMAT, formatSchema, recordsOf, schemaOf } from './records';
 
 export const MAX_BACKUP_MB = 100;
 

@@ -4,15 +4,8 @@ import { repair } from '../rules/history/repair';
 import type { Moment } from '../rules/time/calendar';
 import type { Archive } from './Archive';
 import { scanMonths } from './readHistory';
-import {
-  type AppData,
-  CORE_KEYS,
-  type CoreRecords,
-  coreSchema,
-  FORMAT,
-  formatSchema,
-  monthsAmong,
-} from './records';
+import { type AppData, CORE_KEYS, type CoreRecords, coreSchema } from '../model/records';
+import { FORMAT, formatSchema, monthsAmong } from './records';
 
 /** Reads the core records. What is lost is rebuilt from history, or else taken from `fresh`. */
 export async function openArchive(

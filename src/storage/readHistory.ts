@@ -2,8 +2,9 @@ import { monthsOfYear } from '../rules/history/periods';
 import { EMPTY_MONTH } from '../rules/history/lookup';
 import { rebuildMonthTotals } from '../rules/history/rebuild';
 import type { Archive } from './Archive';
-import { monthSchema, yearSchema } from './historySchemas';
-import { type History, type HistoryRequest, monthKey, recordsOf, yearKey } from './records';
+import { monthSchema, yearSchema } from '../model/history';
+import type { History, HistoryRequest } from '../model/records';
+import { monthKey, recordsOf, yearKey } from './records';
 
 type Texts = Awaited<ReturnType<Archive['read']>>;
 

@@ -1,50 +1,11 @@
 import { attempt, mapKeys, omit } from 'es-toolkit';
 import * as z from 'zod';
-import { awardsSchema } from './awardSchemas';
-import {
-  healthSyncSchema,
-  type Month,
-  monthName,
-  monthSchema,
-  progressSchema,
-  runsSchema,
-  type Year,
-  yearSchema,
-} from './historySchemas';
-import { timerSchema } from './sessionSchemas';
-import { profileSchema, settingsSchema } from './settingsSchemas';
+import { monthName, monthSchema, yearSchema } from '../model/history';
+import { CORE_KEYS, type CoreRecords, coreSchema, type History } from '../model/records';
 
 export const FORMAT = { version: 1 };
 
 export const formatSchema = z.object({ version: z.int().positive() });
-
-/** The records that are read at every launch, by key. */
-export const coreSchema = z.object({
-  profile: profileSchema,
-  settings: settingsSchema,
-  timer: timerSchema,
-  progress: progressSchema,
-  pastRuns: runsSchema,
-  awards: awardsSchema,
-  healthSync: healthSyncSchema,
-});
-
-export type CoreRecords = z.infer<typeof coreSchema>;
-
-export const CORE_KEYS = coreSchema.keyof().options;
-
-/** The part of the history that has been read, by "YYYY-MM" and "YYYY". */
-export interface History {
-  months: Record<string, Month>;
-  years: Record<string, Year>;
-}
-
-export interface HistoryRequest {
-  months: string[];
-  years?: string[];
-}
-
-export type AppData = CoreRecords & History;
 
 export const monthKey = (month: string): string => `month:${month}`;
 

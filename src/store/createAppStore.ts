@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import { withOpen } from '../rules/session/lifecycle';
 import type { Services } from '../services/Services';
-import { Core } from './Core';
+import { StateKeeper } from './StateKeeper';
 import { type DataActions, dataActions } from './dataActions';
 import { type HealthActions, healthActions } from './healthActions';
 import { type ProfileActions, profileActions } from './profileActions';
@@ -27,47 +27,47 @@ export interface AppStore {
 
 /** Made once per process. It runs with or without a screen, and starts to open at once. */
 export function createAppStore(services: Services, inForeground: boolean): AppStore {
-  const core = new Core(services);
-  const sensor = sensorTracking(core);
+  const keeper = new StateKeeper(services);
+  const sensor = sensorTracking(keeper);
   const actions: Actions = {
-    ...sessionActions(core),
-    ...healthActions(core),
-    ...profileActions(core),
-    ...dataActions(core),
+    ...sessionActions(keeper),
+    ...healthActions(keeper),
+    ...profileActions(keeper),
+    ...dataActions(keeper),
 
     async enterForeground() {
-      core.state.setState({ inForeground: true });
-      await core.tick();
-      core.state.setState(({ visits }) => ({ visits: visits + 1 }));
+      keeper.state.setState({ inForeground: true });
+      await keeper.tick();
+      keeper.state.setState(({ foregroundCount }) => ({ foregroundCount: foregroundCount + 1 }));
       await Promise.all([
         sensor.recheck(),
         actions.syncHealth(),
         services.reminders
           .permissionState()
-          .then(notifications => core.state.setState({ notifications })),
+          .then(notifications => keeper.state.setState({ notifications })),
       ]);
     },
 
     async leaveForeground() {
-      core.state.setState({ inForeground: false });
+      keeper.state.setState({ inForeground: false });
       // The app may never run again, so the copy forces out whatever is still unsaved.
-      await core.change((data, now) => ({
+      await keeper.change((data, now) => ({
         ...withOpen(data, open => ({ ...open, seenAt: now.at })),
       }));
     },
 
-    close: () => core.state.setState({ phase: 'closed' }),
+    close: () => keeper.state.setState({ phase: 'closed' }),
   };
 
-  keepTicking(core, sensor.poll);
-  followSession(core, sensor, actions.syncHealth);
-  followReminders(core);
+  keepTicking(keeper, sensor.poll);
+  followSession(keeper, sensor, actions.syncHealth);
+  followReminders(keeper);
   watch(
-    core,
+    keeper,
     state => state.phase,
     (_, previous) => previous === 'onboarding' && actions.syncHealth(),
   );
   void actions.open();
   if (inForeground) void actions.enterForeground();
-  return { state: core.state, actions };
+  return { state: keeper.state, actions };
 }

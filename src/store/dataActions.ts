@@ -1,7 +1,8 @@
 import type { OnProgress } from '../async/inBatches';
 import { type Backup, writeBackup } from '../storage/backup';
-import { encodeRecord, type HistoryRequest } from '../storage/records';
-import type { Core } from './Core';
+import type { HistoryRequest } from '../model/records';
+import { encodeRecord } from '../storage/records';
+import type { StateKeeper } from './StateKeeper';
 import { openData } from './openData';
 import { sweepPhotos } from './profileActions';
 
@@ -16,44 +17,44 @@ export interface DataActions {
   resetAllData(): Promise<void>;
 }
 
-export function dataActions(core: Core): DataActions {
-  const { backupFiles, photoFiles } = core.services;
+export function dataActions(keeper: StateKeeper): DataActions {
+  const { backupFiles, photoFiles } = keeper.services;
 
   const replaceAll = (texts: Record<string, string>): Promise<void> =>
-    core.inTurn(async () => {
-      if (core.current.phase !== 'ready') return;
-      await core.archive.replaceAll(texts);
-      core.state.setState({ notice: null });
-      await openData(core);
-      await sweepPhotos(core);
+    keeper.inTurn(async () => {
+      if (keeper.current.phase !== 'ready') return;
+      await keeper.archive.replaceAll(texts);
+      keeper.state.setState({ notice: null });
+      await openData(keeper);
+      await sweepPhotos(keeper);
     });
 
   return {
     open: () =>
-      core.inTurn(async () => {
-        await openData(core);
+      keeper.inTurn(async () => {
+        await openData(keeper);
         // Finishes a reset that was cut short.
-        if (core.current.phase === 'onboarding') void sweepPhotos(core);
+        if (keeper.current.phase === 'onboarding') void sweepPhotos(keeper);
       }),
 
     loadHistory: request =>
-      core.inTurn(async () => {
-        const { notice } = core.current;
-        const isLoaded = await core.load(request);
+      keeper.inTurn(async () => {
+        const { notice } = keeper.current;
+        const isLoaded = await keeper.load(request);
         // Damage found just now is set aside at once, so that it is reported only once.
-        if (isLoaded && core.current.notice !== notice) void core.save();
+        if (isLoaded && keeper.current.notice !== notice) void keeper.save();
         return isLoaded;
       }),
 
-    retrySave: () => core.inTurn(() => core.save()),
+    retrySave: () => keeper.inTurn(() => keeper.save()),
 
     async exportBackup(onProgress) {
-      const json = await core.inTurn(async () => {
-        const { data, now } = core.current;
+      const json = await keeper.inTurn(async () => {
+        const { data, now } = keeper.current;
         const photo = data.profile.avatarUri && (await photoFiles.read(data.profile.avatarUri));
-        return writeBackup(core.archive, { data, photo, at: now }, onProgress);
+        return writeBackup(keeper.archive, { data, photo, at: now }, onProgress);
       });
-      return backupFiles.save(`ambledoro-backup-${core.current.today}.json`, json);
+      return backupFiles.save(`ambledoro-backup-${keeper.current.today}.json`, json);
     },
 
     async restoreBackup({ photo, core: records, texts }) {

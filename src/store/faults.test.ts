@@ -1,7 +1,7 @@
 import { omit, sumBy } from 'es-toolkit';
 import { backupOf, demoData } from '../../dev/demoHistory';
 import { openApp, PAD, timeIn } from '../../test/standIns/testApp';
-import { CORE_KEYS } from '../storage/records';
+import { CORE_KEYS } from '../model/records';
 
 /** Four counted days across a new year: 136 XP, a streak of 2, and one share. */
 async function usedApp() {

@@ -11,8 +11,8 @@ import {
 } from '../rules/steps/healthSync';
 import { addDays, monthOf } from '../rules/time/calendar';
 import type { StepFault } from '../services/StepSource';
-import type { StepSourceName } from '../storage/settingsSchemas';
-import type { Core } from './Core';
+import type { StepSourceName } from '../model/settings';
+import type { StateKeeper } from './StateKeeper';
 
 const READ_LIMIT_MS = 15_000;
 const NO_ANSWER = { status: 'failed' } as const;
@@ -23,20 +23,20 @@ export interface HealthActions {
   syncHealth(): Promise<void>;
 }
 
-export function healthActions(core: Core): HealthActions {
-  const { crashReporter, health } = core.services;
+export function healthActions(keeper: StateKeeper): HealthActions {
+  const { crashReporter, health } = keeper.services;
   let isAsking = false;
 
   function setSource(stepSource: StepSourceName): Promise<boolean> {
-    if (stepSource !== core.current.data.settings.stepSource) {
+    if (stepSource !== keeper.current.data.settings.stepSource) {
       crashReporter.leaveBreadcrumb('step source changed');
     }
-    return core.change((data, now) => applySettings(data, { stepSource }, now));
+    return keeper.change((data, now) => applySettings(data, { stepSource }, now));
   }
 
   async function handleFault(fault: StepFault): Promise<void> {
     if (fault === 'failed') return;
-    core.notify(fault === 'denied' ? 'healthDenied' : 'healthUnavailable');
+    keeper.notify(fault === 'denied' ? 'healthDenied' : 'healthUnavailable');
     await setSource('builtin');
   }
 
@@ -44,9 +44,9 @@ export function healthActions(core: Core): HealthActions {
   async function readDay(window: DayWindow): Promise<DayReading | StepFault | null> {
     const day = await orAfter(READ_LIMIT_MS, health.readHours(window.from, window.to), NO_ANSWER);
     if (day.status !== 'ready') return day.status;
-    if (isFiled(core.current.data, window, day.hours)) return null;
+    if (isFiled(keeper.current.data, window, day.hours)) return null;
     const slices = new Map<number, number>();
-    for (const { from, to } of slicesIn(core.current.data, window)) {
+    for (const { from, to } of slicesIn(keeper.current.data, window)) {
       const reading = await orAfter(READ_LIMIT_MS, health.readSteps(from, to), NO_ANSWER);
       if (reading.status !== 'ready') return reading.status;
       slices.set(from, reading.steps);
@@ -55,17 +55,17 @@ export function healthActions(core: Core): HealthActions {
   }
 
   const syncHealth = coalesce(async () => {
-    const { phase, data } = core.current;
+    const { phase, data } = keeper.current;
     if (phase !== 'ready' || data.settings.stepSource !== 'health' || isAsking) return;
     const access = await orAfter(READ_LIMIT_MS, health.available(), 'failed');
     if (access !== 'ready') return handleFault(access);
 
-    await core.tick();
-    const { healthSync, timer } = core.current.data;
-    const plan = planSync(core.current.data, core.moment);
+    await keeper.tick();
+    const { healthSync, timer } = keeper.current.data;
+    const plan = planSync(keeper.current.data, keeper.moment);
     // A session filed in another zone can sit under a neighbouring date.
     const months = plan.days.flatMap(({ date }) => [-1, 1].map(by => monthOf(addDays(date, by))));
-    if (!(await core.inTurn(() => core.load({ months })))) return;
+    if (!(await keeper.inTurn(() => keeper.load({ months })))) return;
 
     const readings: DayReading[] = [];
     for (const window of plan.days) {
@@ -74,7 +74,7 @@ export function healthActions(core: Core): HealthActions {
       if (reading) readings.push(reading);
     }
     const sessionId = timer.summary?.id ?? null;
-    await core.change(
+    await keeper.change(
       (latest, now) =>
         // A restore or a reset in the meantime makes these readings someone else's.
         latest.healthSync === healthSync

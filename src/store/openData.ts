@@ -1,24 +1,24 @@
 import { historyAround } from '../rules/history/periods';
 import { openArchive } from '../storage/openArchive';
-import { type Core, newUserData } from './Core';
+import { type StateKeeper, newUserData } from './StateKeeper';
 
 /** Reads what is stored and moves to the phase that it calls for. For use inside a turn. */
-export async function openData(core: Core): Promise<void> {
-  const fresh = newUserData(core.current.region, Date.now());
-  const stored = await openArchive(core.archive, fresh, core.moment).catch(
+export async function openData(keeper: StateKeeper): Promise<void> {
+  const fresh = newUserData(keeper.current.region, Date.now());
+  const stored = await openArchive(keeper.archive, fresh, keeper.moment).catch(
     () => 'unreadable' as const,
   );
   const enter = (phase: 'unreadable' | 'newer' | 'onboarding' | 'ready'): void => {
-    if (core.current.phase !== 'closed') core.state.setState({ phase });
+    if (keeper.current.phase !== 'closed') keeper.state.setState({ phase });
   };
   if (stored === 'unreadable' || stored === 'newer') return enter(stored);
   if (stored === 'empty') {
-    await core.adopt(fresh);
+    await keeper.adopt(fresh);
     return enter('onboarding');
   }
-  await core.adopt(stored);
-  const { summary } = core.current.data.timer;
-  if (summary) await core.load(historyAround(summary.date));
+  await keeper.adopt(stored);
+  const { summary } = keeper.current.data.timer;
+  if (summary) await keeper.load(historyAround(summary.date));
   enter('ready');
-  void core.save();
+  void keeper.save();
 }

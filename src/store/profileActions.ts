@@ -1,7 +1,7 @@
 import { applySettings } from '../rules/settings/applySettings';
-import type { Celebration } from '../storage/awardSchemas';
-import type { Settings } from '../storage/settingsSchemas';
-import type { Core } from './Core';
+import type { Celebration } from '../model/awards';
+import type { Settings } from '../model/settings';
+import type { StateKeeper } from './StateKeeper';
 
 export interface ProfileEdit {
   displayName: string;
@@ -21,54 +21,54 @@ export interface ProfileActions {
 }
 
 /** Deletes every photo but the profile's. One that survives a failure goes the next time. */
-export const sweepPhotos = (core: Core): Promise<void> =>
-  core.services.photoFiles.keepOnly(core.current.data.profile.avatarUri).catch(() => undefined);
+export const sweepPhotos = (keeper: StateKeeper): Promise<void> =>
+  keeper.services.photoFiles.keepOnly(keeper.current.data.profile.avatarUri).catch(() => undefined);
 
-export function profileActions(core: Core): ProfileActions {
-  const { photoFiles, reminders } = core.services;
+export function profileActions(keeper: StateKeeper): ProfileActions {
+  const { photoFiles, reminders } = keeper.services;
 
   async function askForNotifications(): Promise<void> {
-    core.state.setState({ notifications: await reminders.requestPermission() });
+    keeper.state.setState({ notifications: await reminders.requestPermission() });
   }
 
   return {
-    updateSettings: change => core.change((data, now) => applySettings(data, change, now)),
+    updateSettings: change => keeper.change((data, now) => applySettings(data, change, now)),
     askForNotifications,
 
     async finishOnboarding() {
-      if (core.current.phase !== 'onboarding') return;
+      if (keeper.current.phase !== 'onboarding') return;
       void askForNotifications();
-      await core.inTurn(() => {
-        core.state.setState({ phase: 'ready' });
-        return core.save();
+      await keeper.inTurn(() => {
+        keeper.state.setState({ phase: 'ready' });
+        return keeper.save();
       });
     },
 
     async saveProfile({ displayName, photo }) {
-      let { avatarUri } = core.current.data.profile;
+      let { avatarUri } = keeper.current.data.profile;
       try {
         if (photo !== undefined) avatarUri = photo && (await photoFiles.save(photo));
       } catch {
         return false;
       }
-      const isStored = await core.change(data => ({
+      const isStored = await keeper.change(data => ({
         ...data,
         profile: { ...data.profile, displayName, avatarUri },
       }));
       // Until the new path is stored, the old file is the one that a restart would look for.
-      if (isStored) await sweepPhotos(core);
-      else void core.nextSave().then(() => sweepPhotos(core));
+      if (isStored) await sweepPhotos(keeper);
+      else void keeper.nextSave().then(() => sweepPhotos(keeper));
       return true;
     },
 
     countShare: () =>
-      core.change(data => ({
+      keeper.change(data => ({
         ...data,
         progress: { ...data.progress, shareCount: data.progress.shareCount + 1 },
       })),
 
     dismissCelebration: celebration =>
-      core.change(data => {
+      keeper.change(data => {
         const celebrations = data.awards.celebrations.filter(each => each !== celebration);
         return { ...data, awards: { ...data.awards, celebrations } };
       }),

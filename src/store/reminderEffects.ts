@@ -1,6 +1,6 @@
 import { pick } from 'es-toolkit';
 import { dayOf } from '../rules/history/lookup';
-import type { Core } from './Core';
+import type { StateKeeper } from './StateKeeper';
 import { runningUntil } from './state';
 import { watch } from './watch';
 
@@ -13,15 +13,15 @@ const REMINDER_SETTINGS = [
 ] as const;
 
 /** Schedules the reminders again whenever anything that they depend on changes. */
-export function followReminders(core: Core): void {
-  const { reminders } = core.services;
+export function followReminders(keeper: StateKeeper): void {
+  const { reminders } = keeper.services;
   watch(
-    core,
+    keeper,
     state => {
       const { data, today } = state;
       const isAtRisk = data.progress.streakDays > 0 && dayOf(data, today).sessionsCompleted === 0;
       return {
-        ...pick(state, ['phase', 'today', 'visits', 'notifications']),
+        ...pick(state, ['phase', 'today', 'foregroundCount', 'notifications']),
         zone: state.region.zone,
         settings: pick(data.settings, REMINDER_SETTINGS),
         quietUntil: runningUntil(state),
@@ -31,7 +31,7 @@ export function followReminders(core: Core): void {
     ({ phase, settings, quietUntil, streakAtRisk }) => {
       if (phase === 'onboarding' || phase === 'closed') void reminders.cancelAll();
       if (phase !== 'ready') return;
-      const now = core.moment;
+      const now = keeper.moment;
       const quiet = quietUntil === null ? null : { from: now.at, to: quietUntil };
       void reminders.scheduleWindow({ ...settings, now, quiet, streakAtRisk });
     },

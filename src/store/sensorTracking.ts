@@ -3,8 +3,8 @@ import { orAfter } from '../async/orAfter';
 import { stopAwaitingSensor, takeReading } from '../rules/steps/takeReading';
 import { DAY_MS, MINUTE_MS } from '../rules/time/calendar';
 import type { StepAccess } from '../services/StepSource';
-import type { OpenSession } from '../storage/sessionSchemas';
-import type { Core } from './Core';
+import type { OpenSession } from '../model/session';
+import type { StateKeeper } from './StateKeeper';
 import { mayHaveSensor } from './state';
 
 const READ_LIMIT_MS = 5000;
@@ -20,31 +20,31 @@ export interface SensorTracking {
   recheck(): Promise<void>;
 }
 
-export function sensorTracking(core: Core): SensorTracking {
-  const { sensor } = core.services;
+export function sensorTracking(keeper: StateKeeper): SensorTracking {
+  const { sensor } = keeper.services;
   let countSavedAt = 0;
 
   const sessionsToRead = (): OpenSession[] => {
-    const { awaitingSensor, open } = core.current.data.timer;
+    const { awaitingSensor, open } = keeper.current.data.timer;
     return open ? [...awaitingSensor, open] : awaitingSensor;
   };
 
   async function read({ id, spans }: OpenSession): Promise<void> {
     for (const [index, span] of spans.entries()) {
       if (span.settled) continue;
-      const { now } = core.current;
+      const { now } = keeper.current;
       const to = span.to ?? Math.max(now, span.from);
       const reading = await orAfter(READ_LIMIT_MS, sensor.readSteps(span.from, to, span.tally), {
         status: 'failed',
       });
-      core.state.setState({ sensorAccess: reading.status });
+      keeper.state.setState({ sensorAccess: reading.status });
       if (reading.status !== 'ready') return;
 
       const isMidSpan = span.sensorSteps !== null && span.to === null;
       const deferSave = isMidSpan && Math.abs(now - countSavedAt) < MINUTE_MS;
       if (!deferSave) countSavedAt = now;
       const taken = { ...reading, index, coveredMs: to - span.from };
-      await core.change((data, moment) => takeReading(data, id, taken, moment), {
+      await keeper.change((data, moment) => takeReading(data, id, taken, moment), {
         sessionId: id,
         deferSave,
       });
@@ -52,25 +52,25 @@ export function sensorTracking(core: Core): SensorTracking {
   }
 
   const poll = coalesce(async () => {
-    if (core.current.sensorAccess === 'asking') return;
+    if (keeper.current.sensorAccess === 'asking') return;
     for (const session of sessionsToRead()) {
-      if (mayHaveSensor(core.current)) await read(session);
-      const isForgotten = core.current.now - session.seenAt > SENSOR_MEMORY_MS;
-      if (!mayHaveSensor(core.current) || isForgotten) {
-        await core.change(data => stopAwaitingSensor(data, session.id));
+      if (mayHaveSensor(keeper.current)) await read(session);
+      const isForgotten = keeper.current.now - session.seenAt > SENSOR_MEMORY_MS;
+      if (!mayHaveSensor(keeper.current) || isForgotten) {
+        await keeper.change(data => stopAwaitingSensor(data, session.id));
       }
     }
   });
 
   async function pollWith(answer: Promise<StepAccess>): Promise<void> {
-    core.state.setState({ sensorAccess: await answer });
+    keeper.state.setState({ sensorAccess: await answer });
     await poll();
   }
 
   return {
     poll,
     request() {
-      core.state.setState({ sensorAccess: 'asking' });
+      keeper.state.setState({ sensorAccess: 'asking' });
       return pollWith(sensor.requestAccess());
     },
     async recheck() {

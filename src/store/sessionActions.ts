@@ -11,8 +11,8 @@ import {
 } from '../rules/session/lifecycle';
 import { FIVE_MINUTE_PLAN } from '../rules/session/plans';
 import { dateOf } from '../rules/time/calendar';
-import type { Session, SessionPlan, SessionRef } from '../storage/sessionSchemas';
-import type { Core } from './Core';
+import type { Session, SessionPlan, SessionRef } from '../model/session';
+import type { StateKeeper } from './StateKeeper';
 import { mayHaveSensor } from './state';
 
 /** Each resolves to whether its change was stored. A second tap finds nothing left to do. */
@@ -30,26 +30,28 @@ export interface SessionActions {
   deleteSession(session: SessionRef): Promise<boolean>;
 }
 
-export function sessionActions(core: Core): SessionActions {
+export function sessionActions(keeper: StateKeeper): SessionActions {
   const start = (plan: SessionPlan, isBreak: boolean): Promise<boolean> =>
-    core.change((data, now) => startSession(data, { id: nanoid(10), plan, isBreak }, now));
+    keeper.change((data, now) => startSession(data, { id: nanoid(10), plan, isBreak }, now));
 
   const amend = (ref: SessionRef, change: (session: Session) => Session): Promise<boolean> =>
-    core.change((data, now) => amendSession(data, ref, dateOf(now), change), { sessionId: ref.id });
+    keeper.change((data, now) => amendSession(data, ref, dateOf(now), change), {
+      sessionId: ref.id,
+    });
 
   return {
     start: plan => start(plan, false),
     startBreak: () => start(FIVE_MINUTE_PLAN, true),
-    pause: () => core.change((data, now) => withOpen(data, open => pause(open, now.at))),
-    resume: () => core.change((data, now) => withOpen(data, open => resume(open, now.at))),
+    pause: () => keeper.change((data, now) => withOpen(data, open => pause(open, now.at))),
+    resume: () => keeper.change((data, now) => withOpen(data, open => resume(open, now.at))),
     end: () =>
-      core.change((data, now) =>
-        endSession(data, now, { endedAt: now.at, hasSensor: mayHaveSensor(core.current) }),
+      keeper.change((data, now) =>
+        endSession(data, now, { endedAt: now.at, hasSensor: mayHaveSensor(keeper.current) }),
       ),
-    discard: () => core.change(discardSession),
-    check: () => core.tick(),
+    discard: () => keeper.change(discardSession),
+    check: () => keeper.tick(),
     closeSummary: () =>
-      core.change(data => (data.timer.summary ? withTimer(data, { summary: null }) : data)),
+      keeper.change(data => (data.timer.summary ? withTimer(data, { summary: null }) : data)),
     correctSteps: (ref, steps) => amend(ref, session => correct(session, steps)),
     deleteSession: ref => amend(ref, discard),
   };

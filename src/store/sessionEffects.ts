@@ -1,7 +1,7 @@
 import { findSession } from '../rules/history/lookup';
 import { activeMs, endsAt } from '../rules/session/clock';
-import type { SessionRef } from '../storage/sessionSchemas';
-import type { Core } from './Core';
+import type { SessionRef } from '../model/session';
+import type { StateKeeper } from './StateKeeper';
 import type { SensorTracking } from './sensorTracking';
 import { runningUntil } from './state';
 import { watch } from './watch';
@@ -11,14 +11,14 @@ const JUST_NOW_MS = 5000;
 
 /** Tells the sensor, the alerts, the screen and the crash reporter what the session is doing. */
 export function followSession(
-  core: Core,
+  keeper: StateKeeper,
   sensor: SensorTracking,
   syncHealth: () => Promise<void>,
 ): void {
-  const { alerts, crashReporter, device } = core.services;
+  const { alerts, crashReporter, device } = keeper.services;
 
   function sessionClosed(ref: SessionRef): void {
-    const { data, now, inForeground } = core.current;
+    const { data, now, inForeground } = keeper.current;
     const session = findSession(data, ref);
     const rings =
       session?.state === 'completed' && (!inForeground || now - session.endedAt < JUST_NOW_MS);
@@ -31,12 +31,12 @@ export function followSession(
   }
 
   watch(
-    core,
+    keeper,
     ({ data: { timer } }) =>
       timer.open && { id: timer.open.id, date: timer.open.date, state: timer.open.state },
     (open, previous) => {
       if (!open) return previous && sessionClosed(previous);
-      if (core.current.phase !== 'ready') return;
+      if (keeper.current.phase !== 'ready') return;
       if (!previous) crashReporter.leaveBreadcrumb('session started');
       if (open.state === 'paused') crashReporter.leaveBreadcrumb('session paused');
       return previous ? sensor.poll() : sensor.request();
@@ -44,18 +44,18 @@ export function followSession(
   );
 
   watch(
-    core,
+    keeper,
     // A permission that was just granted changes what the system will show.
     state => [
       state.phase,
       state.data.timer.open?.id,
       runningUntil(state),
-      state.visits,
+      state.foregroundCount,
       state.notifications,
       state.sensorAccess === 'ready',
     ],
     () => {
-      const { phase, data, now } = core.current;
+      const { phase, data, now } = keeper.current;
       const { open } = data.timer;
       if (phase !== 'ready' || !open) return;
       const { type, plannedMin } = open;
@@ -64,13 +64,13 @@ export function followSession(
   );
 
   watch(
-    core,
+    keeper,
     ({ phase, data: { timer } }) => phase === 'closed' || (!timer.open && !timer.summary),
     isIdle => isIdle && alerts.clear(),
   );
 
   watch(
-    core,
+    keeper,
     ({ phase, data, inForeground }) =>
       phase === 'ready' && inForeground && data.settings.walkingPadMode && data.timer.open !== null,
     awake => device.keepScreenAwake(awake),

@@ -2,7 +2,7 @@ import { endsAt } from '../rules/session/clock';
 import type { Region } from '../services/Device';
 import type { NotificationPermission } from '../services/ReminderScheduler';
 import type { StepAccess } from '../services/StepSource';
-import type { AppData } from '../storage/records';
+import type { AppData } from '../model/records';
 
 export type Notice = 'saveFailed' | 'readFailed' | 'damaged' | 'healthUnavailable' | 'healthDenied';
 
@@ -16,7 +16,7 @@ export interface AppState {
   region: Region;
   inForeground: boolean;
   /** Rises at each launch and return to the foreground, when alerts and reminders are renewed. */
-  visits: number;
+  foregroundCount: number;
   sensorAccess: StepAccess | 'unknown' | 'asking';
   notifications: NotificationPermission;
   /** A new object each time, so that a repeated notice shows again. */

@@ -5,7 +5,7 @@ import { rebuildMonthTotals, rebuildRuns } from '../rules/history/rebuild';
 import { sumTotals } from '../rules/history/totals';
 import { correctionLimit } from '../rules/session/finished';
 import { countedRuns } from '../rules/streak/runs';
-import { monthSchema } from '../storage/historySchemas';
+import { monthSchema } from '../model/history';
 import { monthKey, monthsAmong } from '../storage/records';
 
 const ALWAYS_WALKING = [walkOf('2026-12-20T00:00', '2027-02-20T00:00', 62 * 1440 * 21)];

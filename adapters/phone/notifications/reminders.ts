@@ -2,7 +2,7 @@ import { difference, intersection } from 'es-toolkit';
 import { oneAtATime } from '../../../src/async/oneAtATime';
 import { reminderText } from '../../../src/format/notificationText';
 import type { PlannedReminder } from '../../../src/rules/reminders/reminderPlans';
-import { LIMITS } from '../../../src/rules/settings/limits';
+import { LIMITS } from '../../../src/model/limits';
 import { MINUTE_MS } from '../../../src/rules/time/calendar';
 import type { ReminderScheduler, ReminderSettings } from '../../../src/services/ReminderScheduler';
 import { AlarmType, AndroidCategory, RepeatFrequency, notifee } from './notifee';

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { DRAWING_SIZE, type Drawing } from '../../art/drawing';
-import { usePlatform } from '../../contexts/ServicesContext';
+import { usePlatformServices } from '../../contexts/ServicesContext';
 import type { AnimationProps } from '../../services/AnimationPlayer';
 import { Picture } from './Picture';
 import type { Playback } from './usePlayback';
@@ -28,7 +28,7 @@ function Handover({
   bleed = 0,
   onLateStart,
 }: MovingPictureProps): ReactElement {
-  const { AnimationPlayer } = usePlatform();
+  const { AnimationPlayer } = usePlatformServices();
   const [started, setStarted] = useState(false);
 
   useEffect(() => {

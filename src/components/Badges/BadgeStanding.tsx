@@ -6,8 +6,8 @@ import type { Badge } from '../../rules/badges/catalog';
 import { targetOf } from '../../rules/badges/evaluate';
 import { dayOf } from '../../rules/history/lookup';
 import { dateOf } from '../../rules/time/calendar';
-import { ProgressBar } from '../Common/ProgressBar';
-import { Type, useFontSize } from '../Common/Type';
+import { ProgressBar } from '../Graphics/ProgressBar';
+import { Type, useFontSize } from '../Text/Type';
 import { badgeProgressText, badgeRule } from './badgeText';
 import { Medal } from './Medal';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useColors } from '../../contexts/ThemeContext';
 import type { Badge } from '../../rules/badges/catalog';
-import { Icon } from '../Common/Icon';
-import { layout } from '../Common/layout';
+import { Icon } from '../Text/Icon';
+import { layout } from '../Layout/layout';
 
 interface Props {
   badge: Badge;

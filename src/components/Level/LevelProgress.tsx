@@ -7,10 +7,10 @@ import { useCountUp } from '../../hooks/useCountUp';
 import { useFormats } from '../../hooks/useFormats';
 import { levelStanding } from '../../rules/experience/levels';
 import { Emblem } from '../Art/Emblem';
-import { Card } from '../Common/Card';
-import { layout } from '../Common/layout';
-import { ProgressBar } from '../Common/ProgressBar';
-import { Type } from '../Common/Type';
+import { Card } from '../Layout/Card';
+import { layout } from '../Layout/layout';
+import { ProgressBar } from '../Graphics/ProgressBar';
+import { Type } from '../Text/Type';
 
 /** The level and its bar, which fills by the XP just `gained`. */
 export function LevelProgress({ gained = 0 }: { gained?: number }): ReactElement {

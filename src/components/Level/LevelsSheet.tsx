@@ -9,11 +9,11 @@ import { useFormats } from '../../hooks/useFormats';
 import { minXpOf, TOP_LEVEL } from '../../rules/experience/levels';
 import { Emblem } from '../Art/Emblem';
 import { GoldenTomato } from '../Art/GoldenTomato';
-import { useCardStyle } from '../Common/Card';
-import { Icon } from '../Common/Icon';
-import { layout } from '../Common/layout';
-import { Sheet } from '../Common/Sheet';
-import { Type, useFontSize } from '../Common/Type';
+import { useCardStyle } from '../Layout/Card';
+import { Icon } from '../Text/Icon';
+import { layout } from '../Layout/layout';
+import { Sheet } from '../Overlays/Sheet';
+import { Type, useFontSize } from '../Text/Type';
 
 const EMBLEM = 60;
 

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { TimerScreen } from '../../screens/TimerScreen';
-import { deferred } from '../Common/deferred';
+import { deferred } from './deferred';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 

@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect } from 'react';
-import { usePlatform } from '../../contexts/ServicesContext';
+import { usePlatformServices } from '../../contexts/ServicesContext';
 import { useActions, useAppState } from '../../contexts/StoreContext';
 import { ProblemScreen } from '../../screens/ProblemScreen';
-import { deferred, preloadDeferred } from '../Common/deferred';
+import { deferred, preloadDeferred } from './deferred';
 import { RootStack } from './RootStack';
 
 const PRELOAD_AFTER_MS = 250;
@@ -12,7 +12,7 @@ const OnboardingScreen = deferred(
 );
 
 export function PhaseSwitch({ onReopen }: { onReopen?(): void }): ReactElement | null {
-  const { device } = usePlatform();
+  const { device } = usePlatformServices();
   const { open } = useActions();
   const phase = useAppState(state => state.phase);
   const isOpening = phase === 'opening';

@@ -12,10 +12,10 @@ import { ActiveSessionScreen } from '../../screens/ActiveSessionScreen';
 import { SummaryScreen } from '../../screens/SummaryScreen';
 import type { AppState } from '../../store/state';
 import { RewardQueue } from '../Celebration/RewardQueue';
-import { BrowserBack } from '../Common/BrowserBack';
-import { deferred } from '../Common/deferred';
-import { layout } from '../Common/layout';
-import { OverlayHost } from '../Common/Overlay';
+import { BrowserBack } from './BrowserBack';
+import { deferred } from './deferred';
+import { layout } from '../Layout/layout';
+import { OverlayHost } from '../Overlays/Overlay';
 import { MainTabs } from './MainTabs';
 import type { StackRoutes } from './routes';
 

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../contexts/ThemeContext';
-import { Icon } from '../Common/Icon';
-import { layout } from '../Common/layout';
-import { Tappable } from '../Common/Tappable';
-import { Type, useFontSize } from '../Common/Type';
+import { Icon } from '../Text/Icon';
+import { layout } from '../Layout/layout';
+import { Tappable } from '../Controls/Tappable';
+import { Type, useFontSize } from '../Text/Type';
 
 const TABS = [
   { name: 'timer', icon: 'timer-outline' },

@@ -1,5 +1,5 @@
 import type { CardKind } from '../../rules/sharing/cards';
-import type { SessionRef } from '../../storage/sessionSchemas';
+import type { SessionRef } from '../../model/session';
 
 export type StackRoutes = {
   Tabs: undefined;

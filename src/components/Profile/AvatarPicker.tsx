@@ -1,18 +1,18 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import { usePlatform } from '../../contexts/ServicesContext';
+import { usePlatformServices } from '../../contexts/ServicesContext';
 import { useColors } from '../../contexts/ThemeContext';
 import { photoSource } from '../../hooks/usePhoto';
 import type { PhotoOrigin } from '../../services/Photos';
-import { Button } from '../Common/Button';
-import { Dialog } from '../Common/Dialog';
-import { Icon } from '../Common/Icon';
-import { layout } from '../Common/layout';
-import { Pulse } from '../Common/Pulse';
-import { SystemSettingsButton } from '../Common/SystemSettingsButton';
-import { Tappable } from '../Common/Tappable';
-import { showToast } from '../Common/Toasts';
+import { Button } from '../Controls/Button';
+import { Dialog } from '../Overlays/Dialog';
+import { Icon } from '../Text/Icon';
+import { layout } from '../Layout/layout';
+import { Pulse } from '../Graphics/Pulse';
+import { SystemSettingsButton } from '../Controls/SystemSettingsButton';
+import { Tappable } from '../Controls/Tappable';
+import { showToast } from '../Feedback/Toasts';
 
 const DIAMETER = 104;
 const PHOTO_PIXELS = 512;
@@ -24,7 +24,7 @@ interface Props {
 
 export function AvatarPicker({ photo, onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const { photoPicker } = usePlatform();
+  const { photoPicker } = usePlatformServices();
   const { raised } = useColors();
   const [isChoosing, setChoosing] = useState(false);
   const [refused, setRefused] = useState<PhotoOrigin | null>(null);

@@ -7,11 +7,11 @@ import { useActions, useAppState } from '../../contexts/StoreContext';
 import { profileForm } from '../../forms/schemas';
 import { usePhoto } from '../../hooks/usePhoto';
 import { radius, space } from '../../theme';
-import { Button } from '../Common/Button';
-import { Card } from '../Common/Card';
-import { Field } from '../Common/Field';
-import { Pulse } from '../Common/Pulse';
-import { showToast } from '../Common/Toasts';
+import { Button } from '../Controls/Button';
+import { Card } from '../Layout/Card';
+import { Field } from '../Controls/Field';
+import { Pulse } from '../Graphics/Pulse';
+import { showToast } from '../Feedback/Toasts';
 import { AvatarPicker } from './AvatarPicker';
 
 export function ProfileForm(): ReactElement {

@@ -9,9 +9,9 @@ import { useLive } from '../../hooks/useLive';
 import { useSetting } from '../../hooks/useRecords';
 import { stepBeltSpeed } from '../../rules/steps/belt';
 import { METRES_PER } from '../../rules/steps/distance';
-import { Card } from '../Common/Card';
-import { Stepper } from '../Common/Stepper';
-import { Type } from '../Common/Type';
+import { Card } from '../Layout/Card';
+import { Stepper } from '../Controls/Stepper';
+import { Type } from '../Text/Type';
 import { SettingSwitch } from '../Settings/SettingSwitch';
 
 const PART_WIDTH = 230;

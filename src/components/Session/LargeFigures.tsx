@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizeToFit } from '../../format/figureWidth';
 import { space } from '../../theme';
-import { type Figure, FigureNote } from '../Common/Figures';
-import { Type, useFontSize } from '../Common/Type';
+import { type Figure, FigureNote } from '../Text/Figures';
+import { Type, useFontSize } from '../Text/Type';
 import { LiveFigure } from './LiveFigure';
 
 interface Cell {

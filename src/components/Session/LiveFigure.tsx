@@ -5,7 +5,7 @@ import { originNote } from '../../format/labels';
 import { useFormats } from '../../hooks/useFormats';
 import { useLive } from '../../hooks/useLive';
 import type { LiveFigures } from '../../rules/session/live';
-import type { Figure } from '../Common/Figures';
+import type { Figure } from '../Text/Figures';
 
 const VALUES = {
   steps: (live, formats) => formats.number(live.steps),

@@ -4,7 +4,7 @@ import { useAppState } from '../../contexts/StoreContext';
 import { sessionName } from '../../format/labels';
 import { useFormats } from '../../hooks/useFormats';
 import { runningUntil } from '../../store/state';
-import { Type, type TypeProps } from '../Common/Type';
+import { Type, type TypeProps } from '../Text/Type';
 
 export function SessionTitle(): ReactElement {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { clockText } from '../../format/clockText';
 import { sizeToFit } from '../../format/figureWidth';
 import { useIsPaused, useLive } from '../../hooks/useLive';
-import { layout } from '../Common/layout';
-import { Type } from '../Common/Type';
+import { layout } from '../Layout/layout';
+import { Type } from '../Text/Type';
 
 /** Digits fill about half of a line. The rest would be a wide empty band at this size. */
 const BLANK_EM = 0.22;

@@ -5,8 +5,8 @@ import { useActions } from '../../contexts/StoreContext';
 import { useIsPaused, useLive } from '../../hooks/useLive';
 import { useSpaceKey } from '../../hooks/useSpaceKey';
 import { size } from '../../theme';
-import { RoundButton, type RoundButtonProps } from '../Common/Button';
-import { Type, useFontSize } from '../Common/Type';
+import { RoundButton, type RoundButtonProps } from '../Controls/Button';
+import { Type, useFontSize } from '../Text/Type';
 import { DiscardQuestion, EndEarlyQuestion } from './SessionQuestions';
 
 const MAIN_DIAMETER = 84;

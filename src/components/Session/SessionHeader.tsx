@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStack } from '../../hooks/useStack';
 import { size, space } from '../../theme';
-import { RoundButton } from '../Common/Button';
+import { RoundButton } from '../Controls/Button';
 import { SessionTitle } from './SessionCaptions';
 
 export function SessionHeader({ children }: { children?: ReactNode }): ReactElement {

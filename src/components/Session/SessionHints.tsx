@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppState } from '../../contexts/StoreContext';
-import { Hint } from '../Common/Hint';
+import { Hint } from '../Feedback/Hint';
 
 /** What a refused permission means for this session. */
 export function SessionHints(): ReactElement {

@@ -4,8 +4,8 @@ import { useAppState } from '../../contexts/StoreContext';
 import { useColors } from '../../contexts/ThemeContext';
 import { useIsPaused, useLive } from '../../hooks/useLive';
 import { completionSec, limitSec } from '../../rules/session/plans';
-import { ProgressBar } from '../Common/ProgressBar';
-import { Ring } from '../Common/Ring';
+import { ProgressBar } from '../Graphics/ProgressBar';
+import { Ring } from '../Graphics/Ring';
 
 const BAR_HEIGHT = 12;
 const MARK = 20;

@@ -4,8 +4,8 @@ import { useActions } from '../../contexts/StoreContext';
 import { clockText } from '../../format/clockText';
 import { useLive } from '../../hooks/useLive';
 import { XP } from '../../rules/experience/xp';
-import { Dialog } from '../Common/Dialog';
-import { Type } from '../Common/Type';
+import { Dialog } from '../Overlays/Dialog';
+import { Type } from '../Text/Type';
 
 interface Props {
   onClose(): void;

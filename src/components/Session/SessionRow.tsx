@@ -7,12 +7,12 @@ import { originNote, sessionName } from '../../format/labels';
 import { useFormats } from '../../hooks/useFormats';
 import { useStack } from '../../hooks/useStack';
 import { countsAsCompleted } from '../../rules/session/plans';
-import type { Session } from '../../storage/sessionSchemas';
-import { useCardStyle } from '../Common/Card';
-import { Icon } from '../Common/Icon';
-import { layout } from '../Common/layout';
-import { Tappable } from '../Common/Tappable';
-import { Type } from '../Common/Type';
+import type { Session } from '../../model/session';
+import { useCardStyle } from '../Layout/Card';
+import { Icon } from '../Text/Icon';
+import { layout } from '../Layout/layout';
+import { Tappable } from '../Controls/Tappable';
+import { Type } from '../Text/Type';
 import { TYPE_ICONS } from './typeIcons';
 
 interface Props {

@@ -5,8 +5,8 @@ import { clockText } from '../../format/clockText';
 import { useLive } from '../../hooks/useLive';
 import { XP } from '../../rules/experience/xp';
 import { space } from '../../theme';
-import { Card } from '../Common/Card';
-import { Type } from '../Common/Type';
+import { Card } from '../Layout/Card';
+import { Type } from '../Text/Type';
 
 export function BonusCountdown(): ReactElement {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
-import type { SessionType } from '../../storage/sessionSchemas';
-import type { IconName } from '../Common/Icon';
+import type { SessionType } from '../../model/session';
+import type { IconName } from '../Text/Icon';
 
 export const TYPE_ICONS: Record<SessionType, IconName> = {
   quick: 'lightning-bolt',

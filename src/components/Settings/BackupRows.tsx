@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OnProgress } from '../../async/inBatches';
-import { usePlatform } from '../../contexts/ServicesContext';
+import { usePlatformServices } from '../../contexts/ServicesContext';
 import { useActions } from '../../contexts/StoreContext';
 import { type Backup, BackupRefusal, MAX_BACKUP_MB, readBackup } from '../../storage/backup';
-import { Dialog, Popup } from '../Common/Dialog';
-import { LinkRow } from '../Common/LinkRow';
-import { ProgressBar } from '../Common/ProgressBar';
-import { showToast } from '../Common/Toasts';
-import { Type } from '../Common/Type';
+import { Dialog, Popup } from '../Overlays/Dialog';
+import { LinkRow } from '../Controls/LinkRow';
+import { ProgressBar } from '../Graphics/ProgressBar';
+import { showToast } from '../Feedback/Toasts';
+import { Type } from '../Text/Type';
 import { RestoreQuestion } from './RestoreQuestion';
 
 type Task = 'exporting' | 'checking' | 'restoring';
@@ -18,7 +18,7 @@ type Step =
 
 export function BackupRows(): ReactElement {
   const { t } = useTranslation();
-  const { backupFiles } = usePlatform();
+  const { backupFiles } = usePlatformServices();
   const { exportBackup, restoreBackup } = useActions();
   const [step, setStep] = useState<Step>(null);
   const close = (): void => setStep(null);

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useActions } from '../../contexts/StoreContext';
 import { useSetting } from '../../hooks/useRecords';
 import { clampDuration, TIMED_TYPES } from '../../rules/session/plans';
-import { Stepper } from '../Common/Stepper';
-import { Type } from '../Common/Type';
+import { Stepper } from '../Controls/Stepper';
+import { Type } from '../Text/Type';
 
 export function DurationSettings(): ReactElement[] {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { type NumberSetting, numberSetting } from '../../forms/schemas';
 import { useFormats } from '../../hooks/useFormats';
 import { useSetting } from '../../hooks/useRecords';
 import { type SettingsForm, useSettingsForm } from '../../hooks/useSettingsForm';
-import { LIMITS } from '../../rules/settings/limits';
-import { Field } from '../Common/Field';
+import { LIMITS } from '../../model/limits';
+import { Field } from '../Controls/Field';
 
 interface Props {
   name: NumberSetting;

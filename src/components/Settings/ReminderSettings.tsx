@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePlatform } from '../../contexts/ServicesContext';
+import { usePlatformServices } from '../../contexts/ServicesContext';
 import { useActions, useAppState } from '../../contexts/StoreContext';
 import { useColors } from '../../contexts/ThemeContext';
-import { Button } from '../Common/Button';
-import { Card } from '../Common/Card';
-import { Hint } from '../Common/Hint';
-import { SystemSettingsButton } from '../Common/SystemSettingsButton';
+import { Button } from '../Controls/Button';
+import { Card } from '../Layout/Card';
+import { Hint } from '../Feedback/Hint';
+import { SystemSettingsButton } from '../Controls/SystemSettingsButton';
 import { NumberSettingField } from './NumberSettingField';
 import { SettingSwitch } from './SettingSwitch';
 
@@ -15,7 +15,7 @@ export function ReminderSettings(): ReactElement {
   const { askForNotifications } = useActions();
   const { gold } = useColors();
   const permission = useAppState(state => state.notifications);
-  const host = usePlatform().device.openSystemSettings ? 'phone' : 'browser';
+  const host = usePlatformServices().device.openSystemSettings ? 'phone' : 'browser';
   return (
     <>
       <SettingSwitch

@@ -4,9 +4,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useActions } from '../../contexts/StoreContext';
 import { RESET_WORD, resetForm } from '../../forms/schemas';
-import { Dialog } from '../Common/Dialog';
-import { Field } from '../Common/Field';
-import { LinkRow } from '../Common/LinkRow';
+import { Dialog } from '../Overlays/Dialog';
+import { Field } from '../Controls/Field';
+import { LinkRow } from '../Controls/LinkRow';
 
 function ResetQuestion({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { useFormats } from '../../hooks/useFormats';
 import { unlockedBadges } from '../../rules/badges/evaluate';
 import { dateOf } from '../../rules/time/calendar';
 import type { Backup } from '../../storage/backup';
-import { Dialog } from '../Common/Dialog';
-import { Type } from '../Common/Type';
+import { Dialog } from '../Overlays/Dialog';
+import { Type } from '../Text/Type';
 
 interface Props {
   backup: Backup;

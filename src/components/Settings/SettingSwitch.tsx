@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useActions } from '../../contexts/StoreContext';
 import { useSetting } from '../../hooks/useRecords';
-import { SwitchRow, type SwitchRowProps } from '../Common/SwitchRow';
+import { SwitchRow, type SwitchRowProps } from '../Controls/SwitchRow';
 
 interface Props extends Omit<SwitchRowProps, 'value' | 'onChange'> {
   setting: 'daysOff' | 'walkingPadMode' | 'remindersOn' | 'phoneOnDesk' | 'cardShowsProfile';

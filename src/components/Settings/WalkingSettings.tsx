@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useActions } from '../../contexts/StoreContext';
 import { useSetting } from '../../hooks/useRecords';
-import { ChoiceCard } from '../Common/ChoiceCard';
-import { Type } from '../Common/Type';
+import { ChoiceCard } from '../Controls/ChoiceCard';
+import { Type } from '../Text/Type';
 import { SettingSwitch } from './SettingSwitch';
 
 const SOURCES = [

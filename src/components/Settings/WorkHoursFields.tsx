@@ -6,8 +6,8 @@ import { workHoursForm } from '../../forms/schemas';
 import { useFormats } from '../../hooks/useFormats';
 import { useSetting } from '../../hooks/useRecords';
 import { type SettingsForm, useSettingsForm } from '../../hooks/useSettingsForm';
-import { Field } from '../Common/Field';
-import { layout } from '../Common/layout';
+import { Field } from '../Controls/Field';
+import { layout } from '../Layout/layout';
 
 const FIELDS = [
   { name: 'workStart', testID: 'work-start-input' },

@@ -7,11 +7,11 @@ import { useLargeText } from '../../contexts/TextScaleContext';
 import { useFormats } from '../../hooks/useFormats';
 import { useSetting } from '../../hooks/useRecords';
 import { radius, size } from '../../theme';
-import { useCardStyle } from '../Common/Card';
-import { Icon } from '../Common/Icon';
-import { Tappable } from '../Common/Tappable';
-import { Type } from '../Common/Type';
-import { Warning } from '../Common/Warning';
+import { useCardStyle } from '../Layout/Card';
+import { Icon } from '../Text/Icon';
+import { Tappable } from '../Controls/Tappable';
+import { Type } from '../Text/Type';
+import { Warning } from '../Feedback/Warning';
 
 interface DayProps {
   weekday: number;

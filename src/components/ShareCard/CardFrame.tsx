@@ -7,7 +7,7 @@ import { photoSource } from '../../hooks/usePhoto';
 import { nameLength } from '../../rules/input/displayName';
 import { Emblem } from '../Art/Emblem';
 import { Tomato } from '../Art/Tomato';
-import { layout } from '../Common/layout';
+import { layout } from '../Layout/layout';
 import { CardGlow, type CardGlowProps } from './CardGlow';
 import { useCard } from './cardGrid';
 import { CardRow, CardText } from './CardParts';

@@ -4,8 +4,8 @@ import { View, type ViewStyle } from 'react-native';
 import { useColors } from '../../contexts/ThemeContext';
 import { figureWidth } from '../../format/figureWidth';
 import { radius } from '../../theme';
-import type { Figure } from '../Common/Figures';
-import { Type, type TypeProps } from '../Common/Type';
+import type { Figure } from '../Text/Figures';
+import { Type, type TypeProps } from '../Text/Type';
 import { useCard } from './cardGrid';
 
 /** The units that three tiles leave for their figures. */

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../contexts/ThemeContext';
 import { radius, size, space } from '../../theme';
-import { layout } from '../Common/layout';
+import { layout } from '../Layout/layout';
 import { cardPoints } from './cardGrid';
 import { ShareCard, type ShareCardProps } from './ShareCard';
 

@@ -8,7 +8,7 @@ import { BADGES } from '../../rules/badges/catalog';
 import { levelStanding } from '../../rules/experience/levels';
 import type { ProgressFacts, WeekDay } from '../../rules/sharing/cards';
 import { Emblem } from '../Art/Emblem';
-import { ProgressBar } from '../Common/ProgressBar';
+import { ProgressBar } from '../Graphics/ProgressBar';
 import { CardFrame } from './CardFrame';
 import { useCard } from './cardGrid';
 import { CardRow, CardText, CardTiles } from './CardParts';

@@ -2,11 +2,11 @@ import { type ReactElement, type RefObject, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { orAfter } from '../../async/orAfter';
-import { usePlatform } from '../../contexts/ServicesContext';
+import { usePlatformServices } from '../../contexts/ServicesContext';
 import { useActions } from '../../contexts/StoreContext';
-import type { CardShape } from '../../storage/settingsSchemas';
-import { Button } from '../Common/Button';
-import { showToast } from '../Common/Toasts';
+import type { CardShape } from '../../model/settings';
+import { Button } from '../Controls/Button';
+import { showToast } from '../Feedback/Toasts';
 import { CARD_PIXELS } from './cardGrid';
 
 /** Some share sheets never answer. The button comes back after this, and a late answer still counts. */
@@ -23,7 +23,7 @@ interface Props {
 
 export function SendButton({ card, shape, fileName, isReady }: Props): ReactElement {
   const { t } = useTranslation();
-  const { cardSharer } = usePlatform();
+  const { cardSharer } = usePlatformServices();
   const { countShare } = useActions();
   const [isSending, setSending] = useState(false);
 

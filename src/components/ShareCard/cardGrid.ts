@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import type { CardShape } from '../../storage/settingsSchemas';
+import type { CardShape } from '../../model/settings';
 
 export const CARD_PIXELS: Record<CardShape, { width: number; height: number }> = {
   square: { width: 1080, height: 1080 },

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { totalsNote } from '../../format/labels';
 import { useFormats } from '../../hooks/useFormats';
-import type { Totals } from '../../storage/historySchemas';
-import { FigureRow } from '../Common/Figures';
+import type { Totals } from '../../model/history';
+import { FigureRow } from '../Text/Figures';
 
 interface Props {
   totals: Totals;

@@ -8,9 +8,9 @@ import type { Formats } from '../../format/formats';
 import { useFormats } from '../../hooks/useFormats';
 import type { Period } from '../../rules/history/periods';
 import { addDays, addMonths, monthOf, yearOf } from '../../rules/time/calendar';
-import { Card } from '../Common/Card';
-import { layout } from '../Common/layout';
-import { Type } from '../Common/Type';
+import { Card } from '../Layout/Card';
+import { layout } from '../Layout/layout';
+import { Type } from '../Text/Type';
 
 const HEIGHT = 140;
 const AXIS_SIZE = 11;

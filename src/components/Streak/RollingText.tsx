@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCountUp } from '../../hooks/useCountUp';
-import { Type, useFontSize } from '../Common/Type';
+import { Type, useFontSize } from '../Text/Type';
 
 function Roll({ from, to }: { from: string; to: string }): ReactElement {
   const travel = Math.round(useFontSize('title') * 1.3);

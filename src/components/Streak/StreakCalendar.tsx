@@ -9,10 +9,10 @@ import { type CalendarDay, calendarWeeks, type DayMark } from '../../rules/strea
 import { countedRuns } from '../../rules/streak/runs';
 import { addMonths, dateOfDay, monthOf } from '../../rules/time/calendar';
 import { radius, type ThemeColor } from '../../theme';
-import { Card } from '../Common/Card';
-import { layout } from '../Common/layout';
-import { Pager } from '../Common/Pager';
-import { Type, useFontSize } from '../Common/Type';
+import { Card } from '../Layout/Card';
+import { layout } from '../Layout/layout';
+import { Pager } from '../Controls/Pager';
+import { Type, useFontSize } from '../Text/Type';
 
 /** Seven numbers of this size still fit a row at 320 points. */
 const LARGEST_NUMBER = 21;

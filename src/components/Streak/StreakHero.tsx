@@ -10,8 +10,8 @@ import { tierOf } from '../../rules/streak/tiers';
 import { dayNumber, MINUTE_MS, windowOfDate } from '../../rules/time/calendar';
 import { space } from '../../theme';
 import { Flame } from '../Art/Flame';
-import { Glow } from '../Common/Glow';
-import { Type } from '../Common/Type';
+import { Glow } from '../Graphics/Glow';
+import { Type } from '../Text/Type';
 
 /** What to do about a day that is not counted yet. */
 function Advice({ streak }: { streak: Streak }): ReactElement {

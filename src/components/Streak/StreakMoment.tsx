@@ -9,10 +9,10 @@ import { useStillMotion } from '../../hooks/useStillMotion';
 import { useStreak } from '../../hooks/useStreak';
 import { nextMilestone, tierOf } from '../../rules/streak/tiers';
 import { Flame } from '../Art/Flame';
-import { Card } from '../Common/Card';
-import { Glow } from '../Common/Glow';
-import { layout } from '../Common/layout';
-import { Type } from '../Common/Type';
+import { Card } from '../Layout/Card';
+import { Glow } from '../Graphics/Glow';
+import { layout } from '../Layout/layout';
+import { Type } from '../Text/Type';
 import { RollingText } from './RollingText';
 
 const IGNITES_AFTER_MS = 600;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActions } from '../../contexts/StoreContext';
-import { useCardStyle } from '../Common/Card';
-import { LinkRow } from '../Common/LinkRow';
+import { useCardStyle } from '../Layout/Card';
+import { LinkRow } from '../Controls/LinkRow';
 
 export function BreakOffer(): ReactElement {
   const { t } = useTranslation();

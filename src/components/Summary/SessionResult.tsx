@@ -4,11 +4,11 @@ import { clockText } from '../../format/clockText';
 import { originNote } from '../../format/labels';
 import { useFormats } from '../../hooks/useFormats';
 import { isUnderWalkingRate } from '../../rules/steps/chooseSteps';
-import type { Session } from '../../storage/sessionSchemas';
-import { useCardStyle } from '../Common/Card';
-import { deferred } from '../Common/deferred';
-import { FigureRow } from '../Common/Figures';
-import { LinkRow } from '../Common/LinkRow';
+import type { Session } from '../../model/session';
+import { useCardStyle } from '../Layout/Card';
+import { deferred } from '../Navigation/deferred';
+import { FigureRow } from '../Text/Figures';
+import { LinkRow } from '../Controls/LinkRow';
 import { XpBreakdown } from './XpBreakdown';
 
 const StepsDialog = deferred(async () => (await import('./StepsDialog')).StepsDialog);

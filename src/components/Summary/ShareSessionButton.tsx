@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStack } from '../../hooks/useStack';
-import type { SessionRef } from '../../storage/sessionSchemas';
-import { Button, type ButtonKind } from '../Common/Button';
+import type { SessionRef } from '../../model/session';
+import { Button, type ButtonKind } from '../Controls/Button';
 
 interface Props {
   session: SessionRef;

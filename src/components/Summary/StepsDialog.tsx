@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useActions } from '../../contexts/StoreContext';
 import { correctionForm } from '../../forms/schemas';
 import { useFormats } from '../../hooks/useFormats';
-import type { Session } from '../../storage/sessionSchemas';
-import { Dialog } from '../Common/Dialog';
-import { Field } from '../Common/Field';
+import type { Session } from '../../model/session';
+import { Dialog } from '../Overlays/Dialog';
+import { Field } from '../Controls/Field';
 
 export function StepsDialog({
   session,

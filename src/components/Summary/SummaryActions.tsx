@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActions, useAppState } from '../../contexts/StoreContext';
-import type { Session } from '../../storage/sessionSchemas';
-import { Button, ButtonPair } from '../Common/Button';
+import type { Session } from '../../model/session';
+import { Button, ButtonPair } from '../Controls/Button';
 import { ShareSessionButton } from './ShareSessionButton';
 
 export function SummaryActions({ session }: { session: Session }): ReactElement {

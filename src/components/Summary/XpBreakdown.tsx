@@ -6,10 +6,10 @@ import { useRecords } from '../../hooks/useRecords';
 import { goalXpOf } from '../../rules/awards/sessionRewards';
 import { XP, xpLines } from '../../rules/experience/xp';
 import { completionSec } from '../../rules/session/plans';
-import type { Session } from '../../storage/sessionSchemas';
-import { Card } from '../Common/Card';
-import { layout } from '../Common/layout';
-import { Type } from '../Common/Type';
+import type { Session } from '../../model/session';
+import { Card } from '../Layout/Card';
+import { layout } from '../Layout/layout';
+import { Type } from '../Text/Type';
 
 interface LineProps {
   line: 'focus' | 'bonus' | 'steps' | 'goal';

@@ -7,9 +7,9 @@ import { useCountUp } from '../../hooks/useCountUp';
 import { useFormats } from '../../hooks/useFormats';
 import { useRecords } from '../../hooks/useRecords';
 import { xpGainedBy } from '../../rules/awards/sessionRewards';
-import type { Session } from '../../storage/sessionSchemas';
+import type { Session } from '../../model/session';
 import { space } from '../../theme';
-import { Type } from '../Common/Type';
+import { Type } from '../Text/Type';
 
 const LARGEST = 62;
 

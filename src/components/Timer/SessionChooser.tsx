@@ -6,11 +6,11 @@ import type { PlanChoice } from '../../hooks/usePlanChoice';
 import { useSetting } from '../../hooks/useRecords';
 import { plannedXp, XP } from '../../rules/experience/xp';
 import { SESSION_TYPES } from '../../rules/session/plans';
-import { Card } from '../Common/Card';
-import { ChoiceCard } from '../Common/ChoiceCard';
-import { layout } from '../Common/layout';
-import { Stepper } from '../Common/Stepper';
-import { Type } from '../Common/Type';
+import { Card } from '../Layout/Card';
+import { ChoiceCard } from '../Controls/ChoiceCard';
+import { layout } from '../Layout/layout';
+import { Stepper } from '../Controls/Stepper';
+import { Type } from '../Text/Type';
 import { TYPE_ICONS } from '../Session/typeIcons';
 
 export function SessionChooser({ plan, chooseType, stepDuration }: PlanChoice): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStack } from '../../hooks/useStack';
-import { Button } from '../Common/Button';
-import { Card } from '../Common/Card';
-import { layout } from '../Common/layout';
+import { Button } from '../Controls/Button';
+import { Card } from '../Layout/Card';
+import { layout } from '../Layout/layout';
 import { EndTime, SessionTitle } from '../Session/SessionCaptions';
 
 /** Takes the chooser's place while a session runs behind the tabs. */

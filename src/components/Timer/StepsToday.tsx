@@ -9,10 +9,10 @@ import { useRecords, useToday } from '../../hooks/useRecords';
 import { dayOf } from '../../rules/history/lookup';
 import { totalsBetween } from '../../rules/history/periods';
 import { space } from '../../theme';
-import { Card } from '../Common/Card';
-import { layout } from '../Common/layout';
-import { Ring } from '../Common/Ring';
-import { Type } from '../Common/Type';
+import { Card } from '../Layout/Card';
+import { layout } from '../Layout/layout';
+import { Ring } from '../Graphics/Ring';
+import { Type } from '../Text/Type';
 
 export function StepsToday({ compact }: { compact: boolean }): ReactElement {
   const { t } = useTranslation();

@@ -12,12 +12,12 @@ import { tierOf } from '../../rules/streak/tiers';
 import { radius, size, space } from '../../theme';
 import { Emblem } from '../Art/Emblem';
 import { Flame } from '../Art/Flame';
-import { useCardStyle } from '../Common/Card';
-import { deferred } from '../Common/deferred';
-import { layout } from '../Common/layout';
-import { ProgressBar } from '../Common/ProgressBar';
-import { Tappable } from '../Common/Tappable';
-import { Type } from '../Common/Type';
+import { useCardStyle } from '../Layout/Card';
+import { deferred } from '../Navigation/deferred';
+import { layout } from '../Layout/layout';
+import { ProgressBar } from '../Graphics/ProgressBar';
+import { Tappable } from '../Controls/Tappable';
+import { Type } from '../Text/Type';
 
 const StreakSheet = deferred(async () => (await import('../Streak/StreakSheet')).StreakSheet);
 const LevelsSheet = deferred(async () => (await import('../Level/LevelsSheet')).LevelsSheet);

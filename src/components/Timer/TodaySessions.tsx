@@ -6,8 +6,8 @@ import { useRecords, useToday } from '../../hooks/useRecords';
 import { useStreak } from '../../hooks/useStreak';
 import { keptSessions } from '../../rules/history/lookup';
 import { streakIfCounted } from '../../rules/streak/streak';
-import { EmptyState } from '../Common/EmptyState';
-import { Type } from '../Common/Type';
+import { EmptyState } from '../Feedback/EmptyState';
+import { Type } from '../Text/Type';
 import { SessionRow } from '../Session/SessionRow';
 
 export function TodaySessions({ isRunning }: { isRunning: boolean }): ReactElement | null {

@@ -1,7 +1,7 @@
 import { difference, isEqual } from 'es-toolkit';
-import type { Awards, Celebration } from '../../storage/awardSchemas';
-import type { DailySummary } from '../../storage/historySchemas';
-import type { AppData } from '../../storage/records';
+import type { Awards, Celebration } from '../../model/awards';
+import type { DailySummary } from '../../model/history';
+import type { AppData } from '../../model/records';
 import { evaluateBadges, unlockedBadges } from '../badges/evaluate';
 import { levelOf } from '../experience/levels';
 import { monthAt } from '../history/lookup';

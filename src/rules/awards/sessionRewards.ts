@@ -1,5 +1,5 @@
-import type { AppData } from '../../storage/records';
-import type { Session } from '../../storage/sessionSchemas';
+import type { AppData } from '../../model/records';
+import type { Session } from '../../model/session';
 import { type Badge, badgesWithIds } from '../badges/catalog';
 import { XP } from '../experience/xp';
 import { dayOf } from '../history/lookup';

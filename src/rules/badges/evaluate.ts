@@ -1,6 +1,6 @@
-import type { Awards, BadgeProgress } from '../../storage/awardSchemas';
-import type { DailySummary } from '../../storage/historySchemas';
-import type { AppData } from '../../storage/records';
+import type { Awards, BadgeProgress } from '../../model/awards';
+import type { DailySummary } from '../../model/history';
+import type { AppData } from '../../model/records';
 import { dayOf } from '../history/lookup';
 import { dateOf, type Moment } from '../time/calendar';
 import { type Badge, BADGES } from './catalog';

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
-import type { DailySummary } from '../../storage/historySchemas';
-import type { AppData } from '../../storage/records';
+import type { DailySummary } from '../../model/history';
+import type { AppData } from '../../model/records';
 import { keptSessions } from '../history/lookup';
 import { SESSION_TYPES } from '../session/plans';
 

@@ -1,4 +1,4 @@
-import { LIMITS } from '../settings/limits';
+import { LIMITS } from '../../model/limits';
 
 const XP_STEP = 150;
 

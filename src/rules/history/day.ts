@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
-import type { DailySummary } from '../../storage/historySchemas';
-import type { Session } from '../../storage/sessionSchemas';
-import type { Settings } from '../../storage/settingsSchemas';
+import type { DailySummary } from '../../model/history';
+import type { Session } from '../../model/session';
+import type { Settings } from '../../model/settings';
 import { outsideXp, XP } from '../experience/xp';
 import { isKept } from '../session/finished';
 import { countsAsCompleted } from '../session/plans';

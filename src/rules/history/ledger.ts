@@ -1,7 +1,7 @@
 import { groupBy, isEqual, uniq } from 'es-toolkit';
-import type { Month } from '../../storage/historySchemas';
-import type { AppData } from '../../storage/records';
-import type { Session, SessionRef } from '../../storage/sessionSchemas';
+import type { Month } from '../../model/history';
+import type { AppData } from '../../model/records';
+import type { Session, SessionRef } from '../../model/session';
 import { datesTouched } from '../session/finished';
 import { countedRuns, markDay, withRuns } from '../streak/runs';
 import { dayNumber, monthOf, yearOf } from '../time/calendar';

@@ -1,6 +1,6 @@
-import type { DailySummary, Month } from '../../storage/historySchemas';
-import type { AppData } from '../../storage/records';
-import type { Session, SessionRef } from '../../storage/sessionSchemas';
+import type { DailySummary, Month } from '../../model/history';
+import type { AppData } from '../../model/records';
+import type { Session, SessionRef } from '../../model/session';
 import { isKept } from '../session/finished';
 import { monthOf } from '../time/calendar';
 

@@ -1,6 +1,6 @@
 import { range, sumBy, uniq } from 'es-toolkit';
-import type { Totals } from '../../storage/historySchemas';
-import type { AppData, HistoryRequest } from '../../storage/records';
+import type { Totals } from '../../model/history';
+import type { AppData, HistoryRequest } from '../../model/records';
 import {
   addDays,
   addMonths,

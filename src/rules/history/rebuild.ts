@@ -1,5 +1,5 @@
 import { mapValues, pickBy } from 'es-toolkit';
-import type { Month, Run, Year } from '../../storage/historySchemas';
+import type { Month, Run, Year } from '../../model/history';
 import { markDay } from '../streak/runs';
 import { dayNumber } from '../time/calendar';
 import { totalsOfDays } from './totals';

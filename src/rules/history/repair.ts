@@ -1,4 +1,4 @@
-import type { AppData, CoreRecords, History } from '../../storage/records';
+import type { AppData, CoreRecords, History } from '../../model/records';
 import { review } from '../awards/review';
 import { BADGES } from '../badges/catalog';
 import { withRuns } from '../streak/runs';

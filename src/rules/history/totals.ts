@@ -1,6 +1,6 @@
 import { mapValues, sumBy } from 'es-toolkit';
-import type { DailySummary, Month, Totals } from '../../storage/historySchemas';
-import type { Session, SessionType } from '../../storage/sessionSchemas';
+import type { DailySummary, Month, Totals } from '../../model/history';
+import type { Session, SessionType } from '../../model/session';
 import { countsAsCompleted } from '../session/plans';
 import { dayNumber, weekdayOfDay } from '../time/calendar';
 import { sessionsOfDay, walksOf } from './day';

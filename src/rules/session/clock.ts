@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit';
-import type { OpenSession, SessionPlan, Span } from '../../storage/sessionSchemas';
+import type { OpenSession, SessionPlan, Span } from '../../model/session';
 import { dateOf, HOUR_MS, type Moment, SECOND_MS } from '../time/calendar';
 import { limitSec } from './plans';
 

@@ -1,6 +1,6 @@
 import { pick, uniq } from 'es-toolkit';
-import type { OpenSession, Session, Slice } from '../../storage/sessionSchemas';
-import type { StepSourceName } from '../../storage/settingsSchemas';
+import type { OpenSession, Session, Slice } from '../../model/session';
+import type { StepSourceName } from '../../model/settings';
 import { xpLines } from '../experience/xp';
 import { chooseSteps } from '../steps/chooseSteps';
 import { wholeMetres } from '../steps/distance';

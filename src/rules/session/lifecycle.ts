@@ -1,5 +1,5 @@
-import type { AppData } from '../../storage/records';
-import type { OpenSession, SessionPlan, Timer } from '../../storage/sessionSchemas';
+import type { AppData } from '../../model/records';
+import type { OpenSession, SessionPlan, Timer } from '../../model/session';
 import { fileSession } from '../history/ledger';
 import { followBelt } from '../steps/belt';
 import { isEveOfDayOff } from '../streak/daysOff';

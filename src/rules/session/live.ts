@@ -1,4 +1,4 @@
-import type { OpenSession, StepsOrigin } from '../../storage/sessionSchemas';
+import type { OpenSession, StepsOrigin } from '../../model/session';
 import { xpLines } from '../experience/xp';
 import { beltStepsAt } from '../steps/belt';
 import { chooseSteps, estimatedSteps, isUnderWalkingRate } from '../steps/chooseSteps';

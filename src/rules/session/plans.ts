@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit';
-import type { SessionPlan } from '../../storage/sessionSchemas';
-import { LIMITS } from '../settings/limits';
+import type { SessionPlan } from '../../model/session';
+import { LIMITS } from '../../model/limits';
 
 const COMPLETION_PERCENT = 80;
 const OPEN_ENDED_COMPLETION_SEC = 5 * 60;

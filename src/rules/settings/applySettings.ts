@@ -1,5 +1,5 @@
-import type { AppData } from '../../storage/records';
-import type { Settings } from '../../storage/settingsSchemas';
+import type { AppData } from '../../model/records';
+import type { Settings } from '../../model/settings';
 import { settleToday } from '../history/ledger';
 import { withOpen } from '../session/lifecycle';
 import { followBelt } from '../steps/belt';

@@ -1,5 +1,5 @@
-import type { AppData } from '../../storage/records';
-import type { Profile, Units } from '../../storage/settingsSchemas';
+import type { AppData } from '../../model/records';
+import type { Profile, Units } from '../../model/settings';
 import { NO_TOTALS } from '../history/totals';
 import { dateOf, type Moment, windowOfDate } from '../time/calendar';
 

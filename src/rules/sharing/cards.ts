@@ -1,6 +1,6 @@
-import type { Totals } from '../../storage/historySchemas';
-import type { AppData, HistoryRequest } from '../../storage/records';
-import type { Session, SessionRef } from '../../storage/sessionSchemas';
+import type { Totals } from '../../model/history';
+import type { AppData, HistoryRequest } from '../../model/records';
+import type { Session, SessionRef } from '../../model/session';
 import { rewardsOf, xpGainedBy } from '../awards/sessionRewards';
 import type { Badge } from '../badges/catalog';
 import { unlockedBadges } from '../badges/evaluate';

@@ -1,8 +1,8 @@
 import { clamp, round, sumBy } from 'es-toolkit';
-import type { OpenSession } from '../../storage/sessionSchemas';
-import type { Settings, Units } from '../../storage/settingsSchemas';
+import type { OpenSession } from '../../model/session';
+import type { Settings, Units } from '../../model/settings';
 import { activeSec } from '../session/clock';
-import { LIMITS } from '../settings/limits';
+import { LIMITS } from '../../model/limits';
 import { METRES_PER, metresOf } from './distance';
 
 /** The steps, not rounded, that the belt's speeds add up to by an active second. */

@@ -1,4 +1,4 @@
-import type { StepsOrigin } from '../../storage/sessionSchemas';
+import type { StepsOrigin } from '../../model/session';
 
 const WALKING_STEPS_PER_MINUTE = 20;
 const ESTIMATED_STEPS_PER_MINUTE = 96;

@@ -1,4 +1,4 @@
-import type { CounterTally } from '../../storage/sessionSchemas';
+import type { CounterTally } from '../../model/session';
 
 type CounterReading = Omit<CounterTally, 'steps'>;
 

@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit';
-import type { Units } from '../../storage/settingsSchemas';
+import type { Units } from '../../model/settings';
 
 export const METRES_PER: Record<Units, number> = { km: 1000, mi: 1609.34 };
 

@@ -1,7 +1,7 @@
 import { sumBy, uniqBy } from 'es-toolkit';
-import type { DailySummary, HealthSync } from '../../storage/historySchemas';
-import type { AppData } from '../../storage/records';
-import type { Session, Slice } from '../../storage/sessionSchemas';
+import type { DailySummary, HealthSync } from '../../model/history';
+import type { AppData } from '../../model/records';
+import type { Session, Slice } from '../../model/session';
 import { fileHistory } from '../history/ledger';
 import { dayOf } from '../history/lookup';
 import { recount } from '../session/finished';

@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit';
-import type { CounterTally, OpenSession } from '../../storage/sessionSchemas';
+import type { CounterTally, OpenSession } from '../../model/session';
 import { SECOND_MS } from '../time/calendar';
 
 type Trail = OpenSession['trail'];

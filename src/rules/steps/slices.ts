@@ -1,5 +1,5 @@
 import { sum, sumBy } from 'es-toolkit';
-import type { OpenSession, Session, Slice } from '../../storage/sessionSchemas';
+import type { OpenSession, Session, Slice } from '../../model/session';
 import { SECOND_MS, splitByHour } from '../time/calendar';
 import { beltStepsAt } from './belt';
 import type { Counts } from './chooseSteps';

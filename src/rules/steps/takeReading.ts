@@ -1,4 +1,4 @@
-import type { AppData } from '../../storage/records';
+import type { AppData } from '../../model/records';
 import { amendSession } from '../history/ledger';
 import { recount } from '../session/finished';
 import { withOpen, withTimer } from '../session/lifecycle';

@@ -1,5 +1,5 @@
 import { chunk } from 'es-toolkit';
-import type { AppData } from '../../storage/records';
+import type { AppData } from '../../model/records';
 import { datesOfMonth, dayNumber, weekdayOfDay } from '../time/calendar';
 import { isDayOff } from './daysOff';
 import { countedRuns, isCounted } from './runs';

@@ -1,5 +1,5 @@
 import { difference, isEqual, range } from 'es-toolkit';
-import type { DaysOffLog, Settings } from '../../storage/settingsSchemas';
+import type { DaysOffLog, Settings } from '../../model/settings';
 import { dayNumber, weekdayOfDay } from '../time/calendar';
 
 export function isDayOff(log: DaysOffLog, day: number): boolean {

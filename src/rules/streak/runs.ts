@@ -1,5 +1,5 @@
-import type { AppData } from '../../storage/records';
-import type { Run } from '../../storage/historySchemas';
+import type { AppData } from '../../model/records';
+import type { Run } from '../../model/history';
 
 const RECENT_RUNS_KEPT = 2;
 const RECENT_RUNS_LIMIT = 8;

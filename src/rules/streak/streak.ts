@@ -1,7 +1,7 @@
 import { maxBy, sumBy } from 'es-toolkit';
-import type { Run } from '../../storage/historySchemas';
-import type { AppData } from '../../storage/records';
-import type { DaysOffLog } from '../../storage/settingsSchemas';
+import type { Run } from '../../model/history';
+import type { AppData } from '../../model/records';
+import type { DaysOffLog } from '../../model/settings';
 import { dayNumber } from '../time/calendar';
 import { isDayOff } from './daysOff';
 import { countedRuns, isCounted, markDay, withRuns } from './runs';

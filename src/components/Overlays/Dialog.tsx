@@ -1,0 +1,83 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '../../theme';
+import { Button, type ButtonKind } from '../Controls/Button';
+import { Card } from '../Layout/Card';
+import { layout } from '../Layout/layout';
+import { Overlay, type OverlayProps } from './Overlay';
+import { Scrim } from './Scrim';
+import { Type } from '../Text/Type';
+
+/** A card above a dimmed screen, clear of the keyboard. */
+export function Popup({ children, ...overlay }: OverlayProps): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Overlay {...overlay}>
+      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+        <Scrim onPress={overlay.onClose} />
+        <View style={[styles.stage, { marginTop: top, marginBottom: bottom }]}>
+          <Card style={styles.card}>
+            <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+              {children}
+            </ScrollView>
+          </Card>
+        </View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+interface Props {
+  title: string;
+  message?: string;
+  confirm?: { label: string; kind?: ButtonKind; onPress(): unknown };
+  cancelLabel?: string;
+  onClose(): void;
+  children?: ReactNode;
+}
+
+export function Dialog(props: Props): ReactElement {
+  const { title, message, confirm, cancelLabel, onClose, children } = props;
+  const { t } = useTranslation();
+  return (
+    <Popup label={title} onClose={onClose}>
+      <Type variant="title" role="heading">
+        {title}
+      </Type>
+      {message !== undefined && <Type color="secondary">{message}</Type>}
+      {children}
+      <View style={styles.actions}>
+        <Button
+          kind="secondary"
+          label={cancelLabel ?? t('common.cancel')}
+          testID="cancel"
+          onPress={onClose}
+        />
+        {confirm && <Button {...confirm} testID="confirm" />}
+      </View>
+    </Popup>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.gutter,
+    pointerEvents: 'box-none',
+  },
+  card: {
+    width: '100%',
+    maxWidth: 340,
+    flexShrink: 1,
+    padding: 0,
+    borderRadius: 24,
+    overflow: 'hidden',
+  },
+  content: { padding: 20, gap: space.gap },
+  // Cancel comes first for the keyboard, so that a stray Space or Enter destroys nothing.
+  actions: { flexDirection: 'column-reverse', gap: space.tight, marginTop: 4 },
+});

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { Modal } from 'react-native';
+import { BrowserBack } from '../Navigation/BrowserBack';
+import type { OverlayProps } from './Overlay';
+
+export { Fragment as OverlayHost } from 'react';
+
+/** The browser's modal traps the keyboard focus, and closes on Escape. */
+export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
+  return (
+    <Modal transparent aria-label={label} onRequestClose={onClose}>
+      <BrowserBack onBack={onClose} />
+      {children}
+    </Modal>
+  );
+}
