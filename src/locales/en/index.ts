@@ -2,6 +2,7 @@ export * from './backup';
 export * from './badges';
 export * from './common';
 export * from './cropper';
+export * from './journey';
 export * from './level';
 export * from './notifications';
 export * from './onboarding';
