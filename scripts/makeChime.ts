@@ -1,4 +1,4 @@
-/** Writes assets/sounds/chime.wav: three soft, rising bell notes. Run it from the project's root. */
+/** Writes the sounds in assets/sounds. Run it from the project's root. */
 import { writeFileSync } from 'node:fs';
 import { range, sumBy } from 'es-toolkit';
 
@@ -9,24 +9,49 @@ const ATTACK_SEC = 0.008;
 const FADE_OUT_SEC = 0.3;
 const PEAK = 0.7 * 0x7fff;
 
-/** G5, B5 and D6: high enough to carry over a walking pad's motor from a phone's speaker. */
-const NOTES = [
-  { hertz: 783.99, startSec: 0 },
-  { hertz: 987.77, startSec: 0.17 },
-  { hertz: 1174.66, startSec: 0.34 },
-];
+interface Sound {
+  notes: { hertz: number; startSec: number }[];
+  /** Overtones fade faster than the note itself, as they do in a struck bar. */
+  partials: { multiple: number; gain: number; decayPerSec: number }[];
+}
 
-/** Overtones fade faster than the note itself, as they do in a struck bar. */
-const PARTIALS = [
-  { multiple: 1, gain: 1, decayPerSec: 3.5 },
-  { multiple: 2, gain: 0.2, decayPerSec: 7 },
-  { multiple: 4, gain: 0.05, decayPerSec: 16 },
-];
+/**
+ * Both are high enough to carry over a walking pad's motor from a phone's speaker. Each name is
+ * also an Android resource's, which allows only small letters, digits and underscores.
+ */
+const SOUNDS: Record<string, Sound> = {
+  // A bell that rises through G5, B5 and D6, and rings on.
+  chime: {
+    notes: [
+      { hertz: 783.99, startSec: 0 },
+      { hertz: 987.77, startSec: 0.17 },
+      { hertz: 1174.66, startSec: 0.34 },
+    ],
+    partials: [
+      { multiple: 1, gain: 1, decayPerSec: 3.5 },
+      { multiple: 2, gain: 0.2, decayPerSec: 7 },
+      { multiple: 4, gain: 0.05, decayPerSec: 16 },
+    ],
+  },
+  // A dry, wooden call that falls from A5 to E5, twice.
+  break_over: {
+    notes: [
+      { hertz: 880, startSec: 0 },
+      { hertz: 659.26, startSec: 0.16 },
+      { hertz: 880, startSec: 0.62 },
+      { hertz: 659.26, startSec: 0.78 },
+    ],
+    partials: [
+      { multiple: 1, gain: 1, decayPerSec: 10 },
+      { multiple: 3, gain: 0.35, decayPerSec: 22 },
+    ],
+  },
+};
 
-function bell(hertz: number, sec: number): number {
+function strike({ partials }: Sound, hertz: number, sec: number): number {
   if (sec < 0) return 0;
   const tone = sumBy(
-    PARTIALS,
+    partials,
     ({ multiple, gain, decayPerSec }) =>
       gain * Math.exp(-decayPerSec * sec) * Math.sin(2 * Math.PI * hertz * multiple * sec),
   );
@@ -44,13 +69,15 @@ function riffChunk(name: string, parts: Buffer[]): Buffer {
   return Buffer.concat([Buffer.from(name), littleEndian(body.length, 4), body]);
 }
 
-const wave = range(LENGTH_SEC * SAMPLE_RATE).map(index => {
-  const sec = index / SAMPLE_RATE;
-  const fade = Math.min(1, (LENGTH_SEC - sec) / FADE_OUT_SEC);
-  return fade * sumBy(NOTES, ({ hertz, startSec }) => bell(hertz, sec - startSec));
-});
-const scale = PEAK / Math.max(...wave.map(Math.abs));
-const samples = wave.map(level => littleEndian(Math.round(level * scale), BYTES_PER_SAMPLE));
+function samplesOf(sound: Sound): Buffer[] {
+  const wave = range(LENGTH_SEC * SAMPLE_RATE).map(index => {
+    const sec = index / SAMPLE_RATE;
+    const fade = Math.min(1, (LENGTH_SEC - sec) / FADE_OUT_SEC);
+    return fade * sumBy(sound.notes, ({ hertz, startSec }) => strike(sound, hertz, sec - startSec));
+  });
+  const scale = PEAK / Math.max(...wave.map(Math.abs));
+  return wave.map(level => littleEndian(Math.round(level * scale), BYTES_PER_SAMPLE));
+}
 
 const format = {
   pcm: littleEndian(1, 2),
@@ -61,11 +88,13 @@ const format = {
   bitsPerSample: littleEndian(8 * BYTES_PER_SAMPLE, 2),
 };
 
-writeFileSync(
-  'assets/sounds/chime.wav',
-  riffChunk('RIFF', [
-    Buffer.from('WAVE'),
-    riffChunk('fmt ', Object.values(format)),
-    riffChunk('data', samples),
-  ]),
-);
+for (const [name, sound] of Object.entries(SOUNDS)) {
+  writeFileSync(
+    `assets/sounds/${name}.wav`,
+    riffChunk('RIFF', [
+      Buffer.from('WAVE'),
+      riffChunk('fmt ', Object.values(format)),
+      riffChunk('data', samplesOf(sound)),
+    ]),
+  );
+}
