@@ -1,5 +1,5 @@
 import { artColors } from '../theme';
-import type { Drawing, Point, Shape } from './drawing';
+import { type Drawing, type Point, type Shape, solid } from './drawing';
 import { glow, sparkle } from './lights';
 import { shrink } from './shrink';
 import { goldenSkin, tomato, type TomatoRole } from './tomato';
@@ -41,7 +41,7 @@ const twelve = [
 ].map((path): Shape<'digit'> => ({
   role: 'digit',
   path,
-  paint: { kind: 'solid', color: goldenSkin.ink },
+  paint: solid(goldenSkin.ink),
 }));
 
 /** Level 12's emblem in a sunburst. */

@@ -1,4 +1,4 @@
-import type { Point, Shape } from './drawing';
+import { type Point, type Shape, solid } from './drawing';
 
 /** How far a Bézier handle reaches to draw a quarter of a circle. */
 const QUARTER_CIRCLE = 0.5523;
@@ -23,7 +23,7 @@ export function sparkle(center: Point, radius: number, color: string): Shape<'sp
   return {
     role: 'sparkle',
     path: fourfoldPath(center, radius, [0.12, 0.34]),
-    paint: { kind: 'solid', color },
+    paint: solid(color),
   };
 }
 

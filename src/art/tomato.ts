@@ -1,5 +1,5 @@
 import { artColors } from '../theme';
-import type { Drawing } from './drawing';
+import { type Drawing, solid } from './drawing';
 import { glow, sparkle } from './lights';
 import { shrink } from './shrink';
 
@@ -8,6 +8,7 @@ export type TomatoRole = 'body' | 'shine' | 'leaves' | 'stem';
 interface Skin {
   light: string;
   shade: string;
+  ink: string;
 }
 
 export const tomatoPaths: Record<TomatoRole, string> = {
@@ -33,7 +34,7 @@ export function tomato({ light, shade }: Skin): Drawing<TomatoRole> {
     { offset: 0, color: light },
     { offset: 1, color: shade },
   ];
-  const green = { kind: 'solid', color: artColors.leaf } as const;
+  const green = solid(artColors.leaf);
   return [
     {
       role: 'body',
@@ -43,7 +44,7 @@ export function tomato({ light, shade }: Skin): Drawing<TomatoRole> {
     {
       role: 'shine',
       path: tomatoPaths.shine,
-      paint: { kind: 'solid', color: artColors.shine },
+      paint: solid(artColors.shine),
       opacity: 0.5,
     },
     { role: 'stem', path: tomatoPaths.stem, paint: green },
@@ -56,6 +57,9 @@ export const logoTomato = tomato(artColors.ripening[7]);
 
 export const goldenSkin = artColors.ripening[11];
 
+export const skinAt = (level: number): Skin =>
+  artColors.ripening[Math.max(level, 1) - 1] ?? goldenSkin;
+
 export interface EmblemArt {
   drawing: Drawing;
   /** The colour of the number. */
@@ -63,7 +67,7 @@ export interface EmblemArt {
 }
 
 export function emblemArt(level: number): EmblemArt {
-  const skin = artColors.ripening[Math.max(level, 1) - 1] ?? goldenSkin;
+  const skin = skinAt(level);
   const drawing =
     skin === goldenSkin
       ? [

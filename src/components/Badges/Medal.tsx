@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { emptyMedal, medal } from '../../art/medal';
 import { useColors } from '../../contexts/ThemeContext';
 import type { Badge } from '../../rules/badges/catalog';
-import { Icon } from '../Text/Icon';
+import { artColors } from '../../theme';
+import { ArtFrame } from '../Art/ArtFrame';
+import { Picture } from '../Art/Picture';
 import { layout } from '../Layout/layout';
+import { Icon } from '../Text/Icon';
 
 interface Props {
   badge: Badge;
@@ -12,22 +16,19 @@ interface Props {
 }
 
 export function Medal({ badge, size, unlocked }: Props): ReactElement {
-  const colors = useColors();
-  const disc = {
-    width: size,
-    height: size,
-    borderRadius: size / 2,
-    borderWidth: Math.round(size / 16),
-    backgroundColor: unlocked ? colors.medal : colors.raised,
-    borderColor: unlocked ? colors.medalRim : colors.border,
-  };
+  const { raised } = useColors();
+  const metal = artColors.metals[badge.metal];
+  const drawing = unlocked ? medal(metal) : emptyMedal(metal, raised);
   return (
-    <View style={[layout.centre, disc]}>
-      <Icon
-        name={badge.icon}
-        size={Math.round(size * 0.52)}
-        color={unlocked ? 'onStreak' : 'faint'}
-      />
-    </View>
+    <ArtFrame size={size}>
+      <Picture drawing={drawing} size={size} />
+      <View style={[StyleSheet.absoluteFill, layout.centre]}>
+        <Icon
+          name={badge.icon}
+          size={Math.round(size * 0.46)}
+          color={unlocked ? 'onMedal' : 'faint'}
+        />
+      </View>
+    </ArtFrame>
   );
 }

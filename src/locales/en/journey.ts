@@ -1,1 +1,25 @@
-export const journey = {};
+export const journey = {
+  routes: {
+    goldenGate: 'Golden Gate Bridge',
+    centralPark: 'Central Park Loop',
+    tongariro: 'Tongariro Crossing',
+    incaTrail: 'Inca Trail',
+    laugavegur: 'Laugavegur',
+    hadriansWall: "Hadrian's Wall Path",
+    montBlanc: 'Tour du Mont Blanc',
+    kungsleden: 'Kungsleden',
+    camino: 'Camino Francés',
+    shikoku: 'Shikoku Pilgrimage',
+    teAraroa: 'Te Araroa',
+    pacificCrest: 'Pacific Crest Trail',
+  },
+  title: 'Your journey',
+  standing: 'Route {{number}} of {{total}}',
+  standingOnLap: 'Lap {{lap}} · Route {{number}} of {{total}}',
+  finished: 'Finished · tap to share',
+  ahead: 'Ahead',
+  route: '{{name}}, {{length}}',
+  shareRoute: 'Share {{name}}, {{length}}',
+  note: 'All the distance that you walk carries you along these routes, and then round again. Their lengths are rounded.',
+  progress: '{{walked}} of {{length}}',
+} as const;

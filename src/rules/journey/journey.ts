@@ -47,3 +47,22 @@ export function journeyPlace(distanceM: number): JourneyPlace {
   const walkedM = distanceM - leg.startsAtM;
   return { ...leg, walkedM, fraction: walkedM / leg.route.lengthM };
 }
+
+export interface ListedRoute {
+  route: Route;
+  /** The ordinal with which it was last finished, on this lap or the one before. */
+  lastFinish: number | null;
+}
+
+/** The other routes of a leg's lap. */
+export function routesAround({
+  number,
+  ordinal,
+}: JourneyLeg): Record<'finished' | 'ahead', ListedRoute[]> {
+  const listed = ROUTES.map((route, index) => {
+    const onThisLap = ordinal - number + index + 1;
+    const last = onThisLap < ordinal ? onThisLap : onThisLap - ROUTES.length;
+    return { route, lastFinish: last > 0 ? last : null };
+  });
+  return { finished: listed.slice(0, number - 1), ahead: listed.slice(number) };
+}

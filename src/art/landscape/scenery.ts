@@ -1,0 +1,72 @@
+import type { RouteId } from '../../rules/journey/routes';
+import { landscapeColors } from '../../theme';
+import { type ColorStop, type Paint, type Shape, solid } from '../drawing';
+import { type Ink, SCENE } from './marks';
+import { scenes } from './scenes';
+import type { Layer, Stage } from './stage';
+
+const GROUND = 'M-2 110C40 100 80 98 120 102S210 116 260 112S330 102 362 98V152H-2Z';
+
+/** Enough of the night sky to give white text 4.5:1 over snow. */
+const VEIL_OPACITY = 0.72;
+const VEIL_FADE = 28;
+
+const downward = (from: number, to: number, stops: ColorStop[]): Paint => ({
+  kind: 'linear',
+  from: [0, from],
+  to: [0, to],
+  stops,
+});
+
+/** A route's sky, land and landmark, from back to front. */
+export function scenery(route: RouteId, { width, height, textDepth, scale, top }: Stage): Layer[] {
+  const {
+    sky: [zenith, dusk, glow, sun],
+    land: [far, ridge, middle, ground],
+    details: [landmark, trim],
+  } = landscapeColors[route];
+  const paints: Record<Ink, Paint> = {
+    sun: solid(sun),
+    far: solid(far),
+    // Mist gathers at its foot.
+    ridge: downward(40, SCENE.height, [
+      { offset: 0, color: ridge },
+      { offset: 1, color: far },
+    ]),
+    middle: solid(middle),
+    ground: solid(ground),
+    landmark: solid(landmark),
+    trim: solid(trim),
+  };
+  const scene = scenes[route]().map(({ ink, ...mark }): Shape => ({ ...mark, paint: paints[ink] }));
+  const wash = (role: string, paint: Paint): Layer => ({
+    drawing: [{ role, paint, path: `M0 0H${width}V${height - 20 * scale}H0Z` }],
+  });
+
+  const horizon = Math.max(top + SCENE.horizon * scale * 0.85, textDepth + 1);
+  const sky = downward(0, horizon, [
+    { offset: 0, color: zenith },
+    { offset: Math.max(0.42, textDepth / horizon), color: dusk },
+    { offset: 1, color: glow },
+  ]);
+  const veil = downward(textDepth, textDepth + VEIL_FADE, [
+    { offset: 0, color: zenith, opacity: VEIL_OPACITY },
+    { offset: 1, color: zenith, opacity: 0 },
+  ]);
+  const left = width - SCENE.width * scale;
+
+  return [
+    wash('sky', sky),
+    // The land's mirror image fills the room to its left, and overlaps it to leave no seam.
+    {
+      drawing: left > 0 ? scene.filter(({ role }) => role === 'land') : [],
+      transform: `translate(${left + 0.5} ${top}) scale(${-scale * 1.01} ${scale})`,
+    },
+    { drawing: scene, transform: `translate(${left} ${top}) scale(${scale})` },
+    {
+      drawing: [{ role: 'ground', path: GROUND, paint: paints.ground }],
+      transform: `translate(0 ${top}) scale(${width / SCENE.width} ${scale})`,
+    },
+    ...(textDepth - top > 0.5 ? [wash('veil', veil)] : []),
+  ];
+}
