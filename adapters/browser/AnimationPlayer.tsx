@@ -6,6 +6,7 @@ import { loadAnimation } from './riveLoader';
 export function AnimationPlayer({ name, opening, size, ...events }: AnimationProps): ReactElement {
   const canvas = useRef<HTMLCanvasElement>(null);
   const onStart = useEffectEvent(events.onStart);
+  const onEnd = useEffectEvent(events.onEnd);
   const onFailure = useEffectEvent(events.onFailure);
 
   useEffect(() => {
@@ -14,7 +15,7 @@ export function AnimationPlayer({ name, opening, size, ...events }: AnimationPro
     loadAnimation(name)
       .then(animation => {
         if (!wanted || !opening || !canvas.current) return;
-        stop = playOnCanvas(canvas.current, animation, opening, { onStart, onFailure });
+        stop = playOnCanvas(canvas.current, animation, opening, { onStart, onEnd, onFailure });
       })
       .catch(() => wanted && onFailure());
     return () => {

@@ -1,5 +1,5 @@
-import { clamp, once } from 'es-toolkit';
-import type { AnimationProps, Opening } from '../../src/services/AnimationPlayer';
+import { clamp, once, range } from 'es-toolkit';
+import { type AnimationProps, type Opening, REST_STATE } from '../../src/services/AnimationPlayer';
 import type { LoadedAnimation } from './riveLoader';
 
 /** After a pause or a jump of the clock, the animation carries on from where it was. */
@@ -13,14 +13,14 @@ function matchDevicePixels(canvas: HTMLCanvasElement): number {
 }
 
 /**
- * Draws while the canvas is in view, until the returned function is called. This is Rive's
- * low-level API: its `Rive` class can neither limit a step nor report a frame that throws.
+ * Draws while the canvas is in view, to the end or until the returned function is called. This is
+ * Rive's low-level API: its `Rive` class can neither limit a step nor report a frame that throws.
  */
 export function playOnCanvas(
   canvas: HTMLCanvasElement,
   { runtime, file }: LoadedAnimation,
   opening: Opening,
-  { onStart, onFailure }: Pick<AnimationProps, 'onStart' | 'onFailure'>,
+  { onStart, onEnd, onFailure }: Pick<AnimationProps, 'onStart' | 'onEnd' | 'onFailure'>,
 ): () => void {
   const artboard = file.defaultArtboard();
   const machine = new runtime.StateMachineInstance(artboard.stateMachineByName(opening), artboard);
@@ -41,6 +41,11 @@ export function playOnCanvas(
     runtime.resolveAnimationFrame();
   }
 
+  const hasEnded = (): boolean =>
+    range(machine.stateChangedCount()).some(
+      index => machine.stateChangedNameByIndex(index) === REST_STATE,
+    );
+
   function onFrame(time: number): void {
     try {
       draw(clamp(time - (lastTime ?? time), 0, LONGEST_STEP_MS) / 1000);
@@ -50,7 +55,8 @@ export function playOnCanvas(
     }
     reportStart();
     lastTime = time;
-    nextFrame = requestAnimationFrame(onFrame);
+    if (hasEnded()) onEnd();
+    else nextFrame = requestAnimationFrame(onFrame);
   }
 
   const viewport = new IntersectionObserver(changes => {

@@ -11,7 +11,7 @@ for (const [name, asset] of Object.entries(assets)) {
 const { AnimationPlayer } = require('./AnimationPlayer');
 
 function play(props = {}) {
-  const events = { onStart: jest.fn(), onFailure: jest.fn() };
+  const events = { onStart: jest.fn(), onEnd: jest.fn(), onFailure: jest.fn() };
   render(<AnimationPlayer name="blaze" opening="ignite" size={80} {...events} {...props} />);
   return events;
 }
@@ -33,6 +33,14 @@ test('reports its start only once frames have been drawn', () => {
   expect(onStart).not.toHaveBeenCalled();
   fakeRive.drawFrames();
   expect(onStart).toHaveBeenCalledTimes(1);
+});
+
+test('reports its end only once it has settled', () => {
+  const { onEnd } = play();
+  fakeRive.enter('ignite', 'loop', 'loop', 'settle');
+  expect(onEnd).not.toHaveBeenCalled();
+  fakeRive.enter('rest');
+  expect(onEnd).toHaveBeenCalledTimes(1);
 });
 
 test('plays on after the complaint about data binding', () => {

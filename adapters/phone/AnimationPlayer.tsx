@@ -6,7 +6,11 @@ import bonfire from '../../assets/animations/bonfire.riv';
 import flame from '../../assets/animations/flame.riv';
 import goldenTomato from '../../assets/animations/goldenTomato.riv';
 import spark from '../../assets/animations/spark.riv';
-import type { AnimationName, AnimationProps } from '../../src/services/AnimationPlayer';
+import {
+  type AnimationName,
+  type AnimationProps,
+  REST_STATE,
+} from '../../src/services/AnimationPlayer';
 
 const sources: Record<AnimationName, number> = {
   spark,
@@ -22,6 +26,7 @@ export function AnimationPlayer({
   opening,
   size,
   onStart,
+  onEnd,
   onFailure,
 }: AnimationProps): ReactElement | null {
   // A bundled file loads at once, so there is nothing to do ahead of time.
@@ -34,6 +39,7 @@ export function AnimationPlayer({
       // Android sends `onPlay` before it has drawn anything. This state comes only after some frames.
       onStateChanged={(_machine, state) => {
         if (state === opening) onStart();
+        if (state === REST_STATE) onEnd();
       }}
       // Android looks for a view model in every file, complains that ours have none, and plays on.
       onError={({ type }) => {

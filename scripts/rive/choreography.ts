@@ -26,4 +26,6 @@ export interface Choreography {
   /** Each starts on a still, and ends on the loop's first pose. */
   openings: Partial<Record<Opening, Clip>>;
   loop: Clip;
+  /** Starts on the loop's first pose, and ends on the lit still. */
+  closing: Clip;
 }

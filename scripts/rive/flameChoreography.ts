@@ -13,6 +13,7 @@ import { twinkle } from './twinkle';
 const LOOP_SECONDS = 3.2;
 const STIR_SECONDS = 0.5;
 const IGNITION_SECONDS = 1.4;
+const SETTLE_SECONDS = 1;
 
 /** Where the fire catches, and grows from. */
 const ROOT: Point = [50, 86];
@@ -152,6 +153,15 @@ export function flameChoreography(tier: FlameTier): Choreography {
       seconds: LOOP_SECONDS,
       poseAt: time =>
         flamePose(tier, { turns: time / LOOP_SECONDS, energy: 1, sinceLit: IGNITION_SECONDS }),
+    },
+    closing: {
+      seconds: SETTLE_SECONDS,
+      poseAt: time =>
+        flamePose(tier, {
+          turns: time / LOOP_SECONDS,
+          energy: through(time, [0, 1], [SETTLE_SECONDS, 0]),
+          sinceLit: IGNITION_SECONDS,
+        }),
     },
   };
 }

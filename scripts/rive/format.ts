@@ -35,7 +35,6 @@ const INTEGER_KEYS = {
   property: 53,
   fps: 56,
   frames: 57,
-  loops: 59,
   frame: 67,
   interpolation: 68,
   animation: 149,

@@ -1,11 +1,13 @@
 import type { Point } from '../../src/art/drawing';
 import { goldenTomato, RAY_CENTER, RAY_PAIRS } from '../../src/art/goldenTomato';
 import type { Choreography, Pose, PosedShape } from './choreography';
-import { FULL_TURN, progress, through, wave } from './timing';
+import { FULL_TURN, mix, progress, through, wave } from './timing';
 import { twinkle } from './twinkle';
 
 const LOOP_SECONDS = 2.8;
 const STIR_SECONDS = 0.3;
+/** With the opening it makes up a whole loop, which brings the rays back to where they began. */
+const SETTLE_SECONDS = LOOP_SECONDS - STIR_SECONDS;
 
 /** Where the tomato meets the ground. */
 const FOOT: Point = [50, 79];
@@ -60,4 +62,12 @@ export const goldenTomatoChoreography: Choreography = {
     },
   },
   loop: { seconds: LOOP_SECONDS, poseAt: time => goldenPose(time, 1) },
+  closing: {
+    seconds: SETTLE_SECONDS,
+    poseAt: time => {
+      const energy = through(time, [1.6, 1], [SETTLE_SECONDS, 0]);
+      // After the last hop, the rays slow to a stop.
+      return goldenPose(mix(SETTLE_SECONDS, time, energy), energy);
+    },
+  },
 };

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
+import { REST_STATE } from '../../src/services/AnimationPlayer';
 import { artboardOf } from './artboard';
-import type { Choreography, Clip } from './choreography';
+import type { Choreography, Clip, Pose } from './choreography';
 import { encodeFile, type RiveObject } from './format';
 import { keyframesOf, movingProperties, type Frames } from './keyframes';
 
@@ -36,22 +37,22 @@ function stateMachine(name: string, sequence: readonly number[]): RiveObject[] {
   ];
 }
 
-export function riveFile({ bleed, openings, loop }: Choreography): Buffer {
+export function riveFile({ bleed, openings, loop, closing }: Choreography): Buffer {
   const sample = (name: string, { seconds, poseAt }: Clip): Animation => ({
     name,
     frames: range(Math.round(seconds * FPS) + 1).map(frame =>
       artboardOf(poseAt(frame / FPS), bleed),
     ),
   });
+  const hold = (name: string, pose: Pose): Animation =>
+    sample(name, { seconds: HOLD_SECONDS, poseAt: () => pose });
   const looping = sample('loop', loop);
-  const machines = Object.entries(openings).map(([name, clip]) => {
-    const hold = sample(`hold before ${name}`, {
-      seconds: HOLD_SECONDS,
-      poseAt: () => clip.poseAt(0),
-    });
-    return { name, leadIn: [hold, sample(name, clip)] };
-  });
-  const animations = [...machines.flatMap(({ leadIn }) => leadIn), looping];
+  const leadOut = [sample('settle', closing), hold(REST_STATE, closing.poseAt(closing.seconds))];
+  const machines = Object.entries(openings).map(([name, clip]) => ({
+    name,
+    leadIn: [hold(`hold before ${name}`, clip.poseAt(0)), sample(name, clip)],
+  }));
+  const animations = [...machines.flatMap(({ leadIn }) => leadIn), looping, ...leadOut];
 
   // Whatever moves in one animation is keyed in all, so that none depends on the one before it.
   const allFrames = animations.flatMap(({ frames }) => frames);
@@ -66,14 +67,13 @@ export function riveFile({ bleed, openings, loop }: Choreography): Buffer {
         animationName: name,
         fps: FPS,
         frames: frames.length - 1,
-        loops: Number(name === looping.name),
       },
       ...keyframesOf(frames, moving),
     ]),
     ...machines.flatMap(({ name, leadIn }) =>
       stateMachine(
         name,
-        [...leadIn, looping].map(animation => animations.indexOf(animation)),
+        [...leadIn, looping, looping, ...leadOut].map(animation => animations.indexOf(animation)),
       ),
     ),
   ]);

@@ -10,6 +10,9 @@ export type AnimationName = FlameTier | 'goldenTomato';
  */
 export type Opening = 'stir' | 'ignite';
 
+/** The last state of every state machine. */
+export const REST_STATE = 'rest';
+
 export interface AnimationProps {
   name: AnimationName;
   /** Null draws nothing, and lets a player load ahead of time. */
@@ -18,8 +21,10 @@ export interface AnimationProps {
   size: number;
   /** The first pose has been drawn, so the still can go. */
   onStart(): void;
+  /** It has come back to the lit still's pose, so the still can return. */
+  onEnd(): void;
   onFailure(): void;
 }
 
-/** Plays for as long as it is mounted. */
+/** Plays once, for about 8 seconds. */
 export type AnimationPlayer = ComponentType<AnimationProps>;

@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { flames } from '../../art/flames';
 import { goldenTomato } from '../../art/goldenTomato';
@@ -23,6 +23,13 @@ const change = props => screen.rerender(blaze(props));
 const player = () => screen.UNSAFE_queryByType(AnimationPlayer)?.props;
 const still = () => screen.UNSAFE_queryByType(Picture)?.props.drawing;
 const startPlayer = () => act(() => player().onStart());
+const touch = () =>
+  fireEvent(screen.getByTestId('flame', { includeHiddenElements: true }), 'touchStart');
+
+function playToTheEnd() {
+  startPlayer();
+  act(() => player().onEnd());
+}
 
 function moveAppTo(state) {
   AppState.currentState = state;
@@ -93,6 +100,56 @@ describe('lit while it is watched', () => {
     change({});
     expect(player().opening).toBe('stir');
   });
+});
+
+describe('once it has played', () => {
+  beforeEach(() => {
+    show({ lit: false });
+    change({ lit: true });
+    playToTheEnd();
+  });
+
+  test('rests as the lit still, with no player, however often it is rendered', () => {
+    change({ size: 120 });
+    act(() => jest.advanceTimersByTime(60_000));
+    expect(player()).toBeUndefined();
+    expect(still()).toBe(flames.blaze);
+  });
+
+  test.each([
+    ['is touched', touch],
+    ['gets a new replay key', () => change({ replayKey: 1 })],
+    ['reaches a new tier', () => change({ tier: 'bonfire' })],
+    ['comes back into view', () => [false, true].forEach(visible => change({ visible }))],
+    ['comes back from the background', () => ['background', 'active'].forEach(moveAppTo)],
+  ])('plays once more, without igniting, when it %s', (_cause, wake) => {
+    wake();
+    expect(player().opening).toBe('stir');
+    playToTheEnd();
+    expect(player()).toBeUndefined();
+  });
+
+  test('ignites again on the next day', () => {
+    change({ lit: false });
+    change({ lit: true });
+    expect(player().opening).toBe('ignite');
+  });
+});
+
+test('a touch does not make a playing flame jump back to its still', () => {
+  show();
+  startPlayer();
+  touch();
+  change({ replayKey: 1 });
+  expect(still()).toBeUndefined();
+});
+
+test('the Golden Tomato rests too, until it is touched', () => {
+  render(<GoldenTomato size={200} testID="flame" />, { wrapper });
+  playToTheEnd();
+  expect([player(), still()]).toEqual([undefined, goldenTomato]);
+  touch();
+  expect(player().opening).toBe('stir');
 });
 
 test('lit out of sight, it has no player, and comes back already burning', () => {

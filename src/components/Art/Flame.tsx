@@ -9,11 +9,20 @@ import { usePlayback } from './usePlayback';
 interface FlameProps extends StillFlameProps {
   /** False stops all drawing, as on a screen that has lost focus. */
   visible?: boolean;
+  /** A change replays it, as a touch does. A button around the flame can count its presses here. */
+  replayKey?: number;
 }
 
-/** Grey and still, or lit and flickering. It ignites if it is lit while the user can see it. */
-export function Flame({ tier, lit, size, visible = true, testID }: FlameProps): ReactElement {
-  const playback = usePlayback(visible);
+/** Grey and still, or lit and flickering for a while. It ignites if it is lit while in view. */
+export function Flame({
+  tier,
+  lit,
+  size,
+  visible = true,
+  replayKey,
+  testID,
+}: FlameProps): ReactElement {
+  const playback = usePlayback(visible, [tier, lit, replayKey].join());
   const { allowed } = playback;
 
   // Any later change restarts the player, and must not replay the ignition.
@@ -27,7 +36,7 @@ export function Flame({ tier, lit, size, visible = true, testID }: FlameProps): 
 
   const opening = ignites ? 'ignite' : 'stir';
   return (
-    <ArtFrame size={size} testID={testID}>
+    <ArtFrame size={size} testID={testID} onTouch={playback.replay}>
       <MovingPicture
         name={tier}
         opening={lit ? opening : null}

@@ -4,7 +4,7 @@ import { ArtFrame, type ArtProps } from './ArtFrame';
 import { MovingPicture } from './MovingPicture';
 import { usePlayback } from './usePlayback';
 
-/** Level 12's emblem, bouncing in a sunburst. */
+/** Level 12's emblem, which bounces in a sunburst for a while. */
 export function GoldenTomato({
   size,
   visible = true,
@@ -12,7 +12,7 @@ export function GoldenTomato({
 }: ArtProps & { visible?: boolean }): ReactElement {
   const playback = usePlayback(visible);
   return (
-    <ArtFrame size={size} testID={testID}>
+    <ArtFrame size={size} testID={testID} onTouch={playback.replay}>
       <MovingPicture
         name="goldenTomato"
         opening="stir"

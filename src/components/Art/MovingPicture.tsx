@@ -24,7 +24,7 @@ function Handover({
   opening,
   size,
   still,
-  playback: { onFailure },
+  playback: { onEnd, onFailure },
   bleed = 0,
   onLateStart,
 }: MovingPictureProps): ReactElement {
@@ -48,6 +48,7 @@ function Handover({
             opening={opening}
             size={size + 2 * overflow}
             onStart={() => setStarted(true)}
+            onEnd={onEnd}
             onFailure={onFailure}
           />
         </ErrorBoundary>

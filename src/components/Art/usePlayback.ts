@@ -3,8 +3,11 @@ import { AppState } from 'react-native';
 import { useStillMotion } from '../../hooks/useStillMotion';
 
 export interface Playback {
-  /** False where the still stands in: out of sight, under reduced motion, or after a failure. */
+  /** False where the still stands in: at rest, out of sight, under reduced motion, or on failure. */
   allowed: boolean;
+  /** Wakes a picture that rests. One that is playing carries on. */
+  replay(): void;
+  onEnd(): void;
   onFailure(): void;
 }
 
@@ -15,10 +18,22 @@ function watchAppState(onChange: () => void): () => void {
 
 const isInBackground = (): boolean => AppState.currentState === 'background';
 
-export function usePlayback(visible: boolean): Playback {
+/** A picture plays once each time that it comes into sight or its `cue` changes, and then rests. */
+export function usePlayback(visible: boolean, cue = ''): Playback {
   const stillMotion = useStillMotion();
   const inBackground = useSyncExternalStore(watchAppState, isInBackground);
+  const inSight = visible && !inBackground;
   const [failed, setFailed] = useState(false);
   const onFailure = useCallback(() => setFailed(true), []);
-  return { allowed: visible && !inBackground && !stillMotion && !failed, onFailure };
+
+  const [run, setRun] = useState({ cue, inSight, ended: false });
+  const isNewRun = run.cue !== cue || run.inSight !== inSight;
+  if (isNewRun) setRun({ cue, inSight, ended: false });
+
+  return {
+    allowed: inSight && !stillMotion && !failed && (isNewRun || !run.ended),
+    replay: () => setRun({ cue, inSight, ended: false }),
+    onEnd: () => setRun({ cue, inSight, ended: true }),
+    onFailure,
+  };
 }

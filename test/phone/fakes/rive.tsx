@@ -24,6 +24,13 @@ export const fakeRive = {
     }
   },
 
+  /** Moves each state machine on through these states of its file. */
+  enter(...states: string[]) {
+    for (const { stateMachineName = '', onStateChanged } of fakeRive.views()) {
+      for (const state of states) onStateChanged?.(stateMachineName, state);
+    }
+  },
+
   fail(type: RNRiveErrorType) {
     for (const { onError } of fakeRive.views()) onError?.({ type, message: type });
   },
