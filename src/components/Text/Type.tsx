@@ -4,6 +4,7 @@ import { Text, type TextProps, type TextStyle } from 'react-native';
 import { useTextScale } from '../../contexts/TextScaleContext';
 import { useColors } from '../../contexts/ThemeContext';
 import { fonts, type ThemeColor } from '../../theme';
+import { translationProof } from './pageTranslation';
 
 const FIGURE: TextStyle = { fontFamily: fonts.extraBold, fontVariant: ['tabular-nums'] };
 const LABEL: TextStyle = { fontFamily: fonts.bold, textTransform: 'uppercase', letterSpacing: 0.8 };
@@ -39,7 +40,7 @@ export function useFontSize(variant: Variant): number {
 
 /** All of the app's text. */
 export function Type(props: TypeProps): ReactElement {
-  const { variant = 'body', color, centred, size, style, ...rest } = props;
+  const { variant = 'body', color, centred, size, style, children, ...rest } = props;
   const colors = useColors();
   const scaledSize = useFontSize(variant);
   const fontSize = size ?? scaledSize;
@@ -55,6 +56,8 @@ export function Type(props: TypeProps): ReactElement {
         style,
       ]}
       {...rest}
-    />
+    >
+      {translationProof(children)}
+    </Text>
   );
 }
