@@ -1,18 +1,25 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { css, type CSSAnimationProperties } from 'react-native-reanimated';
 import { useColors } from '../../contexts/ThemeContext';
+import { useIsScrolledTo } from '../../hooks/useIsScrolledTo';
 import { useStillMotion } from '../../hooks/useStillMotion';
 
 const HALO = 4;
-const BEAT = { duration: 750, easing: Easing.inOut(Easing.quad) };
+
+// CSS animations of opacity and transform alone, which run without the JavaScript thread.
+const BEAT: CSSAnimationProperties = {
+  animationName: css.keyframes({ to: { opacity: 0.75 } }),
+  animationDuration: 750,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+  animationTimingFunction: 'ease-in-out',
+};
+const SWELL: CSSAnimationProperties = {
+  ...BEAT,
+  animationName: css.keyframes({ to: { opacity: 0.2, transform: [{ scale: 1.04 }] } }),
+};
 
 interface Props {
   active: boolean;
@@ -28,20 +35,12 @@ interface Props {
 export function Pulse({ active, cornerRadius, testID, children }: Props): ReactElement {
   const halo = { borderRadius: cornerRadius + HALO, borderColor: useColors().accent };
   const isFocused = useIsFocused();
-  const isBeating = !useStillMotion() && active && isFocused;
-  const beat = useSharedValue(0);
-  useEffect(() => {
-    beat.set(isBeating ? withRepeat(withTiming(1, BEAT), -1, true) : 0);
-  }, [beat, isBeating]);
-  const body = useAnimatedStyle(() => ({ opacity: 1 - 0.25 * beat.get() }));
-  const swell = useAnimatedStyle(() => ({
-    opacity: 1 - 0.8 * beat.get(),
-    transform: [{ scale: 1 + 0.04 * beat.get() }],
-  }));
+  const { ref, isScrolledTo } = useIsScrolledTo();
+  const isBeating = !useStillMotion() && active && isFocused && isScrolledTo;
   return (
-    <View>
-      {active && <Animated.View testID={testID} style={[styles.halo, halo, swell]} />}
-      <Animated.View style={body}>{children}</Animated.View>
+    <View ref={ref}>
+      {active && <Animated.View testID={testID} style={[styles.halo, halo, isBeating && SWELL]} />}
+      <Animated.View style={isBeating && BEAT}>{children}</Animated.View>
     </View>
   );
 }
