@@ -5,10 +5,10 @@ import type { OverlayProps } from './Overlay';
 
 export { Fragment as OverlayHost } from 'react';
 
-/** The browser's modal traps the keyboard focus, and closes on Escape. */
+/** The browser's modal traps the keyboard focus, and gives it back. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
   return (
-    <Modal transparent aria-label={label} onRequestClose={onClose}>
+    <Modal transparent aria-label={label}>
       <BrowserBack onBack={onClose} />
       {children}
     </Modal>
