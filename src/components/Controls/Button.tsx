@@ -1,19 +1,24 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, createContext, type ReactElement, type ReactNode, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../contexts/ThemeContext';
 import { radius, size, space, type ThemeColor } from '../../theme';
 import { Icon, type IconName } from '../Text/Icon';
 import { layout } from '../Layout/layout';
 import { Tappable, type TappableProps } from './Tappable';
-import { Type } from '../Text/Type';
+import { Type, useFontSize } from '../Text/Type';
 
 const KINDS = {
   primary: { fill: 'button', ink: 'onButton' },
   secondary: { fill: 'raised', ink: 'text' },
   danger: { fill: 'raised', ink: 'danger' },
+  break: { fill: 'breakFill', ink: 'onBreak' },
+  secondaryBreak: { fill: 'raised', ink: 'break' },
 } satisfies Record<string, { fill: ThemeColor; ink: ThemeColor }>;
 
 export type ButtonKind = keyof typeof KINDS;
+
+/** Whether a button shares its row with two or more others. */
+const CrowdedContext = createContext(false);
 
 interface Props extends TappableProps {
   label: string;
@@ -23,15 +28,18 @@ interface Props extends TappableProps {
 
 export function Button({ label, kind = 'primary', icon, ...rest }: Props): ReactElement {
   const { fill, ink } = KINDS[kind];
-  const isPrimary = kind === 'primary';
+  const isMain = fill !== 'raised';
+  const isCrowded = useContext(CrowdedContext);
+  const variant = isMain ? 'heading' : 'strong';
+  const fontSize = useFontSize(isCrowded ? 'caption' : variant);
   const look = {
     backgroundColor: useColors()[fill],
-    minHeight: isPrimary ? size.control : size.target,
+    minHeight: isMain ? size.control : size.target,
   };
   return (
-    <Tappable style={[styles.button, look]} {...rest}>
-      {icon && <Icon name={icon} color={ink} />}
-      <Type variant={isPrimary ? 'heading' : 'strong'} color={ink} centred style={layout.shrink}>
+    <Tappable style={[styles.button, isCrowded && styles.crowded, look]} {...rest}>
+      {icon && <Icon name={icon} size={isCrowded ? 16 : 20} color={ink} />}
+      <Type variant={variant} size={fontSize} color={ink} centred style={layout.shrink}>
         {label}
       </Type>
     </Tappable>
@@ -62,15 +70,21 @@ export function RoundButton(props: RoundButtonProps): ReactElement {
   );
 }
 
-/** Two buttons side by side, or stacked when their labels need the room. */
-export function ButtonPair({ children }: { children: [ReactNode, ReactNode] }): ReactElement {
+/** Up to three buttons side by side, or stacked when their labels need the room. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  const isCrowded = Children.toArray(children).length > 2;
+  const cell = [styles.cell, isCrowded ? styles.third : styles.half];
   return (
-    <View style={layout.tiles}>
-      <View style={styles.half}>{children[0]}</View>
-      <View style={styles.half}>{children[1]}</View>
-    </View>
+    <CrowdedContext value={isCrowded}>
+      <View style={[layout.tiles, styles.row]}>
+        {Children.map(children, button => button && <View style={cell}>{button}</View>)}
+      </View>
+    </CrowdedContext>
   );
 }
+
+/** @deprecated Use `ButtonRow`. */
+export const ButtonPair = ButtonRow;
 
 const styles = StyleSheet.create({
   button: {
@@ -82,5 +96,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gap,
     paddingVertical: 8,
   },
-  half: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  crowded: { gap: 4, paddingHorizontal: 6 },
+  row: { gap: 8 },
+  cell: { flexGrow: 1, maxWidth: '100%' },
+  half: { minWidth: '40%' },
+  third: { minWidth: '26%' },
 });

@@ -21,6 +21,7 @@ export function Pager({ title, unit, hasPrevious, hasNext, onPage, testID }: Pro
   return (
     <View style={styles.pager}>
       <RoundButton
+        repeats
         icon="chevron-left"
         label={t(`common.previous.${unit}`)}
         testID={`${testID}-previous`}
@@ -37,6 +38,7 @@ export function Pager({ title, unit, hasPrevious, hasNext, onPage, testID }: Pro
         {title}
       </Type>
       <RoundButton
+        repeats
         icon="chevron-right"
         label={t(`common.next.${unit}`)}
         testID={`${testID}-next`}

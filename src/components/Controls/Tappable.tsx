@@ -12,22 +12,26 @@ import { spaceKeyProps } from './spaceKeyProps';
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
   onPress?: () => unknown;
-  /** For an action that is costly to repeat or to follow by mistake. */
+  /** A stepper's button, on which every tap of a quick run counts. */
+  repeats?: boolean;
+  /** @deprecated Every control does. */
   swallowsDoubleTap?: boolean;
 }
 
 /** Everything that can be pressed. */
 export function Tappable(props: TappableProps): ReactElement {
-  const { style, onPress, swallowsDoubleTap, role = 'button', ...rest } = props;
+  const { style, onPress, repeats, role = 'button', ...rest } = props;
 
   function press(event?: GestureResponderEvent): void {
-    if (!isSecondTap(event, { name: rest.testID, once: swallowsDoubleTap })) void onPress?.();
+    if (!rest.disabled && !isSecondTap(event, repeats)) void onPress?.();
   }
 
   return (
     <Pressable
       role={role}
       onPress={press}
+      // Or VoiceOver would press with a touch of its own, which could pass for a second tap.
+      onAccessibilityTap={() => press()}
       style={({ pressed }) => [
         style,
         (pressed || rest.disabled) && { opacity: pressed ? 0.7 : 0.4 },

@@ -1,33 +1,25 @@
 import type { GestureResponderEvent } from 'react-native';
 
-const DOUBLE_TAP_MS = 450;
-const DOUBLE_TAP_POINTS = 16;
+export const DOUBLE_TAP = { ms: 400, points: 24 };
 
-interface Control {
-  name?: string;
-  /** It takes one tap of a double tap, whatever is under the other. */
-  once?: boolean;
-}
+/** A browser counts the clicks in `detail`, which is 0 when no pointer made the press. */
+type Press = Partial<GestureResponderEvent['nativeEvent']> & { detail?: number };
 
-/** A browser adds these to a press. */
-interface Click {
-  pointerType?: string;
-  detail?: number;
-}
+let last: { at: number; x: number; y: number; repeats: boolean } | null = null;
 
-let last: (Control & { at: number; x: number; y: number }) | null = null;
-
-/** The second half of a double tap must not press what the first put under the finger. */
-export function isSecondTap(event: GestureResponderEvent | undefined, control: Control): boolean {
-  const touch: Partial<GestureResponderEvent['nativeEvent']> & Click = event?.nativeEvent ?? {};
+/**
+ * The second half of a double tap presses nothing: not the same control, nor what the first half
+ * put under the finger. It counts only if both halves land on a control that `repeats`.
+ */
+export function isSecondTap(event: GestureResponderEvent | undefined, repeats = false): boolean {
+  const { pageX: x, pageY: y, detail }: Press = event?.nativeEvent ?? {};
   // A press from a keyboard or a screen reader has no place, and so is never a second tap.
-  const tap = { at: event?.timeStamp ?? 0, x: touch.pageX || NaN, y: touch.pageY || NaN };
-  const isSingleClick = touch.pointerType === 'mouse' && touch.detail === 1;
+  if (!event || !x || !y || detail === 0) return false;
   const isSecond =
     last !== null &&
-    (last.once || (last.name !== control.name && !isSingleClick)) &&
-    tap.at - last.at < DOUBLE_TAP_MS &&
-    Math.hypot(tap.x - last.x, tap.y - last.y) < DOUBLE_TAP_POINTS;
-  last = isSecond ? null : { ...control, ...tap };
+    !(repeats && last.repeats) &&
+    Math.abs(event.timeStamp - last.at) < DOUBLE_TAP.ms &&
+    Math.hypot(x - last.x, y - last.y) < DOUBLE_TAP.points;
+  if (!isSecond) last = { at: event.timeStamp, x, y, repeats };
   return isSecond;
 }

@@ -3,6 +3,7 @@ import { size, space } from '../../theme';
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   shrink: { flexShrink: 1, minWidth: 0 },
   stack: { gap: space.gap },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.gap },

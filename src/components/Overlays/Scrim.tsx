@@ -12,7 +12,7 @@ export function Scrim({ onPress }: { onPress(): void }): ReactElement {
       onResponderRelease={event => {
         // Or a browser would follow the touch with a click on whatever was underneath.
         event.preventDefault();
-        if (!isSecondTap(event, { name: 'scrim' })) onPress();
+        if (!isSecondTap(event)) onPress();
       }}
     />
   );

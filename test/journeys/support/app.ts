@@ -1,6 +1,7 @@
 import { test as base, expect, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { backupOf, demoData } from '../../../dev/demoHistory';
+import { tap } from './tap';
 
 /** "10:25" is on Thursday 7 January 2027, in UTC. */
 export const timeOf = (text: string) =>
@@ -19,7 +20,7 @@ export function drive(page: Page) {
     el: (id: string) => page.getByTestId(id).filter({ visible: true }),
     text: (text: string | RegExp) => page.getByText(text).filter({ visible: true }).first(),
     async tap(...ids: string[]) {
-      for (const id of ids) await app.el(id).first().click();
+      for (const id of ids) await tap(app.el(id).first());
     },
     async shows(texts: Record<string, string | RegExp>) {
       for (const [id, text] of Object.entries(texts)) await expect(app.el(id)).toHaveText(text);
