@@ -55,11 +55,42 @@ input:focus-visible {
 }
 
 /* Keeps a covered screen from the keyboard. With `display: none`, its lists would draw every row. */
-[aria-hidden='true'] :is([data-testid='screen'], [data-testid='tabs']) {
+[aria-hidden='true'] [data-coverable] {
   visibility: hidden;
 }
 
 /* A `hidden` overflow would scroll to a focused button that is still sliding in, and stay there. */
-[data-testid='sheet'] > div {
+[data-slide-stage] > div {
   overflow: clip !important;
+}
+
+/* A high-contrast mode drops every fill, so each state that a fill shows is restated here. */
+@media (forced-colors: active) {
+  /* A box with no text in it is a drawing, such as a bar or a switch. All text has a `dir`. */
+  div:not([dir], :has([dir])),
+  [role='img'],
+  [data-keeps-colors] {
+    forced-color-adjust: none;
+  }
+
+  :is(button, [role='radio'], [role='checkbox']):not([data-keeps-colors], [data-keeps-colors] *) {
+    border: 1px solid ButtonText !important;
+  }
+
+  :is([aria-checked='true'], [aria-selected='true'], [aria-pressed='true']):not(
+    [role='switch'],
+    [data-keeps-colors],
+    [data-keeps-colors] *
+  ) {
+    forced-color-adjust: none;
+    background-color: Highlight !important;
+
+    :has([dir]) {
+      background-color: transparent !important;
+    }
+
+    * {
+      color: HighlightText !important;
+    }
+  }
 }

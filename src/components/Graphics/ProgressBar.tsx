@@ -7,6 +7,7 @@ import { Gradient } from './Gradient';
 const TONES = {
   accent: ['accentDeep', 'accent'],
   flame: ['flameBase', 'flameTip'],
+  break: ['breakFill', 'break'],
   muted: ['faint', 'faint'],
 } satisfies Record<string, ThemeColor[]>;
 
@@ -19,9 +20,10 @@ interface Props {
 /** Hidden from screen readers: its figures always stand beside it as text. */
 export function ProgressBar({ fraction, tone = 'accent', height = 8 }: Props): ReactElement {
   const colors = useColors();
+  const track = colors[tone === 'break' ? 'breakTrack' : 'border'];
   const shape = { height, borderRadius: height / 2 };
   return (
-    <View aria-hidden style={[shape, { backgroundColor: colors.border, alignSelf: 'stretch' }]}>
+    <View aria-hidden style={[shape, { backgroundColor: track, alignSelf: 'stretch' }]}>
       {fraction > 0 && (
         <Gradient
           colors={TONES[tone].map(name => colors[name])}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../contexts/ThemeContext';
 import { Icon } from '../Text/Icon';
 import { layout } from '../Layout/layout';
+import { pageMarks } from '../Layout/pageMarks';
 import { Tappable } from '../Controls/Tappable';
 import { Type, useFontSize } from '../Text/Type';
 
@@ -24,7 +25,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const labelSize = Math.min(useFontSize('label'), LARGEST_LABEL);
   const bar = { borderTopWidth: 1, borderColor: colors.border, paddingBottom: insets.bottom };
   return (
-    <View testID="tabs" style={bar}>
+    <View {...pageMarks.coverable} style={bar}>
       <View role="tablist" style={[layout.column, styles.tabs]}>
         {TABS.map(({ name, icon }) => {
           const selected = state.routes[state.index]?.name === name;

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../theme';
 import { Button, type ButtonKind } from '../Controls/Button';
 import { Card } from '../Layout/Card';
 import { layout } from '../Layout/layout';
+import { Scroller } from '../Layout/Scroller';
 import { Overlay, type OverlayProps } from './Overlay';
 import { Scrim } from './Scrim';
 import { Type } from '../Text/Type';
@@ -19,9 +20,9 @@ export function Popup({ children, ...overlay }: OverlayProps): ReactElement {
         <Scrim onPress={overlay.onClose} />
         <View style={[styles.stage, { marginTop: top, marginBottom: bottom }]}>
           <Card style={styles.card}>
-            <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            <Scroller surface="card" contentContainerStyle={styles.content}>
               {children}
-            </ScrollView>
+            </Scroller>
           </Card>
         </View>
       </KeyboardAvoidingView>
@@ -32,7 +33,7 @@ export function Popup({ children, ...overlay }: OverlayProps): ReactElement {
 interface Props {
   title: string;
   message?: string;
-  confirm?: { label: string; kind?: ButtonKind; onPress(): unknown };
+  confirm?: { label: string; kind?: ButtonKind; disabled?: boolean; onPress(): unknown };
   cancelLabel?: string;
   onClose(): void;
   children?: ReactNode;

@@ -1,28 +1,28 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../contexts/ThemeContext';
 import { usePinsFooter } from '../../hooks/usePinsFooter';
 import { space } from '../../theme';
-import { RoundButton } from '../Controls/Button';
 import { layout } from '../Layout/layout';
+import { pageMarks } from '../Layout/pageMarks';
+import { ScrollCue } from '../Layout/Scroller';
 import { Overlay, type OverlayProps } from './Overlay';
 import { screenStyles } from '../Layout/Screen';
 import { Scrim } from './Scrim';
+import { type SheetChrome, SheetChromeContext, SheetGlow, SheetHeader } from './SheetChrome';
 
 const FULL_HEIGHT = ['100%'];
 const SLIDE = { duration: 260 };
 
-interface Props extends OverlayProps {
+interface Props extends OverlayProps, Omit<SheetChrome, 'onClose'> {
   /** A sheet with a footer takes the full height. One without is as tall as its content. */
   footer?: ReactNode;
 }
 
-export function Sheet({ label, onClose, footer, children }: Props): ReactElement {
-  const { t } = useTranslation();
+export function Sheet({ label, title, glow, onClose, footer, children }: Props): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isPinned = usePinsFooter() && Boolean(footer);
@@ -37,39 +37,36 @@ export function Sheet({ label, onClose, footer, children }: Props): ReactElement
       {/* On Android a gesture root takes every touch, so the scrim goes inside it. */}
       <GestureHandlerRootView style={layout.fill}>
         <Scrim onPress={onClose} />
-        <View testID="sheet" style={[layout.column, styles.stage]}>
-          <BottomSheet
-            enablePanDownToClose
-            enableDynamicSizing={!footer}
-            snapPoints={footer ? FULL_HEIGHT : undefined}
-            topInset={insets.top + space.tight}
-            animationConfigs={SLIDE}
-            onClose={onClose}
-            handleComponent={null}
-            backgroundComponent={null}
-            // By default the whole sheet reads as one slider, which hides what is in it.
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            style={[styles.sheet, surface]}
-          >
-            <View style={styles.close}>
-              <RoundButton
-                icon="close"
-                label={t('common.close')}
-                testID="sheet-close"
-                onPress={onClose}
-              />
-            </View>
-            <BottomSheetScrollView>
-              <View style={screenStyles.content} tabIndex={0}>
-                {children}
-              </View>
-              {!isPinned && end}
-            </BottomSheetScrollView>
-            {isPinned && end}
-            <View style={[styles.grip, { backgroundColor: colors.outline }]} />
-          </BottomSheet>
+        <View {...pageMarks.slideStage} style={[layout.column, styles.stage]}>
+          <SheetChromeContext value={{ title, glow, onClose }}>
+            <BottomSheet
+              enablePanDownToClose
+              enableDynamicSizing={!footer}
+              snapPoints={footer ? FULL_HEIGHT : undefined}
+              topInset={insets.top + space.tight}
+              animationConfigs={SLIDE}
+              onClose={onClose}
+              handleComponent={SheetHeader}
+              backgroundComponent={SheetGlow}
+              // By default the whole sheet reads as one slider, which hides what is in it.
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              style={[styles.sheet, surface]}
+            >
+              <ScrollCue style={layout.fill}>
+                {watchers => (
+                  <BottomSheetScrollView {...watchers}>
+                    <View style={[screenStyles.content, styles.content]} tabIndex={0}>
+                      {children}
+                    </View>
+                    {!isPinned && end}
+                  </BottomSheetScrollView>
+                )}
+              </ScrollCue>
+              {isPinned && end}
+            </BottomSheet>
+          </SheetChromeContext>
         </View>
       </GestureHandlerRootView>
     </Overlay>
@@ -85,13 +82,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 0,
     overflow: 'hidden',
   },
-  close: { position: 'absolute', top: 6, right: 6, zIndex: 1 },
-  grip: {
-    position: 'absolute',
-    top: 8,
-    alignSelf: 'center',
-    width: 40,
-    height: 4,
-    borderRadius: 2,
-  },
+  content: { paddingTop: 4 },
 });

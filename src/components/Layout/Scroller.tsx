@@ -1,0 +1,84 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import {
+  ScrollView,
+  type ScrollViewProps,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { useStore } from 'zustand';
+import { useColors } from '../../contexts/ThemeContext';
+import { Gradient } from '../Graphics/Gradient';
+import { Icon } from '../Text/Icon';
+import { layout } from './layout';
+import { type Edge, type ScrollEdges, type ScrollWatchers, watchScrollEdges } from './scrollEdges';
+
+const SCROLL_EVENT_MS = 16;
+/** Opacities in hex, from the edge inwards. */
+const FADE = ['FF', 'D9', '00'];
+
+type Surface = 'background' | 'card';
+
+interface EdgeProps extends Pick<ScrollEdges, 'hasMore'> {
+  edge: Edge;
+  surface: Surface;
+}
+
+function EdgeCue({ edge, surface, hasMore }: EdgeProps): ReactElement | null {
+  const color = useColors()[surface];
+  if (!useStore(hasMore, more => more[edge])) return null;
+  return (
+    <View testID={`more-at-${edge}`} style={[layout.untouchable, styles.cue, styles[edge]]}>
+      <Gradient downwards colors={FADE.map(alpha => color + alpha)} style={styles.fade} />
+      <Icon name="chevron-up" size={16} color="secondary" />
+    </View>
+  );
+}
+
+interface CueProps {
+  /** The colour behind the content. */
+  surface?: Surface;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Marks each edge of a list that has more beyond it. The list takes the given props. */
+export function ScrollCue(
+  props: CueProps & { children(watchers: ScrollWatchers): ReactNode },
+): ReactElement {
+  const { surface = 'background', style, children } = props;
+  const [{ hasMore, watchers }] = useState(watchScrollEdges);
+  return (
+    <View style={[layout.grow, layout.shrink, style]}>
+      {children(watchers)}
+      <EdgeCue edge="top" surface={surface} hasMore={hasMore} />
+      <EdgeCue edge="bottom" surface={surface} hasMore={hasMore} />
+    </View>
+  );
+}
+
+/** A scroll view that shows that it scrolls. */
+export function Scroller(
+  props: CueProps & Omit<ScrollViewProps, keyof ScrollWatchers>,
+): ReactElement {
+  const { surface, style, ...rest } = props;
+  return (
+    <ScrollCue surface={surface} style={style}>
+      {watchers => (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={SCROLL_EVENT_MS}
+          {...watchers}
+          {...rest}
+        />
+      )}
+    </ScrollCue>
+  );
+}
+
+const styles = StyleSheet.create({
+  cue: { position: 'absolute', left: 0, right: 0, height: 28, alignItems: 'center' },
+  top: { top: 0 },
+  bottom: { bottom: 0, transform: [{ scaleY: -1 }] },
+  fade: { position: 'absolute', inset: 0 },
+});
