@@ -34,12 +34,16 @@ export function gradientMarkup(id: string, gradient: Gradient): string {
 
 export function drawingMarkup(drawing: Drawing): string {
   return drawing
-    .map(({ role, path, paint, opacity = 1 }) => {
-      const filled = (fill: string): string =>
-        `<path d="${path}" fill="${fill}" opacity="${opacity}"/>`;
+    .map(({ role, path, paint, opacity = 1, lineWidth }) => {
+      const painted = (ink: string): string => {
+        const look = lineWidth
+          ? `fill="none" stroke="${ink}" stroke-width="${lineWidth}" stroke-linecap="round" stroke-linejoin="round"`
+          : `fill="${ink}"`;
+        return `<path d="${path}" ${look} opacity="${opacity}"/>`;
+      };
       return paint.kind === 'solid'
-        ? filled(paint.color)
-        : gradientMarkup(role, paint) + filled(`url(#${role})`);
+        ? painted(paint.color)
+        : gradientMarkup(role, paint) + painted(`url(#${role})`);
     })
     .join('');
 }

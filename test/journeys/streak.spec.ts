@@ -24,6 +24,30 @@ test('the flame is grey and still, then lit and flickering, then grey at midnigh
   expect(await colourOf(flame)).toBe(0);
 });
 
+test('the lit flame comes to rest and asks for no frames, until it is touched', async ({
+  app,
+  page,
+}) => {
+  await app.onboard();
+  await app.walk();
+  await app.tap('streak-flame');
+  const flame = app.el('sheet-flame');
+  await expect(flame.locator('svg')).toHaveCount(0);
+  await expect(page.locator('canvas')).toHaveCount(0, { timeout: 120_000 });
+  expect(await colourOf(flame)).toBeGreaterThan(0.1);
+
+  await page.evaluate(() => {
+    const request = window.requestAnimationFrame;
+    window.framesAsked = 0;
+    window.requestAnimationFrame = draw => (window.framesAsked++, request(draw));
+  });
+  await page.clock.runFor(2000);
+  expect(await page.evaluate(() => window.framesAsked)).toBe(0);
+
+  await flame.click();
+  await expect(flame.locator('svg')).toHaveCount(0);
+});
+
 test('the Summary ignites the flame and rolls the number up, after the rewards', async ({
   app,
 }) => {

@@ -10,6 +10,8 @@ const GROUND = 'M-2 110C40 100 80 98 120 102S210 116 260 112S330 102 362 98V152H
 /** Enough of the night sky to give white text 4.5:1 over snow. */
 const VEIL_OPACITY = 0.72;
 const VEIL_FADE = 28;
+/** The horizon's glow sets in so gently that it can begin a little above the text's foot. */
+const GLOW_LEAD = 0.25;
 
 const downward = (from: number, to: number, stops: ColorStop[]): Paint => ({
   kind: 'linear',
@@ -44,11 +46,16 @@ export function scenery(route: RouteId, { width, height, textDepth, scale, top }
   });
 
   const horizon = Math.max(top + SCENE.horizon * scale * 0.85, textDepth + 1);
-  const sky = downward(0, horizon, [
+  const glowStart = Math.max(0.3 * horizon, textDepth - GLOW_LEAD * (horizon - textDepth));
+  const sky = downward(0, (glowStart + horizon) / 2, [
     { offset: 0, color: zenith },
-    { offset: Math.max(0.42, textDepth / horizon), color: dusk },
-    { offset: 1, color: glow },
+    { offset: 1, color: dusk },
   ]);
+  const afterglow = downward(
+    glowStart,
+    horizon,
+    [0, 0.2, 0.4, 0.7, 1].map(offset => ({ offset, color: glow, opacity: offset ** 1.6 })),
+  );
   const veil = downward(textDepth, textDepth + VEIL_FADE, [
     { offset: 0, color: zenith, opacity: VEIL_OPACITY },
     { offset: 1, color: zenith, opacity: 0 },
@@ -57,6 +64,7 @@ export function scenery(route: RouteId, { width, height, textDepth, scale, top }
 
   return [
     wash('sky', sky),
+    wash('afterglow', afterglow),
     // The land's mirror image fills the room to its left, and overlaps it to leave no seam.
     {
       drawing: left > 0 ? scene.filter(({ role }) => role === 'land') : [],

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { journeyPlace, routeAt, routesFinished } from './journey';
+import { journeyPlace, routeAt, routesAround, routesFinished } from './journey';
 
 test('the twelve routes end at their published distances', () => {
   expect(range(1, 13).map(ordinal => routeAt(ordinal).endsAtM / 1000)).toEqual([
@@ -43,4 +43,17 @@ test('over three laps, each route is finished at its last metre and no sooner', 
     expect(journeyPlace(endsAtM - 0.01).fraction).toBeLessThan(1);
     expect(journeyPlace(endsAtM)).toMatchObject({ ordinal: ordinal + 1, walkedM: 0 });
   }
+});
+
+test.each([
+  [1, [], Array(11).fill(null)],
+  [4, [1, 2, 3], Array(8).fill(null)],
+  [12, range(1, 12), []],
+  [15, [13, 14], range(4, 13)],
+])('beside leg %i, each route is listed with its last finish', (ordinal, finished, ahead) => {
+  const listed = finishes => finishes.map(lastFinish => ({ lastFinish }));
+  expect(routesAround(routeAt(ordinal))).toMatchObject({
+    finished: listed(finished),
+    ahead: listed(ahead),
+  });
 });
