@@ -1,5 +1,7 @@
 import { noop, range } from 'es-toolkit';
-import { review } from '../src/rules/awards/review';
+import { applyRule } from '../src/rules/applyRule';
+import { markAnnounced, unannouncedRewards } from '../src/rules/awards/rewards';
+import { outcome } from '../src/rules/events';
 import { fileHistory } from '../src/rules/history/ledger';
 import { monthAt } from '../src/rules/history/lookup';
 import { openSession } from '../src/rules/session/clock';
@@ -34,6 +36,7 @@ export interface DemoOptions {
 }
 
 const TYPES = ['pad', 'quick', 'pad', 'street'] as const;
+const LABELS = ['Writing', 'Invoices', 'Code review', 'Email', null];
 
 /** A fixed number from 0 up to 1 for each seed, so that a history is the same every time. */
 const scatter = (seed: number): number => Math.abs(Math.sin(seed) * 10_000) % 1;
@@ -43,11 +46,25 @@ function demoSession(data: AppData, day: number, index: number, zone: string): S
   const type = TYPES[Math.floor(scatter(seed) * TYPES.length)] ?? 'pad';
   const plannedMin = data.settings.defaultDurations[type];
   const at = windowOfDate(dateOfDay(day), zone).from + (8.5 + index) * HOUR_MS;
-  const basics = { id: seed.toString(36), type, plannedMin, isBreak: false, strideCm: 70 };
-  const coveredMs = plannedMin * MINUTE_MS;
+  const label = LABELS[Math.floor(scatter(seed / 7) * LABELS.length)] ?? null;
+  const basics = {
+    id: seed.toString(36),
+    type,
+    plannedMin,
+    label,
+    isBreak: false,
+    isSeated: false,
+    strideCm: 70,
+  };
+  const to = at + plannedMin * MINUTE_MS;
   const steps = plannedMin * (85 + 25 * scatter(-seed / 3));
-  const walked = recordReading(openSession(basics, { at, zone }), { index: 0, coveredMs, steps });
-  return finish(walked, at + coveredMs, 'builtin');
+  const walked = recordReading(openSession(basics, { at, zone }), {
+    index: 0,
+    from: at,
+    to,
+    steps,
+  });
+  return finish(walked, to, 'builtin');
 }
 
 /** A made-up history, filed by the app's own rules. */
@@ -66,10 +83,11 @@ export function demoData({ now, days, sessionsPerDay, restsOn }: DemoOptions): A
       demoSession(data, day, index, zone),
     );
     const before = { ...data, months: { ...data.months, [monthOf(date)]: monthAt(data, date) } };
-    const filed = fileHistory(before, { sessions, days: [] }, { today: date, sessionId: null });
-    data = archiveOldRuns(review(before, filed, evening(day), null));
+    const filed = fileHistory(before, { sessions, days: [] }, date);
+    const change = outcome(archiveOldRuns(filed), { kind: 'stepsSynced' });
+    data = applyRule(() => change, before, evening(day)).data;
   }
-  return { ...data, awards: { ...data.awards, celebrations: [] } };
+  return markAnnounced(data, unannouncedRewards(data));
 }
 
 export const backupOf = (data: AppData, at: number): Promise<string> =>

@@ -10,4 +10,4 @@ export const sensor: StepSource = {
   readSteps: noReading,
 };
 
-export const health: HealthStore = { ...sensor, readHours: noReading };
+export const health: HealthStore = { ...sensor, readSteps: noReading, readHours: noReading };

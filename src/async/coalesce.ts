@@ -1,12 +1,11 @@
-import { oneAtATime } from './oneAtATime';
+import { limitAsync } from 'es-toolkit';
 
 /** Runs never overlap, and all the calls made during one run share the next. */
 export function coalesce(task: () => Promise<void>): () => Promise<void> {
-  const inTurn = oneAtATime();
   let waiting: Promise<void> | null = null;
-  return () =>
-    (waiting ??= inTurn(() => {
-      waiting = null;
-      return task();
-    }));
+  const run = limitAsync(() => {
+    waiting = null;
+    return task();
+  }, 1);
+  return () => (waiting ??= run());
 }

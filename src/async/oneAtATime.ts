@@ -1,12 +1,6 @@
-export type InTurn = <T>(task: () => Promise<T>) => Promise<T>;
+import { limitAsync } from 'es-toolkit';
 
-/** A queue: each task starts when the one before it has settled. */
-export function oneAtATime(): InTurn {
-  let last: Promise<unknown> = Promise.resolve();
-  return task => {
-    const result = last.then(task);
-    last = result.catch(() => undefined);
-    // A second promise, so that a failure which the caller ignores is still reported.
-    return result.then();
-  };
-}
+type Queue = <T>(task: () => Promise<T>) => Promise<T>;
+
+/** A queue for tasks of any kind: each starts when the one before it is over. */
+export const oneAtATime = (): Queue => limitAsync<Queue>(task => task(), 1);

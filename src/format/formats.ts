@@ -22,6 +22,7 @@ export interface Formats {
   /** In the user's units, without the unit. */
   distance(metres: number, decimals?: number): string;
   distanceWithUnit(metres: number): string;
+  units: Units;
   distanceUnit: string;
   speedUnit: string;
   /** "45 min", "2 h 5 min" or "10 h". */
@@ -60,6 +61,7 @@ export function createFormats(region: Region, units: Units): Formats {
   return {
     number,
     distance,
+    units,
     distanceUnit,
     distanceWithUnit: metres => `${distance(metres, 1)}\u00a0${distanceUnit}`,
     speedUnit: t(`common.speedUnit.${units}`),

@@ -1,8 +1,8 @@
 import { i18n } from '../locales/i18n';
 import { countsAsCompleted } from '../rules/session/plans';
-import { isEstimated } from '../rules/steps/chooseSteps';
+import type { StepsNote } from '../rules/steps/chooseSteps';
 import type { Totals } from '../model/history';
-import type { Session, StepsOrigin } from '../model/session';
+import type { Session } from '../model/session';
 
 export const levelTitle = (level: number): string =>
   i18n.t('level.titles', { returnObjects: true })[level - 1] ?? '';
@@ -10,15 +10,12 @@ export const levelTitle = (level: number): string =>
 export const sessionName = ({ type, isBreak }: Pick<Session, 'type' | 'isBreak'>): string =>
   isBreak ? i18n.t('common.walkingBreak') : i18n.t(`common.types.${type}`);
 
-/** The word that marks steps which were not measured. Empty for those that were. */
-export function originNote(origin: StepsOrigin): string {
-  if (origin === 'edited') return i18n.t('common.edited');
-  return isEstimated(origin) ? i18n.t('common.estimated') : '';
-}
+export const noteText = (note: StepsNote | null): string =>
+  note ? i18n.t(`common.stepsNotes.${note}`) : '';
 
 export function totalsNote({ steps, estimatedSteps }: Totals): string {
   if (estimatedSteps === 0) return '';
-  return i18n.t(estimatedSteps < steps ? 'common.partlyEstimated' : 'common.estimated');
+  return noteText(estimatedSteps < steps ? 'partlyEstimated' : 'estimated');
 }
 
 /** "Pad session complete", or "Pad session ended early". */

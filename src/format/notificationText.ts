@@ -1,6 +1,5 @@
 import { i18n } from '../locales/i18n';
 import type { Reminder } from '../rules/reminders/upcomingReminders';
-import { clockSec } from '../rules/session/plans';
 import { SECOND_MS } from '../rules/time/calendar';
 import type { SessionAlert } from '../services/SessionAlerts';
 import { clockText } from './clockText';
@@ -19,7 +18,7 @@ function valuesOf({ type, plannedMin, activeMs }: SessionAlert): {
   return {
     type: i18n.t(`common.types.${type}`),
     minutes: String(plannedMin),
-    clock: clockText(clockSec({ plannedMin, activeSec })),
+    clock: clockText(plannedMin === null ? activeSec : plannedMin * 60 - activeSec),
   };
 }
 

@@ -1,24 +1,15 @@
-import { useRef } from 'react';
-import { shallow } from 'zustand/shallow';
+import { omit } from 'es-toolkit';
+import { useMemo } from 'react';
+import { useShallow } from 'zustand/shallow';
 import { useAppState } from '../contexts/StoreContext';
-import type { AppData } from '../model/records';
+import type { Records } from '../model/records';
 import type { Settings } from '../model/settings';
 
-const settledPart = (data: AppData): object => ({
-  ...data,
-  timer: data.timer.open?.date,
-  healthSync: null,
-});
-
-/** The user's data, to hand to rules. It ignores the open session's live counts. */
-export function useRecords(): AppData {
-  const shown = useRef<AppData>(null);
-  return useAppState(({ data }) => {
-    if (!shown.current || !shallow(settledPart(shown.current), settledPart(data))) {
-      shown.current = data;
-    }
-    return shown.current;
-  });
+/** The user's data, to hand to rules. A running session's counts do not make it render. */
+export function useRecords(): Records {
+  const records = useAppState(useShallow(({ data }) => omit(data, ['timer', 'healthSync'])));
+  const date = useAppState(({ data }) => data.timer.open?.date);
+  return useMemo(() => ({ ...records, timer: { open: date ? { date } : null } }), [records, date]);
 }
 
 export const useSetting = <Name extends keyof Settings>(name: Name): Settings[Name] =>

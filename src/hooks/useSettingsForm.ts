@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit';
 import { type Ref, useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type * as z from 'zod';
+import type * as z from 'zod/mini';
 import { showToast } from '../components/Feedback/Toasts';
 import { useActions } from '../contexts/StoreContext';
 import type { Settings } from '../model/settings';
@@ -20,7 +20,7 @@ export interface SettingsForm {
  * key: a goal of 10,000 passes through 1,000 on the way, which would meet today's goal.
  */
 export function useSettingsForm(
-  schema: z.ZodType<Partial<Settings>, Texts>,
+  schema: z.ZodMiniType<Partial<Settings>, Texts>,
   values: Texts,
   ref?: Ref<SettingsForm>,
 ): SettingsForm & { control: Control<Texts, unknown, Partial<Settings>> } {

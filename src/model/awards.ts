@@ -1,37 +1,38 @@
-import * as z from 'zod';
-import { LIMITS } from './limits';
-import { count, instant, intWithin, localDate } from './fields';
+import * as z from 'zod/mini';
+import { count, instant, localDate } from './fields';
+import { sessionRef } from './session';
 
-const level = intWithin(LIMITS.level);
-const wonBySession = z.string().nullable();
+const winning = {
+  /** Null when something else won it, such as a share or a sync. */
+  sessionId: z.nullable(z.string()),
+  /** Stored, so that a reward won just before a restart is still celebrated, and only once. */
+  isAnnounced: z.boolean(),
+};
 
 const badgeProgress = z.object({
   badgeId: z.string(),
   current: count,
-  unlockedAt: instant.nullable(),
-  sessionId: wonBySession,
+  unlockedAt: z.nullable(instant),
+  ...winning,
 });
 
-const celebration = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('level'), level }),
-  z.object({ kind: z.literal('badges'), badgeIds: z.array(z.string()) }),
-  z.object({
-    kind: z.literal('streak'),
-    days: count,
-    isMilestone: z.boolean(),
-    isNewBest: z.boolean(),
-  }),
-]);
+/** A mark that was crossed. Unlike a badge, it goes if the user falls back below it. */
+const milestone = z.object({
+  kind: z.enum(['level', 'goldenTomato', 'route', 'streak', 'bestStreak']),
+  /** The level, the number of Golden Tomatoes or of finished routes, or the streak's days. */
+  value: count,
+  /** Null for one that was crossed before dates were kept. */
+  date: z.nullable(localDate),
+  ...winning,
+});
 
 export const awardsSchema = z.object({
   badges: z.array(badgeProgress),
-  /** Each level reached for the first time. One that is lost and won back is not celebrated again. */
-  levelUps: z.array(z.object({ level, sessionId: wonBySession })),
-  streakCelebratedOn: localDate.nullable(),
-  /** Stored, so that a reward won just before a restart is still shown. */
-  celebrations: z.array(celebration),
+  milestones: z.array(milestone),
+  /** Sessions whose figures may yet be replaced. They win no badge and announce nothing. */
+  unjudged: z.array(sessionRef),
 });
 
 export type BadgeProgress = z.infer<typeof badgeProgress>;
-export type Celebration = z.infer<typeof celebration>;
+export type Milestone = z.infer<typeof milestone>;
 export type Awards = z.infer<typeof awardsSchema>;

@@ -1,21 +1,26 @@
 import { Info } from 'luxon';
-import * as z from 'zod';
+import * as z from 'zod/mini';
+import type { Range } from './limits';
 
-export const count = z.int().nonnegative();
+export const intWithin = ({ min, max }: Range): z.ZodMiniNumberFormat =>
+  z.int().check(z.gte(min), z.lte(max));
+
+export const count = z.int().check(z.gte(0));
+
+export const amount = z.number().check(z.gte(0));
 
 export const localDate = z.iso.date();
 
-export const hourOfDay = z.int().min(0).max(23);
+export const hourOfDay = intWithin({ min: 0, max: 23 });
 
-export const weekdays = z.array(z.int().min(0).max(6));
+export const weekdays = z.array(intWithin({ min: 0, max: 6 }));
 
-export const zoneName = z.string().refine(name => Info.normalizeZone(name).isValid);
+export const zoneName = z.string().check(z.refine(name => Info.normalizeZone(name).isValid));
+
+export const someText = z.string().check(z.minLength(1));
 
 /** ISO text at rest, epoch milliseconds in memory. */
 export const instant = z.codec(z.iso.datetime({ offset: true }), z.number(), {
   decode: text => Date.parse(text),
   encode: milliseconds => new Date(milliseconds).toISOString(),
 });
-
-export const intWithin = ({ min, max }: { min: number; max: number }): z.ZodInt =>
-  z.int().min(min).max(max);

@@ -1,8 +1,9 @@
-import * as z from 'zod';
+import * as z from 'zod/mini';
 import { awardsSchema } from './awards';
+import { daysOffSchema } from './daysOff';
 import { healthSyncSchema, type Month, progressSchema, runsSchema, type Year } from './history';
-import { timerSchema } from './session';
 import { profileSchema, settingsSchema } from './settings';
+import { type OpenSession, timerSchema } from './timer';
 
 /** The records that are read at every launch, by key. */
 export const coreSchema = z.object({
@@ -11,13 +12,14 @@ export const coreSchema = z.object({
   timer: timerSchema,
   progress: progressSchema,
   pastRuns: runsSchema,
+  daysOff: daysOffSchema,
   awards: awardsSchema,
   healthSync: healthSyncSchema,
 });
 
 export type CoreRecords = z.infer<typeof coreSchema>;
 
-export const CORE_KEYS = coreSchema.keyof().options;
+export const CORE_KEYS = z.keyof(coreSchema).options;
 
 /** The part of the history that has been read, by "YYYY-MM" and "YYYY". */
 export interface History {
@@ -31,3 +33,8 @@ export interface HistoryRequest {
 }
 
 export type AppData = CoreRecords & History;
+
+/** The part of the data that stands still while a session runs. Rules that only read take this. */
+export type Records = Omit<AppData, 'timer' | 'healthSync'> & {
+  timer: { open: Pick<OpenSession, 'date'> | null };
+};

@@ -11,7 +11,7 @@ import { XpHeadline } from '../components/Summary/XpHeadline';
 import { useActions, useAppState } from '../contexts/StoreContext';
 import { useRecords } from '../hooks/useRecords';
 import { useStack } from '../hooks/useStack';
-import { xpGainedBy } from '../rules/awards/sessionRewards';
+import { xpGainedBy } from '../rules/experience/sessionXp';
 import { findSession } from '../rules/history/lookup';
 
 export function SummaryScreen(): ReactElement {
@@ -19,7 +19,7 @@ export function SummaryScreen(): ReactElement {
   const stack = useStack();
   const data = useRecords();
   const summary = useAppState(state => state.data.timer.summary);
-  const session = summary && findSession(data, summary);
+  const session = summary?.sessions[0] ? findSession(data, summary.sessions[0]) : null;
 
   // The system's Back does what Done does.
   useEffect(
@@ -39,7 +39,7 @@ export function SummaryScreen(): ReactElement {
       <SessionResult session={session} />
       <LevelProgress gained={xpGainedBy(data, session)} />
       <StreakMoment ignites={summary.litStreak} />
-      {summary.offersDaysOff && (
+      {!data.settings.daysOffAnswered && (
         <Card testID="days-off-offer">
           <DaysOffSwitch isOffer />
         </Card>

@@ -34,7 +34,6 @@ export function TimerScreen(): ReactElement {
       icon="play"
       label={t('timer.start')}
       testID="start-session"
-      swallowsDoubleTap
       onPress={() => start(choice.plan)}
     />
   );

@@ -1,6 +1,6 @@
 import { mapValues, pickBy } from 'es-toolkit';
 import { nanoid } from 'nanoid/non-secure';
-import type * as z from 'zod';
+import type * as z from 'zod/mini';
 import type { KeyValueStore } from '../services/KeyValueStore';
 import { oneAtATime } from '../async/oneAtATime';
 import { decodeRecord, encodeRecord } from './records';
@@ -32,7 +32,7 @@ export class Archive {
   }
 
   /** A damaged record reads as missing. The next write moves it to a key of its own. */
-  decode<T>(key: string, schema: z.ZodType<T>, text: string | undefined): T | undefined {
+  decode<T>(key: string, schema: z.ZodMiniType<T>, text: string | undefined): T | undefined {
     if (text === undefined) return undefined;
     const value = decodeRecord(schema, text);
     if (value === undefined) {

@@ -1,5 +1,5 @@
 import { attempt, mapValues } from 'es-toolkit';
-import * as z from 'zod';
+import * as z from 'zod/mini';
 import { inBatches, type OnProgress } from '../async/inBatches';
 import { nameLength, tidyName } from '../rules/input/displayName';
 import { LIMITS } from '../model/limits';
@@ -15,20 +15,20 @@ const APP = 'ambledoro';
 
 const headerSchema = z.object({ app: z.literal(APP), format: formatSchema });
 
-const fileSchema = headerSchema.extend({
+const fileSchema = z.extend(headerSchema, {
   exportedAt: instant,
-  photo: z.base64().nullable(),
+  photo: z.nullable(z.base64()),
   records: z.record(z.string(), z.unknown()),
 });
 
 /** A name edited in the file must fit a card, as a typed one does. */
-const restoredCore = coreSchema.extend({
-  profile: coreSchema.shape.profile.extend({
-    displayName: z
-      .string()
-      .overwrite(tidyName)
-      .min(1)
-      .refine(name => nameLength(name) <= LIMITS.nameLength.max),
+const restoredCore = z.extend(coreSchema, {
+  profile: z.extend(coreSchema.shape.profile, {
+    displayName: z.string().check(
+      z.overwrite(tidyName),
+      z.minLength(1),
+      z.refine(name => nameLength(name) <= LIMITS.nameLength.max),
+    ),
   }),
 });
 
@@ -58,7 +58,7 @@ export async function writeBackup(
   onProgress: OnProgress,
 ): Promise<string> {
   // An open session would run out in the file, and be awarded on restore.
-  const timer = { ...data.timer, open: null, awaitingSensor: [], summary: null };
+  const timer = { ...data.timer, block: null, open: null, closing: [], summary: null };
   const texts = mapValues(recordsOf({ ...data, timer }), encodeRecord);
   const others = (await archive.keys()).filter(key => schemaOf(key) && !(key in texts));
   await inBatches(others, onProgress, async keys => {
@@ -67,7 +67,7 @@ export async function writeBackup(
       if (text !== undefined && schema && archive.decode(key, schema, text)) texts[key] = text;
     }
   });
-  const header = { app: APP, format: FORMAT, exportedAt: instant.encode(at), photo };
+  const header = { app: APP, format: FORMAT, exportedAt: z.encode(instant, at), photo };
   // The records are JSON already. Joining them spares ten years of history a second copy.
   const members = Object.keys(texts)
     .sort()
@@ -75,7 +75,7 @@ export async function writeBackup(
   return `${JSON.stringify(header).slice(0, -1)},"records":{\n${members.join(',\n')}\n}}\n`;
 }
 
-function checked<T>(schema: z.ZodType<T>, value: unknown, ...place: PropertyKey[]): T {
+function checked<T>(schema: z.ZodMiniType<T>, value: unknown, ...place: PropertyKey[]): T {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
   throw new BackupRefusal('damaged', [...place, ...(result.error.issues[0]?.path ?? [])]);
@@ -95,7 +95,7 @@ function parseJson(fileText: string): unknown {
 export async function readBackup(file: PickedFile, onProgress: OnProgress): Promise<Backup> {
   if (file.bytes > MAX_BACKUP_MB * 1_000_000) throw new BackupRefusal('tooLarge');
   const json = parseJson(await file.readText());
-  if (!headerSchema.pick({ app: true }).safeParse(json).success) {
+  if (!z.pick(headerSchema, { app: true }).safeParse(json).success) {
     throw new BackupRefusal('notBackup');
   }
   if (checked(headerSchema, json).format.version > FORMAT.version) throw new BackupRefusal('newer');

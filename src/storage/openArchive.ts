@@ -1,5 +1,5 @@
 import { mapValues, omitBy } from 'es-toolkit';
-import type * as z from 'zod';
+import type * as z from 'zod/mini';
 import { repair } from '../rules/history/repair';
 import type { Moment } from '../rules/time/calendar';
 import type { Archive } from './Archive';
@@ -19,7 +19,7 @@ export async function openArchive(
   const format = archive.decode('format', formatSchema, texts.format);
   if (format && format.version > FORMAT.version) return 'newer';
 
-  const decoded = mapValues(coreSchema.shape, (schema: z.ZodType, key) =>
+  const decoded = mapValues(coreSchema.shape, (schema: z.ZodMiniType, key) =>
     archive.decode(key, schema, texts[key]),
   );
   const sound = omitBy(decoded, record => record === undefined) as Partial<CoreRecords>;

@@ -1,6 +1,6 @@
 import { monthsOfYear } from '../rules/history/periods';
 import { EMPTY_MONTH } from '../rules/history/lookup';
-import { rebuildMonthTotals } from '../rules/history/rebuild';
+import { rebuildDigests } from '../rules/history/rebuild';
 import type { Archive } from './Archive';
 import { monthSchema, yearSchema } from '../model/history';
 import type { History, HistoryRequest } from '../model/records';
@@ -30,7 +30,7 @@ export async function readHistory(
   archive.markSaved(recordsOf(history));
   for (const name of years) {
     const stored = archive.decode(yearKey(name), yearSchema, texts[yearKey(name)]);
-    const year = stored ?? rebuildMonthTotals(await scanMonths(archive, monthsOfYear(name)));
+    const year = stored ?? rebuildDigests(await scanMonths(archive, monthsOfYear(name)));
     history.years[name] = year;
     if (stored || Object.keys(year).length === 0) archive.markSaved({ [yearKey(name)]: year });
   }

@@ -1,11 +1,11 @@
 import { attempt, mapKeys, omit } from 'es-toolkit';
-import * as z from 'zod';
+import * as z from 'zod/mini';
 import { monthName, monthSchema, yearSchema } from '../model/history';
 import { CORE_KEYS, type CoreRecords, coreSchema, type History } from '../model/records';
 
-export const FORMAT = { version: 1 };
+export const FORMAT = { version: 2 };
 
-export const formatSchema = z.object({ version: z.int().positive() });
+export const formatSchema = z.object({ version: z.int().check(z.positive()) });
 
 export const monthKey = (month: string): string => `month:${month}`;
 
@@ -15,7 +15,7 @@ export const monthsAmong = (keys: string[]): string[] =>
   keys.filter(key => schemaOf(key) === monthSchema).map(key => key.slice(monthKey('').length));
 
 /** Undefined for a key that names no record of the user's data. */
-export function schemaOf(key: string): z.ZodType | undefined {
+export function schemaOf(key: string): z.ZodMiniType | undefined {
   const name = key.split(':')[1] ?? '';
   if (key === monthKey(name) && monthName.safeParse(name).success) return monthSchema;
   if (key === yearKey(name) && /^\d{4}$/.test(name)) return yearSchema;
@@ -31,10 +31,10 @@ export const recordsOf = (data: History & Partial<CoreRecords>): Record<string, 
 });
 
 export const encodeRecord = (value: unknown, key: string): string =>
-  JSON.stringify(schemaOf(key)?.encode(value) ?? value);
+  JSON.stringify(z.encode(schemaOf(key) ?? z.unknown(), value));
 
 /** Undefined when the text is not a sound record. */
-export function decodeRecord<T>(schema: z.ZodType<T>, text: string): T | undefined {
+export function decodeRecord<T>(schema: z.ZodMiniType<T>, text: string): T | undefined {
   const [, json] = attempt((): unknown => JSON.parse(text));
   return schema.safeParse(json).data;
 }

@@ -1,31 +1,45 @@
 import { isEqual, uniq } from 'es-toolkit';
 import { nanoid } from 'nanoid/non-secure';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { subscribeWithSelector } from 'zustand/middleware';
+import { createStore } from 'zustand/vanilla';
 import { oneAtATime } from '../async/oneAtATime';
 import { i18n } from '../locales/i18n';
-import { review } from '../rules/awards/review';
-import { MonthNotLoaded, settleToday } from '../rules/history/ledger';
-import { endedByItselfAt, shiftBack } from '../rules/session/clock';
-import { endSession, withOpen } from '../rules/session/lifecycle';
+import type { AppData, HistoryRequest } from '../model/records';
+import { applyRule, applyUntilDone } from '../rules/applyRule';
+import type { AppEvent, Rule } from '../rules/events';
+import { MonthNotLoaded } from '../rules/history/ledger';
+import { openDay } from '../rules/history/openDay';
+import { keepIfEqual } from '../rules/keepIfEqual';
+import { advanceBlock } from '../rules/session/block';
+import { followClockBack } from '../rules/session/clockSetBack';
+import { timerStatus } from '../rules/session/stages';
 import { freshData } from '../rules/settings/freshData';
-import { archiveOldRuns } from '../rules/streak/runs';
 import { dateOf, type Moment, yearOf } from '../rules/time/calendar';
 import type { Region } from '../services/Device';
 import type { Services } from '../services/Services';
 import { Archive } from '../storage/Archive';
 import { readHistory } from '../storage/readHistory';
-import type { AppData, HistoryRequest } from '../model/records';
-import { FORMAT, recordsOf } from '../storage/records';
 import { watchClock } from './clockWatch';
-import { type AppState, mayHaveSensor, type Notice } from './state';
-
-type Rule = (data: AppData, now: Moment) => AppData;
+import { NO_PAD } from './padState';
+import { Saver } from './Saver';
+import { type AppState, mayHaveSensor, type StateStore } from './state';
+import { type Notice, OPENING } from './storageState';
 
 interface ChangeOptions {
-  /** The finished session to credit with any level or badge that the change wins. */
-  sessionId?: string | null;
+  /** Run the rule again and again, until it changes nothing. */
+  repeats?: boolean;
   /** Leave the change for the next write to carry. */
   deferSave?: boolean;
+}
+
+/** What may be done only while no other change is under way. `inTurn` hands it out. */
+export interface Turn {
+  /** Starts over with other data. */
+  adopt(data: AppData): Promise<void>;
+  /** Brings history into memory, and resolves to whether it is there. */
+  load(request: HistoryRequest): Promise<boolean>;
+  /** The turn need not wait for it. */
+  save(): Promise<boolean>;
 }
 
 export const newUserData = ({ units, zone }: Region, at: number): AppData =>
@@ -33,29 +47,34 @@ export const newUserData = ({ units, zone }: Region, at: number): AppData =>
 
 /** The one way that data changes: catch up with the clock, apply a rule, then save. */
 export class StateKeeper {
-  readonly state: StoreApi<AppState>;
+  readonly state: StateStore;
   readonly archive: Archive;
-  readonly inTurn = oneAtATime();
+  private readonly saver: Saver;
+  private readonly queue = oneAtATime();
   private readonly readClock = watchClock();
-  private readonly waitingForSave: (() => void)[] = [];
-  private settledDay: string | null = null;
+  private openedDay: string | null = null;
 
   constructor(readonly services: Services) {
-    this.archive = new Archive(services.storage, () => this.notify('damaged'));
     const region = services.device.region();
     const now = Date.now();
-    this.state = createStore<AppState>(() => ({
-      phase: 'opening',
-      data: newUserData(region, now),
-      now,
-      today: dateOf({ at: now, zone: region.zone }),
-      region,
-      inForeground: false,
-      foregroundCount: 0,
-      sensorAccess: 'unknown',
-      notifications: 'unasked',
-      notice: null,
-    }));
+    this.state = createStore(
+      subscribeWithSelector((): AppState => ({
+        ...OPENING,
+        data: newUserData(region, now),
+        timerStatus: null,
+        events: [],
+        now,
+        today: dateOf({ at: now, zone: region.zone }),
+        region,
+        inForeground: false,
+        foregroundCount: 0,
+        sensorAccess: 'unknown',
+        pad: NO_PAD,
+        notifications: 'unasked',
+      })),
+    );
+    this.archive = new Archive(services.storage, () => this.notify('damaged'));
+    this.saver = new Saver(this.state, this.archive);
   }
 
   get current(): AppState {
@@ -70,17 +89,34 @@ export class StateKeeper {
     this.state.setState({ notice: { kind } });
   }
 
+  /** The state already shows what the events tell of. */
+  onEvents(listener: (events: AppEvent[]) => unknown): void {
+    this.state.subscribe(state => state.events, listener);
+  }
+
+  inTurn<T>(task: (turn: Turn) => Promise<T>): Promise<T> {
+    return this.queue(() =>
+      task({
+        adopt: data => this.adopt(data),
+        load: request => this.load(request),
+        save: () => this.saver.save(),
+      }),
+    );
+  }
+
   /** Resolves to whether the change is stored. The state changes first, and never waits for that. */
   async change(rule: Rule, options: ChangeOptions = {}): Promise<boolean> {
-    const { saving } = await this.inTurn(async () => {
+    const { saving } = await this.inTurn(async ({ save }) => {
       if (this.current.phase !== 'ready' && this.current.phase !== 'onboarding') {
         return { saving: false };
       }
       const before = this.current.data;
       await this.catchUp();
       const mustSave = this.current.data !== before;
-      const changed = await this.apply(rule, options.sessionId);
-      return { saving: mustSave || (changed && !options.deferSave) ? this.save() : true };
+      const caughtUp = this.current.data;
+      await this.apply(rule, options);
+      const hasChanged = this.current.data !== caughtUp;
+      return { saving: mustSave || (hasChanged && !options.deferSave) ? save() : true };
     });
     return saving;
   }
@@ -90,15 +126,26 @@ export class StateKeeper {
     return this.change(data => data);
   }
 
-  /** Starts over with other data. For use inside a turn. */
-  async adopt(data: AppData): Promise<void> {
-    this.settledDay = null;
-    this.state.setState({ data });
+  nextSave(): Promise<void> {
+    return this.saver.nextSave();
+  }
+
+  private publish(data: AppData, events: AppEvent[] = []): void {
+    if (data === this.current.data && events.length === 0) return;
+    this.state.setState(state => ({
+      data,
+      timerStatus: keepIfEqual(state.timerStatus, timerStatus(data.timer)),
+      events: events.length > 0 ? events : state.events,
+    }));
+  }
+
+  private async adopt(data: AppData): Promise<void> {
+    this.openedDay = null;
+    this.publish(data);
     await this.catchUp();
   }
 
-  /** Brings history into memory, and resolves to whether it is there. For use inside a turn. */
-  async load(request: HistoryRequest): Promise<boolean> {
+  private async load(request: HistoryRequest): Promise<boolean> {
     const { data } = this.current;
     const months = uniq(request.months).filter(month => !data.months[month]);
     const years = uniq([...months.map(yearOf), ...(request.years ?? [])]).filter(
@@ -110,74 +157,37 @@ export class StateKeeper {
       this.notify('readFailed');
       return false;
     }
-    const history = {
+    this.publish({
+      ...data,
       months: { ...data.months, ...read.months },
       years: { ...data.years, ...read.years },
-    };
-    this.state.setState({ data: { ...data, ...history } });
+    });
     return true;
   }
 
-  /** For use inside a turn, which need not wait for it. */
-  async save(): Promise<boolean> {
-    if (this.current.phase !== 'ready') return true;
+  /** Resolves to false if history that the rule needs could not be read. */
+  private async apply(rule: Rule, options: ChangeOptions = {}): Promise<boolean> {
     try {
-      await this.archive.save({ format: FORMAT, ...recordsOf(this.current.data) });
-    } catch {
-      this.notify('saveFailed');
-      return false;
-    }
-    if (this.current.notice?.kind === 'saveFailed') this.state.setState({ notice: null });
-    for (const resolve of this.waitingForSave.splice(0)) resolve();
-    return true;
-  }
-
-  nextSave(): Promise<void> {
-    return new Promise(resolve => this.waitingForSave.push(resolve));
-  }
-
-  private async apply(rule: Rule, sessionId: string | null = null): Promise<boolean> {
-    const { data } = this.current;
-    try {
-      const next = rule(data, this.moment);
-      if (next !== data) this.state.setState({ data: review(data, next, this.moment, sessionId) });
-      return next !== data;
+      const run = options.repeats ? applyUntilDone : applyRule;
+      const { data, events } = run(rule, this.current.data, this.moment);
+      this.publish(data, events);
+      return true;
     } catch (error) {
       if (!(error instanceof MonthNotLoaded)) throw error;
-      return (await this.load({ months: [error.month] })) && this.apply(rule, sessionId);
+      return (await this.load({ months: [error.month] })) && this.apply(rule, options);
     }
-  }
-
-  private followClock(): void {
-    const { at, setBackMs } = this.readClock();
-    const region = this.services.device.region();
-    this.state.setState(state => ({
-      now: at,
-      today: dateOf({ at, zone: region.zone }),
-      region: isEqual(region, state.region) ? state.region : region,
-      data: withOpen(state.data, open => {
-        // After a kill, only the last saved reading can show that the clock went back.
-        const byMs = setBackMs || open.seenAt - at;
-        return byMs > 0 ? shiftBack(open, byMs, at) : open;
-      }),
-    }));
   }
 
   private async catchUp(): Promise<void> {
-    this.followClock();
-    const { data, today } = this.current;
-    const { open } = data.timer;
-    const endedAt = open && endedByItselfAt(open, this.moment);
-    if (endedAt !== null) {
-      const ending = { endedAt, hasSensor: mayHaveSensor(this.current) };
-      await this.apply((latest, now) => endSession(latest, now, ending));
-    }
-    if (today !== this.settledDay) {
-      // A copy counts as a change, so the streak is reviewed even when the day brings no other.
-      const settled = await this.apply(latest => ({
-        ...archiveOldRuns(settleToday(latest, today)),
-      }));
-      if (settled) this.settledDay = today;
-    }
+    const { at, setBackMs } = this.readClock();
+    const region = keepIfEqual(this.current.region, this.services.device.region());
+    const today = dateOf({ at, zone: region.zone });
+    this.state.setState({ now: at, today, region });
+    // After a kill, only the last saved reading can show that the clock went back.
+    await this.apply(data => followClockBack(data, setBackMs || data.timer.seenAt - at));
+    await this.apply((data, now) => advanceBlock(data, now, mayHaveSensor(this.current)), {
+      repeats: true,
+    });
+    if (today !== this.openedDay && (await this.apply(openDay))) this.openedDay = today;
   }
 }

@@ -12,7 +12,7 @@ const tomorrowAt = (app, time) => app.sleepUntil(`${addDays(app.state.today, 1)}
 
 async function walkSteps(app, steps) {
   await app.walk(END_OF_DAY, Math.ceil(steps / 250));
-  await app.do('correctSteps', app.data.timer.summary, steps);
+  await app.do('editSession', app.data.timer.summary.sessions[0], { steps });
 }
 
 /** Adds to a metric through `add`, at most `most` at a time. */

@@ -1,27 +1,30 @@
-import type { StoreApi } from 'zustand/vanilla';
-import { withOpen } from '../rules/session/lifecycle';
+import { withTimer } from '../rules/session/withTimer';
 import type { Services } from '../services/Services';
-import { StateKeeper } from './StateKeeper';
+import { followAlerts } from './alertEffects';
+import { leaveBreadcrumbs } from './breadcrumbs';
 import { type DataActions, dataActions } from './dataActions';
 import { type HealthActions, healthActions } from './healthActions';
+import { judgeAfterLastReads } from './judging';
 import { type ProfileActions, profileActions } from './profileActions';
+import { type RecordActions, recordActions } from './recordActions';
 import { followReminders } from './reminderEffects';
+import { keepScreenAwake } from './screenAwake';
 import { sensorTracking } from './sensorTracking';
-import { type SessionActions, sessionActions } from './sessionActions';
-import { followSession } from './sessionEffects';
-import type { AppState } from './state';
+import type { StateStore } from './state';
+import { StateKeeper } from './StateKeeper';
 import { keepTicking } from './ticker';
-import { watch } from './watch';
+import { type TimerActions, timerActions } from './timerActions';
 
-export interface Actions extends SessionActions, HealthActions, ProfileActions, DataActions {
+export interface Actions
+  extends TimerActions, RecordActions, HealthActions, ProfileActions, DataActions {
+  /** Looks at the clock and reads the sensor, for a caller that woke the app from outside. */
+  check(): Promise<void>;
   enterForeground(): Promise<void>;
   leaveForeground(): Promise<void>;
-  /** Stops for good and writes nothing more, because another browser tab has taken over. */
-  close(): void;
 }
 
 export interface AppStore {
-  state: StoreApi<AppState>;
+  state: StateStore;
   actions: Actions;
 }
 
@@ -30,10 +33,13 @@ export function createAppStore(services: Services, inForeground: boolean): AppSt
   const keeper = new StateKeeper(services);
   const sensor = sensorTracking(keeper);
   const actions: Actions = {
-    ...sessionActions(keeper),
+    ...timerActions(keeper),
+    ...recordActions(keeper),
     ...healthActions(keeper),
     ...profileActions(keeper),
     ...dataActions(keeper),
+
+    check: () => keeper.tick().then(sensor.poll),
 
     async enterForeground() {
       keeper.state.setState({ inForeground: true });
@@ -50,23 +56,19 @@ export function createAppStore(services: Services, inForeground: boolean): AppSt
 
     async leaveForeground() {
       keeper.state.setState({ inForeground: false });
-      // The app may never run again, so the copy forces out whatever is still unsaved.
-      await keeper.change((data, now) => ({
-        ...withOpen(data, open => ({ ...open, seenAt: now.at })),
-      }));
+      // The app may never run again, so this change carries out whatever is still unsaved.
+      await keeper.change((data, now) =>
+        data.timer.block ? withTimer(data, { seenAt: now.at }) : { ...data },
+      );
     },
-
-    close: () => keeper.state.setState({ phase: 'closed' }),
   };
 
   keepTicking(keeper, sensor.poll);
-  followSession(keeper, sensor, actions.syncHealth);
+  followAlerts(keeper);
   followReminders(keeper);
-  watch(
-    keeper,
-    state => state.phase,
-    (_, previous) => previous === 'onboarding' && actions.syncHealth(),
-  );
+  keepScreenAwake(keeper);
+  leaveBreadcrumbs(keeper);
+  judgeAfterLastReads(keeper, [sensor.poll, actions.syncHealth]);
   void actions.open();
   if (inForeground) void actions.enterForeground();
   return { state: keeper.state, actions };

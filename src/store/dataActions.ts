@@ -15,38 +15,40 @@ export interface DataActions {
   /** These two reject when the write fails, and then change nothing. */
   restoreBackup(backup: Backup): Promise<void>;
   resetAllData(): Promise<void>;
+  /** Stops for good and writes nothing more, because another browser tab has taken over. */
+  close(): void;
 }
 
 export function dataActions(keeper: StateKeeper): DataActions {
   const { backupFiles, photoFiles } = keeper.services;
 
   const replaceAll = (texts: Record<string, string>): Promise<void> =>
-    keeper.inTurn(async () => {
+    keeper.inTurn(async turn => {
       if (keeper.current.phase !== 'ready') return;
       await keeper.archive.replaceAll(texts);
       keeper.state.setState({ notice: null });
-      await openData(keeper);
+      await openData(keeper, turn);
       await sweepPhotos(keeper);
     });
 
   return {
     open: () =>
-      keeper.inTurn(async () => {
-        await openData(keeper);
+      keeper.inTurn(async turn => {
+        await openData(keeper, turn);
         // Finishes a reset that was cut short.
         if (keeper.current.phase === 'onboarding') void sweepPhotos(keeper);
       }),
 
     loadHistory: request =>
-      keeper.inTurn(async () => {
+      keeper.inTurn(async turn => {
         const { notice } = keeper.current;
-        const isLoaded = await keeper.load(request);
+        const isLoaded = await turn.load(request);
         // Damage found just now is set aside at once, so that it is reported only once.
-        if (isLoaded && keeper.current.notice !== notice) void keeper.save();
+        if (isLoaded && keeper.current.notice !== notice) void turn.save();
         return isLoaded;
       }),
 
-    retrySave: () => keeper.inTurn(() => keeper.save()),
+    retrySave: () => keeper.inTurn(turn => turn.save()),
 
     async exportBackup(onProgress) {
       const json = await keeper.inTurn(async () => {
@@ -64,5 +66,7 @@ export function dataActions(keeper: StateKeeper): DataActions {
     },
 
     resetAllData: () => replaceAll({}),
+
+    close: () => keeper.state.setState({ phase: 'closed' }),
   };
 }

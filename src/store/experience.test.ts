@@ -1,5 +1,5 @@
 import { END_OF_DAY, openApp, PAD, QUICK, STREET } from '../../test/standIns/testApp';
-import { goalXpOf, rewardsOf } from '../rules/awards/sessionRewards';
+import { goalXpOf, rewardsOf } from '../rules/experience/sessionXp';
 
 test.each([
   ['5 min, run out', QUICK, [5, 0], 'completed', 480, 336, 34],
@@ -65,9 +65,9 @@ describe('the daily goal', () => {
   test('is worked out again after a correction', async () => {
     const app = await openApp({ settings: { dailyStepGoal: 3000 } });
     await app.walk(PAD);
-    await app.do('correctSteps', app.sessions()[0], 3000);
+    await app.do('editSession', app.sessions()[0], { steps: 3000 });
     expect([app.xp, ...goalLines(app)]).toEqual([150, 50]);
-    await app.do('correctSteps', app.sessions()[0], 2999);
+    await app.do('editSession', app.sessions()[0], { steps: 2999 });
     expect([app.xp, ...goalLines(app)]).toEqual([99, 0]);
   });
 
@@ -76,7 +76,7 @@ describe('the daily goal', () => {
     await app.walk(PAD);
     await app.sleepUntil('2027-01-08T10:00');
     await app.do('updateSettings', { dailyStepGoal: 1000, strideCm: 50 });
-    await app.do('correctSteps', app.sessions('2027-01-07')[0], 3000);
+    await app.do('editSession', app.sessions('2027-01-07')[0], { steps: 3000 });
     expect(app.day('2027-01-07')).toMatchObject({ goal: 10_000, goalMet: false, distanceM: 2100 });
   });
 });

@@ -1,5 +1,5 @@
 import { openApp, PAD, TODAY, walkOf } from '../../test/standIns/testApp';
-import { goalXpOf } from '../rules/awards/sessionRewards';
+import { goalXpOf } from '../rules/experience/sessionXp';
 
 const COMMUTE = walkOf('08:00', '09:00', 3600);
 const IN_SESSION = walkOf('10:00', '10:25', 2400);
@@ -27,7 +27,7 @@ test('6,000 in the store with 2,400 in a session is 6,000 steps and 18 outside X
 test('correcting that session to 3,000 makes 6,600, and no later sync overwrites it', async () => {
   const { app, health } = await withHealth([COMMUTE, IN_SESSION]);
   await app.walk(PAD);
-  await app.do('correctSteps', app.sessions()[0], 3000);
+  await app.do('editSession', app.sessions()[0], { steps: 3000 });
   health.walks.push(walkOf('10:00', '10:25', 100));
   await app.do('syncHealth');
   expect(app.sessions()).toMatchObject([{ steps: 3000, stepsOrigin: 'edited' }]);

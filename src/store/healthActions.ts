@@ -1,38 +1,47 @@
+import { withTimeout } from 'es-toolkit';
 import { coalesce } from '../async/coalesce';
-import { orAfter } from '../async/orAfter';
+import type { Session, SessionRef } from '../model/session';
+import type { StepSourceName } from '../model/settings';
+import type { Rule } from '../rules/events';
+import { findSession } from '../rules/history/lookup';
+import { historyAround } from '../rules/history/periods';
+import { withHealthCounts } from '../rules/session/finished';
 import { applySettings } from '../rules/settings/applySettings';
 import {
   type DayReading,
   type DayWindow,
   fileReadings,
+  fileReread,
   isFiled,
   planSync,
+  type SliceCounts,
   slicesIn,
 } from '../rules/steps/healthSync';
-import { addDays, monthOf } from '../rules/time/calendar';
+import { addDays, monthOf, type TimeWindow } from '../rules/time/calendar';
 import type { StepFault } from '../services/StepSource';
-import type { StepSourceName } from '../model/settings';
 import type { StateKeeper } from './StateKeeper';
 
 const READ_LIMIT_MS = 15_000;
-const NO_ANSWER = { status: 'failed' } as const;
 
 export interface HealthActions {
   /** Falls back to the built-in tracker, with a notice, if the store is missing or refused. */
   chooseStepSource(source: StepSourceName): Promise<void>;
   syncHealth(): Promise<void>;
+  /** A session that is not saved yet, with what the store holds for its hours. It files nothing. */
+  previewWithHealth(session: Session): Promise<Session>;
 }
 
+const inTime = <Reading>(read: () => Promise<Reading>): Promise<Reading | { status: 'failed' }> =>
+  withTimeout(read, READ_LIMIT_MS).catch(() => ({ status: 'failed' }));
+
 export function healthActions(keeper: StateKeeper): HealthActions {
-  const { crashReporter, health } = keeper.services;
+  const { health } = keeper.services;
   let isAsking = false;
 
-  function setSource(stepSource: StepSourceName): Promise<boolean> {
-    if (stepSource !== keeper.current.data.settings.stepSource) {
-      crashReporter.leaveBreadcrumb('step source changed');
-    }
-    return keeper.change((data, now) => applySettings(data, { stepSource }, now));
-  }
+  const isTheSource = (): boolean => keeper.current.data.settings.stepSource === 'health';
+
+  const setSource = (stepSource: StepSourceName): Promise<boolean> =>
+    keeper.change((data, now) => applySettings(data, { stepSource }, now));
 
   async function handleFault(fault: StepFault): Promise<void> {
     if (fault === 'failed') return;
@@ -40,52 +49,80 @@ export function healthActions(keeper: StateKeeper): HealthActions {
     await setSource('builtin');
   }
 
-  /** Null when the store holds nothing new for the day. */
-  async function readDay(window: DayWindow): Promise<DayReading | StepFault | null> {
-    const day = await orAfter(READ_LIMIT_MS, health.readHours(window.from, window.to), NO_ANSWER);
-    if (day.status !== 'ready') return day.status;
-    if (isFiled(keeper.current.data, window, day.hours)) return null;
-    const slices = new Map<number, number>();
-    for (const { from, to } of slicesIn(keeper.current.data, window)) {
-      const reading = await orAfter(READ_LIMIT_MS, health.readSteps(from, to), NO_ANSWER);
-      if (reading.status !== 'ready') return reading.status;
-      slices.set(from, reading.steps);
-    }
-    return { window, hours: day.hours, slices };
+  /** A restore, a reset or a mended session while the store answers makes its readings stale. */
+  function beginReading(): (file: Rule) => Promise<boolean> {
+    const { healthSync } = keeper.current.data;
+    return file =>
+      keeper.change((data, now) => (data.healthSync === healthSync ? file(data, now) : data));
   }
 
-  const syncHealth = coalesce(async () => {
-    const { phase, data } = keeper.current;
-    if (phase !== 'ready' || data.settings.stepSource !== 'health' || isAsking) return;
-    const access = await orAfter(READ_LIMIT_MS, health.available(), 'failed');
-    if (access !== 'ready') return handleFault(access);
+  async function readSlices(slices: TimeWindow[]): Promise<SliceCounts | StepFault> {
+    const counts: SliceCounts = new Map();
+    for (const { from, to } of slices) {
+      const reading = await inTime(() => health.readSteps(from, to));
+      if (reading.status !== 'ready') return reading.status;
+      counts.set(from, reading.steps);
+    }
+    return counts;
+  }
 
+  /** Null when the store holds nothing new for the day. */
+  async function readDay(window: DayWindow): Promise<DayReading | StepFault | null> {
+    const day = await inTime(() => health.readHours(window.from, window.to));
+    if (day.status !== 'ready') return day.status;
+    if (isFiled(keeper.current.data, window, day.hours)) return null;
+    const slices = await readSlices(slicesIn(keeper.current.data, window));
+    return typeof slices === 'string' ? slices : { window, hours: day.hours, slices };
+  }
+
+  async function reread(ref: SessionRef): Promise<StepFault | null> {
+    if (!(await keeper.inTurn(turn => turn.load(historyAround(ref.date))))) return 'failed';
+    const file = beginReading();
+    const counts = await readSlices(findSession(keeper.current.data, ref)?.slices ?? []);
+    if (typeof counts === 'string') return counts;
+    await file((data, now) => fileReread(data, ref, counts, now));
+    return null;
+  }
+
+  async function syncDays(): Promise<StepFault | null> {
     await keeper.tick();
-    const { healthSync, timer } = keeper.current.data;
+    const file = beginReading();
     const plan = planSync(keeper.current.data, keeper.moment);
     // A session filed in another zone can sit under a neighbouring date.
     const months = plan.days.flatMap(({ date }) => [-1, 1].map(by => monthOf(addDays(date, by))));
-    if (!(await keeper.inTurn(() => keeper.load({ months })))) return;
+    if (!(await keeper.inTurn(turn => turn.load({ months })))) return 'failed';
 
     const readings: DayReading[] = [];
     for (const window of plan.days) {
       const reading = await readDay(window);
-      if (typeof reading === 'string') return handleFault(reading);
+      if (typeof reading === 'string') return reading;
       if (reading) readings.push(reading);
     }
-    const sessionId = timer.summary?.id ?? null;
-    await keeper.change(
-      (latest, now) =>
-        // A restore or a reset in the meantime makes these readings someone else's.
-        latest.healthSync === healthSync
-          ? { ...fileReadings(latest, readings, now, sessionId), healthSync: plan.next }
-          : latest,
-      { sessionId },
-    );
+    await file((data, now) => fileReadings(data, readings, plan.next, now));
+    return null;
+  }
+
+  const syncHealth = coalesce(async () => {
+    if (keeper.current.phase !== 'ready' || !isTheSource() || isAsking) return;
+    const { status } = await inTime(async () => ({ status: await health.available() }));
+    let fault = status === 'ready' ? null : status;
+    for (const ref of keeper.current.data.healthSync.rereads) fault ??= await reread(ref);
+    fault ??= await syncDays();
+    if (fault) await handleFault(fault);
   });
+
+  keeper.onEvents(events => {
+    const kinds = events.map(event => event.kind);
+    return (kinds.includes('sessionEnded') || kinds.includes('sessionDiscarded')) && syncHealth();
+  });
+  keeper.state.subscribe(
+    state => state.phase,
+    (_, previous) => previous === 'onboarding' && syncHealth(),
+  );
 
   return {
     syncHealth,
+
     async chooseStepSource(source) {
       isAsking = source === 'health';
       await setSource(source);
@@ -93,6 +130,12 @@ export function healthActions(keeper: StateKeeper): HealthActions {
       const access = await health.requestAccess();
       isAsking = false;
       await (access === 'ready' ? syncHealth() : handleFault(access));
+    },
+
+    async previewWithHealth(session) {
+      const counts = isTheSource() ? await readSlices(session.slices) : 'unavailable';
+      if (typeof counts === 'string') return session;
+      return withHealthCounts(session, slice => counts.get(slice.from));
     },
   };
 }

@@ -1,9 +1,9 @@
 import { historyAround } from '../rules/history/periods';
 import { openArchive } from '../storage/openArchive';
-import { type StateKeeper, newUserData } from './StateKeeper';
+import { type StateKeeper, newUserData, type Turn } from './StateKeeper';
 
-/** Reads what is stored and moves to the phase that it calls for. For use inside a turn. */
-export async function openData(keeper: StateKeeper): Promise<void> {
+/** Reads what is stored and moves to the phase that it calls for. */
+export async function openData(keeper: StateKeeper, turn: Turn): Promise<void> {
   const fresh = newUserData(keeper.current.region, Date.now());
   const stored = await openArchive(keeper.archive, fresh, keeper.moment).catch(
     () => 'unreadable' as const,
@@ -13,12 +13,13 @@ export async function openData(keeper: StateKeeper): Promise<void> {
   };
   if (stored === 'unreadable' || stored === 'newer') return enter(stored);
   if (stored === 'empty') {
-    await keeper.adopt(fresh);
+    await turn.adopt(fresh);
     return enter('onboarding');
   }
-  await keeper.adopt(stored);
-  const { summary } = keeper.current.data.timer;
-  if (summary) await keeper.load(historyAround(summary.date));
+  await turn.adopt(stored);
+  const { block, summary } = keeper.current.data.timer;
+  const shown = (block ?? summary)?.sessions ?? [];
+  await turn.load({ months: shown.flatMap(({ date }) => historyAround(date).months) });
   enter('ready');
-  void keeper.save();
+  void turn.save();
 }

@@ -1,5 +1,4 @@
 import { applySettings } from '../rules/settings/applySettings';
-import type { Celebration } from '../model/awards';
 import type { Settings } from '../model/settings';
 import type { StateKeeper } from './StateKeeper';
 
@@ -16,8 +15,6 @@ export interface ProfileActions {
   askForNotifications(): Promise<void>;
   /** Resolves to false when the photo's file could not be written, and then changes nothing. */
   saveProfile(edit: ProfileEdit): Promise<boolean>;
-  countShare(): Promise<boolean>;
-  dismissCelebration(celebration: Celebration): Promise<boolean>;
 }
 
 /** Deletes every photo but the profile's. One that survives a failure goes the next time. */
@@ -38,9 +35,9 @@ export function profileActions(keeper: StateKeeper): ProfileActions {
     async finishOnboarding() {
       if (keeper.current.phase !== 'onboarding') return;
       void askForNotifications();
-      await keeper.inTurn(() => {
+      await keeper.inTurn(turn => {
         keeper.state.setState({ phase: 'ready' });
-        return keeper.save();
+        return turn.save();
       });
     },
 
@@ -60,17 +57,5 @@ export function profileActions(keeper: StateKeeper): ProfileActions {
       else void keeper.nextSave().then(() => sweepPhotos(keeper));
       return true;
     },
-
-    countShare: () =>
-      keeper.change(data => ({
-        ...data,
-        progress: { ...data.progress, shareCount: data.progress.shareCount + 1 },
-      })),
-
-    dismissCelebration: celebration =>
-      keeper.change(data => {
-        const celebrations = data.awards.celebrations.filter(each => each !== celebration);
-        return { ...data, awards: { ...data.awards, celebrations } };
-      }),
   };
 }

@@ -1,8 +1,7 @@
 import { pick } from 'es-toolkit';
 import { dayOf } from '../rules/history/lookup';
 import type { StateKeeper } from './StateKeeper';
-import { runningUntil } from './state';
-import { watch } from './watch';
+import { BY_VALUE } from './state';
 
 const REMINDER_SETTINGS = [
   'remindersOn',
@@ -15,8 +14,7 @@ const REMINDER_SETTINGS = [
 /** Schedules the reminders again whenever anything that they depend on changes. */
 export function followReminders(keeper: StateKeeper): void {
   const { reminders } = keeper.services;
-  watch(
-    keeper,
+  keeper.state.subscribe(
     state => {
       const { data, today } = state;
       const isAtRisk = data.progress.streakDays > 0 && dayOf(data, today).sessionsCompleted === 0;
@@ -24,7 +22,7 @@ export function followReminders(keeper: StateKeeper): void {
         ...pick(state, ['phase', 'today', 'foregroundCount', 'notifications']),
         zone: state.region.zone,
         settings: pick(data.settings, REMINDER_SETTINGS),
-        quietUntil: runningUntil(state),
+        quietUntil: state.timerStatus?.endings.at(-1)?.at ?? null,
         streakAtRisk: isAtRisk ? data.progress.streakDays : null,
       };
     },
@@ -35,5 +33,6 @@ export function followReminders(keeper: StateKeeper): void {
       const quiet = quietUntil === null ? null : { from: now.at, to: quietUntil };
       void reminders.scheduleWindow({ ...settings, now, quiet, streakAtRisk });
     },
+    BY_VALUE,
   );
 }

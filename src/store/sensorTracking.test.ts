@@ -30,7 +30,7 @@ describe('the built-in tracker', () => {
     await app.do('resume');
     await app.restart(120);
     expect(app.sessions()).toMatchObject([{ steps: 2500, stepsOrigin: 'sensor', xpAwarded: 95 }]);
-    expect(app.data.timer.awaitingSensor).toEqual([]);
+    expect(app.data.timer.closing).toEqual([]);
   });
 
   test('saves its count once a minute', async () => {
@@ -127,6 +127,6 @@ test.each([
 ])('a correction of 25 minutes to %i steps leaves %i', async (typed, steps) => {
   const app = await openApp();
   await app.walk(PAD);
-  await app.do('correctSteps', app.sessions()[0], typed);
+  await app.do('editSession', app.sessions()[0], { steps: typed });
   expect(app.day().steps).toBe(steps);
 });

@@ -1,21 +1,18 @@
+import { withTimeout } from 'es-toolkit';
 import { coalesce } from '../async/coalesce';
-import { orAfter } from '../async/orAfter';
-import { stopAwaitingSensor, takeReading } from '../rules/steps/takeReading';
-import { DAY_MS, MINUTE_MS } from '../rules/time/calendar';
-import type { StepAccess } from '../services/StepSource';
-import type { OpenSession } from '../model/session';
-import type { StateKeeper } from './StateKeeper';
+import type { OpenSession } from '../model/timer';
+import { recordReading, type SpanReading, unreadMinuteEnds } from '../rules/steps/sensor';
+import { stopAwaitingReadings, takeReading } from '../rules/steps/takeReading';
+import { MINUTE_MS } from '../rules/time/calendar';
+import type { SensorReading, StepAccess } from '../services/StepSource';
 import { mayHaveSensor } from './state';
+import type { StateKeeper } from './StateKeeper';
 
 const READ_LIMIT_MS = 5000;
-/** No sensor remembers steps for longer. */
-const SENSOR_MEMORY_MS = 7 * DAY_MS;
 
 export interface SensorTracking {
   /** Reads the steps that the open session, and any just finished, do not have yet. */
   poll(): Promise<void>;
-  /** Prompts for the motion permission if need be, then polls. */
-  request(): Promise<void>;
   /** Notices a permission that changed in system settings, then polls. */
   recheck(): Promise<void>;
 }
@@ -25,27 +22,37 @@ export function sensorTracking(keeper: StateKeeper): SensorTracking {
   let countSavedAt = 0;
 
   const sessionsToRead = (): OpenSession[] => {
-    const { awaitingSensor, open } = keeper.current.data.timer;
-    return open ? [...awaitingSensor, open] : awaitingSensor;
+    const { closing, open } = keeper.current.data.timer;
+    return open ? [...closing, open] : closing;
   };
 
-  async function read({ id, spans }: OpenSession): Promise<void> {
-    for (const [index, span] of spans.entries()) {
-      if (span.settled) continue;
+  const readSteps = (from: number, to: number): Promise<SensorReading> =>
+    withTimeout(() => sensor.readSteps(from, to), READ_LIMIT_MS).catch(() => ({
+      status: 'failed',
+    }));
+
+  /** A sensor with a memory can tell in which minutes the steps fell while the app slept. */
+  async function readUpTo(ends: number[], index: number, from: number): Promise<SpanReading[]> {
+    const answers = ends.map(async to => ({ ...(await readSteps(from, to)), index, from, to }));
+    return (await Promise.all(answers)).filter(answer => answer.status === 'ready');
+  }
+
+  async function read(session: OpenSession): Promise<void> {
+    for (const [index, { from, ...span }] of session.spans.entries()) {
+      if (span.isFinal) continue;
       const { now } = keeper.current;
-      const to = span.to ?? Math.max(now, span.from);
-      const reading = await orAfter(READ_LIMIT_MS, sensor.readSteps(span.from, to, span.tally), {
-        status: 'failed',
-      });
-      keeper.state.setState({ sensorAccess: reading.status });
-      if (reading.status !== 'ready') return;
+      const to = span.to ?? Math.max(now, from);
+      const latest = await readSteps(from, to);
+      keeper.state.setState({ sensorAccess: latest.status });
+      if (latest.status !== 'ready') return;
+      const missed = 'steps' in latest ? unreadMinuteEnds(session, index, to) : [];
+      const readings = [...(await readUpTo(missed, index, from)), { ...latest, index, from, to }];
 
       const isMidSpan = span.sensorSteps !== null && span.to === null;
       const deferSave = isMidSpan && Math.abs(now - countSavedAt) < MINUTE_MS;
       if (!deferSave) countSavedAt = now;
-      const taken = { ...reading, index, coveredMs: to - span.from };
-      await keeper.change((data, moment) => takeReading(data, id, taken, moment), {
-        sessionId: id,
+      const record = (unread: OpenSession): OpenSession => readings.reduce(recordReading, unread);
+      await keeper.change((data, moment) => takeReading(data, session.id, record, moment), {
         deferSave,
       });
     }
@@ -53,13 +60,11 @@ export function sensorTracking(keeper: StateKeeper): SensorTracking {
 
   const poll = coalesce(async () => {
     if (keeper.current.sensorAccess === 'asking') return;
-    for (const session of sessionsToRead()) {
-      if (mayHaveSensor(keeper.current)) await read(session);
-      const isForgotten = keeper.current.now - session.seenAt > SENSOR_MEMORY_MS;
-      if (!mayHaveSensor(keeper.current) || isForgotten) {
-        await keeper.change(data => stopAwaitingSensor(data, session.id));
-      }
-    }
+    for (const session of sessionsToRead()) if (mayHaveSensor(keeper.current)) await read(session);
+    if (keeper.current.data.timer.closing.length === 0) return;
+    await keeper.change((data, now) =>
+      stopAwaitingReadings(data, now, mayHaveSensor(keeper.current)),
+    );
   });
 
   async function pollWith(answer: Promise<StepAccess>): Promise<void> {
@@ -67,15 +72,22 @@ export function sensorTracking(keeper: StateKeeper): SensorTracking {
     await poll();
   }
 
-  return {
-    poll,
-    request() {
+  keeper.onEvents(events => {
+    const kinds = events.map(event => event.kind);
+    // A prompt needs the user in front of it, which a round that starts by itself may not have.
+    if (kinds.includes('sessionStarted') && !kinds.includes('timeUp')) {
       keeper.state.setState({ sensorAccess: 'asking' });
       return pollWith(sensor.requestAccess());
-    },
+    }
+    const edges = ['sessionStarted', 'sessionPaused', 'sessionResumed', 'sessionEnded'];
+    return kinds.some(kind => edges.includes(kind)) && poll();
+  });
+
+  return {
+    poll,
     async recheck() {
       if (sessionsToRead().length === 0) return;
-      await pollWith(orAfter(READ_LIMIT_MS, sensor.available(), 'failed'));
+      await pollWith(withTimeout(sensor.available, READ_LIMIT_MS).catch(() => 'failed'));
     },
   };
 }

@@ -172,7 +172,7 @@ test('it agrees with a naive count over random histories, zones and deletions', 
       if (walks) {
         const day = dayIn(app.region.zone);
         await app.walk();
-        kept.push({ day, ref: app.data.timer.summary });
+        kept.push({ day, ref: app.data.timer.summary.sessions[0] });
       } else if (deletes !== null && kept.length > 0) {
         await app.do('deleteSession', kept.splice(deletes % kept.length, 1)[0].ref);
       }

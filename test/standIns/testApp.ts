@@ -2,6 +2,7 @@
 import { DateTime } from 'luxon';
 import { keptSessions, dayOf } from '../../src/rules/history/lookup';
 import { liveFigures } from '../../src/rules/session/live';
+import { stageClock } from '../../src/rules/session/stages';
 import { streakOf } from '../../src/rules/streak/streak';
 import { readBackup } from '../../src/storage/backup';
 import { createAppStore } from '../../src/store/createAppStore';
@@ -76,7 +77,11 @@ export async function openApp({
       return app.data.progress.totalXp;
     },
     get live() {
-      return liveFigures(app.data.timer.open, app.state.now);
+      const { timerStatus, now, data } = app.state;
+      return {
+        ...stageClock(timerStatus, now),
+        ...(data.timer.open && liveFigures(data.timer.open, now)),
+      };
     },
     get streak() {
       return streakOf(app.data, app.state.today);

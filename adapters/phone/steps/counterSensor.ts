@@ -1,4 +1,3 @@
-import { advanceTally } from '../../../src/rules/steps/counterTally';
 import type { StepSource } from '../../../src/services/StepSource';
 import { createAccessGate } from './accessGate';
 import { askActivityPermission, hasActivityPermission } from './activityPermission';
@@ -15,12 +14,9 @@ const { read, ...access } = createAccessGate({
 
 export const counterSensor: StepSource = {
   ...access,
-  readSteps(_from, to, savedTally) {
+  readSteps() {
     // Taken before the wait, or every slow answer would seem to come after the window's end.
     const at = Date.now();
-    return read(async () => {
-      const tally = advanceTally(savedTally, { ...(await readCounter()), at }, to);
-      return { steps: tally.steps, tally };
-    });
+    return read(async () => ({ tally: { ...(await readCounter()), at } }));
   },
 };

@@ -11,7 +11,6 @@ import { useStillMotion } from '../../hooks/useStillMotion';
 import { ActiveSessionScreen } from '../../screens/ActiveSessionScreen';
 import { SummaryScreen } from '../../screens/SummaryScreen';
 import type { AppState } from '../../store/state';
-import { RewardQueue } from '../Celebration/RewardQueue';
 import { BrowserBack } from './BrowserBack';
 import { deferred } from './deferred';
 import { layout } from '../Layout/layout';
@@ -92,7 +91,6 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="Share" component={ShareScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
         </Stack.Navigator>
-        <RewardQueue />
       </OverlayHost>
     </NavigationContainer>
   );

@@ -1,7 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Formats } from '../../format/formats';
-import { originNote } from '../../format/labels';
+import { noteText } from '../../format/labels';
 import { useFormats } from '../../hooks/useFormats';
 import { useLive } from '../../hooks/useLive';
 import type { LiveFigures } from '../../rules/session/live';
@@ -26,7 +26,7 @@ export function LiveFigure<Extra>({ kind, as: Shape, extra }: Props<Extra>): Rea
   const { t } = useTranslation();
   const formats = useFormats();
   const value = useLive(live => VALUES[kind](live, formats)) ?? '';
-  const origin = useLive(live => live.stepsOrigin);
+  const stepsNote = useLive(live => live.stepsNote);
   const labels = {
     steps: t('common.steps'),
     distance: formats.distanceUnit,
@@ -34,7 +34,7 @@ export function LiveFigure<Extra>({ kind, as: Shape, extra }: Props<Extra>): Rea
     speed: formats.speedUnit,
     xp: t('common.xp'),
   };
-  const note = origin && kind !== 'xp' ? originNote(origin) : '';
+  const note = kind === 'xp' ? '' : noteText(stepsNote);
   return (
     <Shape value={value} label={labels[kind]} note={note} testID={`session-${kind}`} {...extra} />
   );

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useAppState } from '../../contexts/StoreContext';
 import { sessionName } from '../../format/labels';
 import { useFormats } from '../../hooks/useFormats';
-import { runningUntil } from '../../store/state';
 import { Type, type TypeProps } from '../Text/Type';
 
 export function SessionTitle(): ReactElement {
@@ -20,7 +19,7 @@ export function SessionTitle(): ReactElement {
 export function EndTime(props: TypeProps): ReactElement {
   const { t } = useTranslation();
   const { time } = useFormats();
-  const end = useAppState(runningUntil);
+  const end = useAppState(state => state.timerStatus?.endsAt ?? null);
   const isOpenEnded = useAppState(state => state.data.timer.open?.plannedMin === null);
   return (
     <Type color="secondary" centred {...props} {...(end === null && { color: 'gold' })}>

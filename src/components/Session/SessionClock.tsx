@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { clockText } from '../../format/clockText';
 import { sizeToFit } from '../../format/figureWidth';
-import { useIsPaused, useLive } from '../../hooks/useLive';
+import { useIsPaused, useStageClock } from '../../hooks/useLive';
 import { layout } from '../Layout/layout';
 import { Type } from '../Text/Type';
 
@@ -10,7 +10,7 @@ const BLANK_EM = 0.22;
 
 /** As large as fits `width`. */
 export function SessionClock({ width }: { width: number }): ReactElement {
-  const text = clockText(useLive(live => live.clockSec) ?? 0);
+  const text = clockText(useStageClock(clock => clock.clockSec) ?? 0);
   const size = sizeToFit(text, width);
   return (
     <Type

@@ -42,7 +42,6 @@ export function SessionControls({ vertical }: { vertical?: boolean }): ReactElem
         icon="trash-can-outline"
         label={t('session.discard')}
         testID="discard-session"
-        swallowsDoubleTap
         onPress={() => setQuestion('discard')}
       />
       <Control
@@ -58,7 +57,6 @@ export function SessionControls({ vertical }: { vertical?: boolean }): ReactElem
         icon="flag-checkered"
         label={t('session.end')}
         testID="end-session"
-        swallowsDoubleTap
         onPress={hasBonus ? actions.end : () => setQuestion('end')}
       />
       {question === 'end' && <EndEarlyQuestion onClose={keepGoing} />}

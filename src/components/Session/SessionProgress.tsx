@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppState } from '../../contexts/StoreContext';
 import { useColors } from '../../contexts/ThemeContext';
-import { useIsPaused, useLive } from '../../hooks/useLive';
+import { useIsPaused, useStageClock } from '../../hooks/useLive';
 import { completionSec, limitSec } from '../../rules/session/plans';
 import { ProgressBar } from '../Graphics/ProgressBar';
 import { Ring } from '../Graphics/Ring';
@@ -16,7 +16,7 @@ const useBonusMark = (): number =>
     timer.open ? completionSec(timer.open) / limitSec(timer.open) : 0,
   );
 
-const useFraction = (): number => useLive(live => live.fraction) ?? 0;
+const useFraction = (): number => useStageClock(clock => clock.fraction) ?? 0;
 
 export function SessionRing({ diameter }: { diameter: number }): ReactElement {
   const color = useIsPaused() ? 'faint' : 'accent';

@@ -3,7 +3,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { clockText } from '../../format/clockText';
-import { originNote, sessionName } from '../../format/labels';
+import { noteText, sessionName } from '../../format/labels';
+import { stepsNoteOf } from '../../rules/steps/chooseSteps';
 import { useFormats } from '../../hooks/useFormats';
 import { useStack } from '../../hooks/useStack';
 import { countsAsCompleted } from '../../rules/session/plans';
@@ -38,7 +39,7 @@ export const SessionRow = memo(function SessionRow({
   const what = [
     t('session.activeFor', { time: clockText(session.activeSec) }),
     t('common.stepCount', { count: session.steps, steps: formats.number(session.steps) }),
-    originNote(session.stepsOrigin),
+    noteText(stepsNoteOf(session)),
   ];
   return (
     <Tappable

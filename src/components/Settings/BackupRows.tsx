@@ -68,7 +68,6 @@ export function BackupRows(): ReactElement {
         label={t('backup.export')}
         detail={t('backup.exportDetail')}
         testID="backup-export"
-        swallowsDoubleTap
         onPress={exportAll}
       />
       <LinkRow
@@ -76,7 +75,6 @@ export function BackupRows(): ReactElement {
         label={t('backup.restore')}
         detail={t('backup.restoreDetail')}
         testID="backup-restore"
-        swallowsDoubleTap
         onPress={chooseFile}
       />
       {step && 'task' in step && (

@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
+import * as z from 'zod/mini';
 import { type NumberSetting, numberSetting } from '../../forms/schemas';
 import { useFormats } from '../../hooks/useFormats';
 import { useSetting } from '../../hooks/useRecords';

@@ -1,7 +1,7 @@
 import { type ReactElement, type RefObject, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
-import { orAfter } from '../../async/orAfter';
+import { noop, withTimeout } from 'es-toolkit';
 import { usePlatformServices } from '../../contexts/ServicesContext';
 import { useActions } from '../../contexts/StoreContext';
 import type { CardShape } from '../../model/settings';
@@ -45,7 +45,8 @@ export function SendButton({ card, shape, fileName, isReady }: Props): ReactElem
   async function send(): Promise<void> {
     if (isSending || !card.current) return;
     setSending(true);
-    await orAfter(PATIENCE_MS, share(card.current), undefined);
+    const sharing = share(card.current);
+    await withTimeout(() => sharing, PATIENCE_MS).catch(noop);
     setSending(false);
   }
 
@@ -56,7 +57,6 @@ export function SendButton({ card, shape, fileName, isReady }: Props): ReactElem
       testID="card-send"
       disabled={!isReady}
       aria-busy={isSending}
-      swallowsDoubleTap
       onPress={send}
     />
   );

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { useColors } from '../../contexts/ThemeContext';
 import { clockText } from '../../format/clockText';
 import { sizeToFit } from '../../format/figureWidth';
-import { originNote, sessionOutcome } from '../../format/labels';
+import { noteText, sessionOutcome } from '../../format/labels';
+import { stepsNoteOf } from '../../rules/steps/chooseSteps';
 import { useFormats } from '../../hooks/useFormats';
 import { limitSec } from '../../rules/session/plans';
 import type { SessionFacts } from '../../rules/sharing/cards';
@@ -83,7 +84,7 @@ export function SessionCard(facts: SessionFacts): ReactElement {
   const { isStory, author } = useCard();
   const { session } = facts;
   const hasPrizes = facts.level !== null || facts.badges.length > 0;
-  const note = originNote(session.stepsOrigin);
+  const note = noteText(stepsNoteOf(session));
   const xp = t('common.xpGain', { xp: formats.number(facts.xp) });
   const pace = session.activeSec && (session.steps * 60) / session.activeSec;
   return (

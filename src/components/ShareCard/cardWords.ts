@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { Formats } from '../../format/formats';
-import { levelTitle, originNote, sessionOutcome, totalsNote } from '../../format/labels';
+import { levelTitle, noteText, sessionOutcome, totalsNote } from '../../format/labels';
+import { stepsNoteOf } from '../../rules/steps/chooseSteps';
 import { i18n } from '../../locales/i18n';
 import { levelOf } from '../../rules/experience/levels';
 import type { CardFacts, CardKind, StreakFacts } from '../../rules/sharing/cards';
@@ -38,7 +39,7 @@ export function describeCard(
       ? [
           sessionOutcome(won.session),
           formats.duration(won.session.activeSec),
-          walked(won.session, originNote(won.session.stepsOrigin)),
+          walked(won.session, noteText(stepsNoteOf(session.session))),
           t('common.xpGain', { xp: number(won.xp) }),
           streakOf(won.streakDays),
           won.level !== null && t('share.levelUp', { level: won.level }),

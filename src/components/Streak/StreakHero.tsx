@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppState } from '../../contexts/StoreContext';
 import { useFormats } from '../../hooks/useFormats';
-import { useSetting, useToday } from '../../hooks/useRecords';
+import { useRecords, useToday } from '../../hooks/useRecords';
 import { isDayOff } from '../../rules/streak/daysOff';
 import type { Streak } from '../../rules/streak/streak';
 import { tierOf } from '../../rules/streak/tiers';
@@ -17,7 +17,7 @@ import { Type } from '../Text/Type';
 function Advice({ streak }: { streak: Streak }): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
-  const isOff = isDayOff(useSetting('daysOffLog'), dayNumber(useToday()));
+  const isOff = isDayOff(useRecords().daysOff, dayNumber(useToday()));
   const minutesLeft = useAppState(({ today, region, now }) =>
     Math.ceil((windowOfDate(today, region.zone).to - now) / MINUTE_MS),
   );

@@ -20,7 +20,7 @@ const IGNITES_AFTER_MS = 600;
 /** False for a moment, so that the flame can be seen to catch. It waits for any celebration. */
 function useIgnition(ignites: boolean): boolean {
   const still = useStillMotion();
-  const isCovered = useAppState(state => state.data.awards.celebrations.length > 0);
+  const isCovered = useAppState(state => state.data.awards.unjudged.length > 0);
   const [hasCaught, setCaught] = useState(false);
   useEffect(() => {
     if (!ignites || isCovered) return;

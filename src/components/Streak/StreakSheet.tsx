@@ -61,7 +61,6 @@ export function StreakSheet({ onClose }: { onClose(): void }): ReactElement {
       icon="play"
       label={t('streak.startQuick')}
       testID="streak-start"
-      swallowsDoubleTap
       onPress={() => start(FIVE_MINUTE_PLAN)}
     />
   );

@@ -12,7 +12,6 @@ export function BreakOffer(): ReactElement {
       label={t('summary.break.offer')}
       detail={t('summary.break.detail')}
       testID="start-break"
-      swallowsDoubleTap
       onPress={useActions().startBreak}
       style={[useCardStyle(), { paddingVertical: 12 }]}
     />

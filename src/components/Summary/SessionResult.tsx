@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { clockText } from '../../format/clockText';
-import { originNote } from '../../format/labels';
+import { noteText } from '../../format/labels';
+import { stepsNoteOf } from '../../rules/steps/chooseSteps';
 import { useFormats } from '../../hooks/useFormats';
-import { isUnderWalkingRate } from '../../rules/steps/chooseSteps';
+import { isUnderWalkingRate } from '../../rules/steps/rates';
 import type { Session } from '../../model/session';
 import { useCardStyle } from '../Layout/Card';
 import { deferred } from '../Navigation/deferred';
@@ -21,7 +22,7 @@ export function SessionResult({ session }: { session: Session }): ReactElement {
   const [isEditing, setEditing] = useState(false);
   const edit = (): void => setEditing(true);
   const { steps, stepsOrigin, activeSec } = session;
-  const note = originNote(stepsOrigin);
+  const note = noteText(stepsNoteOf(session));
   return (
     <>
       <FigureRow

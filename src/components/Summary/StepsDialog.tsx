@@ -17,14 +17,14 @@ export function StepsDialog({
   onClose(): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { correctSteps } = useActions();
+  const { editSession } = useActions();
   const formats = useFormats();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(correctionForm(session, formats)),
     defaultValues: { steps: formats.number(session.steps) },
   });
   const submit = handleSubmit(({ steps }) => {
-    void correctSteps(session, steps);
+    void editSession(session, { steps });
     onClose();
   });
   return (

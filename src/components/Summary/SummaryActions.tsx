@@ -18,7 +18,6 @@ export function SummaryActions({ session }: { session: Session }): ReactElement 
           icon="restart"
           label={t('summary.startAnother')}
           testID="start-another"
-          swallowsDoubleTap
           onPress={() => start(lastPlan)}
         />
       </ButtonPair>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { clockText } from '../../format/clockText';
 import { useRecords } from '../../hooks/useRecords';
-import { goalXpOf } from '../../rules/awards/sessionRewards';
+import { goalXpOf } from '../../rules/experience/sessionXp';
 import { XP, xpLines } from '../../rules/experience/xp';
 import { completionSec } from '../../rules/session/plans';
 import type { Session } from '../../model/session';

@@ -6,7 +6,7 @@ import { sessionOutcome } from '../../format/labels';
 import { useCountUp } from '../../hooks/useCountUp';
 import { useFormats } from '../../hooks/useFormats';
 import { useRecords } from '../../hooks/useRecords';
-import { xpGainedBy } from '../../rules/awards/sessionRewards';
+import { xpGainedBy } from '../../rules/experience/sessionXp';
 import type { Session } from '../../model/session';
 import { space } from '../../theme';
 import { Type } from '../Text/Type';

@@ -16,8 +16,13 @@ export const common = {
   openSystemSettings: 'Open system settings',
   increase: '{{name}}: more',
   decrease: '{{name}}: less',
-  previous: { day: 'Previous day', month: 'Previous month', year: 'Previous year' },
-  next: { day: 'Next day', month: 'Next month', year: 'Next year' },
+  previous: {
+    day: 'Previous day',
+    week: 'Previous week',
+    month: 'Previous month',
+    year: 'Previous year',
+  },
+  next: { day: 'Next day', week: 'Next week', month: 'Next month', year: 'Next year' },
   today: 'Today',
 
   steps: 'Steps',
@@ -32,7 +37,10 @@ export const common = {
   hours: '{{hours}} h',
   distanceUnit: { km: 'km', mi: 'mi' },
   speedUnit: { km: 'km/h', mi: 'mph' },
-  estimated: 'estimated',
-  partlyEstimated: 'partly estimated',
-  edited: 'edited',
+  stepsNotes: {
+    edited: 'edited',
+    fromPad: 'from the pad',
+    estimated: 'estimated',
+    partlyEstimated: 'partly estimated',
+  },
 } as const;

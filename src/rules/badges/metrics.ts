@@ -1,13 +1,14 @@
 import { sumBy } from 'es-toolkit';
 import type { DailySummary } from '../../model/history';
-import type { AppData } from '../../model/records';
+import type { Records } from '../../model/records';
 import { keptSessions } from '../history/lookup';
+import { focusSecOf } from '../session/finished';
 import { SESSION_TYPES } from '../session/plans';
 
-type Reader = (data: AppData, day: DailySummary) => number;
+type Reader = (data: Records, day: DailySummary) => number;
 
 const total =
-  (figure: keyof AppData['progress']['totals']): Reader =>
+  (figure: keyof Records['progress']['totals']): Reader =>
   data =>
     data.progress.totals[figure];
 
@@ -35,8 +36,7 @@ export const METRICS = {
   daySessions: (_, day) => day.sessionsCompleted,
   daySteps: (_, day) => day.steps,
   dayGoal: (_, day) => day.steps,
-  dayFocusMinutes: (data, day) =>
-    Math.floor(sumBy(keptSessions(data, day.date), session => session.activeSec) / 60),
+  dayFocusMinutes: (data, day) => Math.floor(sumBy(keptSessions(data, day.date), focusSecOf) / 60),
 } satisfies Record<string, Reader>;
 
 export type Metric = keyof typeof METRICS;

@@ -1,83 +1,105 @@
-import { sumBy } from 'es-toolkit';
+import { sortBy, sumBy } from 'es-toolkit';
 import type { DailySummary } from '../../model/history';
 import type { Session } from '../../model/session';
 import type { Settings } from '../../model/settings';
 import { outsideXp, XP } from '../experience/xp';
 import { isKept } from '../session/finished';
 import { countsAsCompleted } from '../session/plans';
-import { isEstimated } from '../steps/chooseSteps';
-import { wholeMetres } from '../steps/distance';
-import { stepsBySlice } from '../steps/slices';
+import { spread } from '../steps/activeTime';
+import { metresOf } from '../steps/distance';
+import { isEstimated } from '../steps/sources';
 
 interface Walk {
+  from: number;
   hour: number;
   steps: number;
-  strideCm: number;
+  metres: number;
   estimated: boolean;
+  /** The kept session that it is part of. */
+  session: Session | null;
 }
 
-/** Every step of a day, once: those in sessions and those outside them. */
+/** A session's steps and distance, where and when they were walked. */
+export function walksIn(session: Session): (Walk & { date: string })[] {
+  const steps = session.slices.map(slice => slice.steps);
+  const metres = isKept(session)
+    ? spread(session.distanceM, steps)
+    : steps.map(count => metresOf(count, session.strideCm));
+  return session.slices.map(({ from, date, hour, steps, origin }, index) => ({
+    from,
+    date,
+    hour,
+    steps,
+    metres: metres[index] ?? 0,
+    estimated: isEstimated(origin),
+    session: isKept(session) ? session : null,
+  }));
+}
+
+/** Every step of a day, once: those outside sessions and those in them. */
 export function walksOf(day: DailySummary, sessions: Session[]): Walk[] {
-  const inSessions = sessions
-    .filter(session => session.slices.some(slice => slice.date === day.date))
-    .flatMap(session =>
-      stepsBySlice(session)
-        .filter(({ slice }) => slice.date === day.date)
-        .map(({ slice, steps }) => ({
-          hour: slice.hour,
-          steps,
-          strideCm: session.strideCm,
-          estimated: isKept(session) && isEstimated(session.stepsOrigin),
-        })),
-    );
-  const outside = day.outside.map(each => ({ ...each, strideCm: day.strideCm, estimated: false }));
-  return [...inSessions, ...outside];
+  const isOnDay = ({ date }: { date: string }): boolean => date === day.date;
+  const outside = day.outside.map(bucket => ({
+    ...bucket,
+    metres: metresOf(bucket.steps, day.strideCm),
+    estimated: false,
+    session: null,
+  }));
+  const touching = sessions.filter(session => session.slices.some(isOnDay));
+  return [...outside, ...touching.flatMap(walksIn).filter(isOnDay)];
 }
 
 export const sessionsOfDay = (day: DailySummary, sessions: Session[]): Session[] =>
   sessions.filter(session => session.date === day.date && isKept(session));
 
-/** One sync can bring in a session together with walks that came before or after it. */
-function crossedGoal(session: Session, day: DailySummary): boolean {
-  const later = sumBy(day.outside, ({ from, steps }) => (from >= session.endedAt ? steps : 0));
-  const own = sumBy(walksOf({ ...day, outside: [] }, [session]), walk => walk.steps);
-  return day.steps - later >= day.goal && day.steps - later - own < day.goal;
+export const outsideXpOf = (day: DailySummary): number =>
+  outsideXp(sumBy(day.outside, bucket => bucket.steps));
+
+/** A session from the evening before is listed under that day, so this day's XP cannot be its own. */
+function goalSessionOf(date: string, walks: Walk[], goal: number): string | null {
+  let steps = 0;
+  const crossing = sortBy(walks, ['from']).find(walk => (steps += walk.steps) >= goal);
+  return crossing?.session?.date === date ? crossing.session.id : null;
 }
 
-export interface DayContext {
-  /** Given for today only: past days keep the goal and stride that they had. */
-  settings: Settings | null;
-  /** The session to credit if the day now crosses its goal. */
-  sessionId: string | null;
+/** Once walking has met a day's goal, a new one starts the day after. */
+export const goalIsFixed = (day: DailySummary): boolean =>
+  day.goalMet && day.steps >= (day.goalLoweredFrom ?? day.goal);
+
+function goalOf(
+  day: DailySummary,
+  wanted: number,
+): Pick<DailySummary, 'goal' | 'goalMet' | 'goalLoweredFrom'> {
+  const goal = goalIsFixed(day) ? day.goal : wanted;
+  const goalMet = day.steps >= goal;
+  const earlier = day.goalLoweredFrom ?? day.goal;
+  return { goal, goalMet, goalLoweredFrom: goalMet && day.steps < earlier ? earlier : null };
 }
 
-/** Works a day's figures out again from its sessions and its outside steps. */
-export function settleDay(
+/**
+ * Works a day's figures out again from its sessions and its outside steps. `settings` are given for
+ * today only: past days keep the goal and stride that they had.
+ */
+export function recomputeDay(
   stored: DailySummary,
   sessions: Session[],
-  { settings, sessionId }: DayContext,
+  settings: Settings | null,
 ): DailySummary {
   const day = { ...stored, strideCm: settings?.strideCm ?? stored.strideCm };
   const walks = walksOf(day, sessions);
   const own = sessionsOfDay(day, sessions);
   const steps = sumBy(walks, walk => walk.steps);
-  const staysMet = day.goalMet && steps >= day.goal;
-  const goal = settings && !staysMet ? settings.dailyStepGoal : day.goal;
-  const goalMet = steps >= goal;
-  const cause = sessions.find(session => session.id === sessionId);
-  const causeCrossed = cause !== undefined && crossedGoal(cause, { ...day, steps, goal });
-  const crossedBy = !day.goalMet && causeCrossed ? sessionId : day.goalSessionId;
+  const goal = goalOf({ ...day, steps }, settings?.dailyStepGoal ?? day.goal);
   return {
     ...day,
+    ...goal,
     steps,
-    distanceM: wholeMetres(walks),
-    goal,
-    goalMet,
-    goalSessionId: goalMet ? crossedBy : null,
+    distanceM: Math.round(sumBy(walks, walk => walk.metres)),
+    goalSessionId: goalSessionOf(day.date, walks, goal.goal),
     sessionsCompleted: own.filter(countsAsCompleted).length,
     xp:
       sumBy(own, session => session.xpAwarded) +
-      outsideXp(sumBy(day.outside, bucket => bucket.steps)) +
-      (goalMet ? XP.dailyGoal : 0),
+      outsideXpOf(day) +
+      (goal.goalMet ? XP.dailyGoal : 0),
   };
 }

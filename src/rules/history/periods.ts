@@ -1,6 +1,6 @@
 import { range, sumBy, uniq } from 'es-toolkit';
 import type { Totals } from '../../model/history';
-import type { AppData, HistoryRequest } from '../../model/records';
+import type { HistoryRequest, Records } from '../../model/records';
 import {
   addDays,
   addMonths,
@@ -30,17 +30,17 @@ export const shiftPeriod = ({ unit, date }: Period, by: number): Period => ({
 export const monthsOfYear = (date: string): string[] =>
   range(12).map(index => addMonths(`${yearOf(date)}-01`, index));
 
-export const totalsOfMonth = (data: AppData, month: string): Totals =>
-  data.years[yearOf(month)]?.[month] ?? NO_TOTALS;
+export const totalsOfMonth = (data: Records, month: string): Totals =>
+  data.years[yearOf(month)]?.[month]?.totals ?? NO_TOTALS;
 
-export function totalsOfPeriod(data: AppData, { unit, date }: Period): Totals {
+export function totalsOfPeriod(data: Records, { unit, date }: Period): Totals {
   if (unit === 'day') return totalsBetween(data, date, date);
   const months = unit === 'month' ? [monthOf(date)] : monthsOfYear(date);
   return sumTotals(months.map(month => totalsOfMonth(data, month)));
 }
 
 /** Steps per hour of a day, per day of a month, or per month of a year. */
-export function stepBars(data: AppData, { unit, date }: Period): number[] {
+export function stepBars(data: Records, { unit, date }: Period): number[] {
   if (unit === 'year') return monthsOfYear(date).map(month => totalsOfMonth(data, month).steps);
   if (unit === 'month') return datesOfMonth(monthOf(date)).map(day => dayOf(data, day).steps);
   const walks = walksOf(dayOf(data, date), monthAt(data, date).sessions);
@@ -53,14 +53,14 @@ export const historyBetween = (first: string, last: string): HistoryRequest => (
   years: range(Number(yearOf(first)), Number(yearOf(last)) + 1).map(String),
 });
 
-export function totalsBetween(data: AppData, first: string, last: string): Totals {
+export function totalsBetween(data: Records, first: string, last: string): Totals {
   const ends = historyBetween(first, last).months.map(month =>
     totalsOfDays(monthAt(data, month), date => first <= date && date <= last),
   );
   const between = Object.values(data.years)
     .flatMap(year => Object.entries(year))
     .filter(([month]) => monthOf(first) < month && month < monthOf(last));
-  return sumTotals([...ends, ...between.map(([, totals]) => totals)]);
+  return sumTotals([...ends, ...between.map(([, digest]) => digest.totals)]);
 }
 
 /** What a session's figures read: its own day, and the next one in case it crossed midnight. */

@@ -2,13 +2,14 @@ import { mapValues, pickBy } from 'es-toolkit';
 import type { Month, Run, Year } from '../../model/history';
 import { markDay } from '../streak/runs';
 import { dayNumber } from '../time/calendar';
+import { digestOf } from './digest';
 import { totalsOfDays } from './totals';
 
 type Months = Record<string, Month>;
 
-export function rebuildMonthTotals(months: Months): Year {
+export function rebuildDigests(months: Months): Year {
   const withDays = pickBy(months, month => month.days.length > 0) as Months;
-  return mapValues(withDays, month => totalsOfDays(month));
+  return mapValues(withDays, (month, name) => digestOf(name, month, totalsOfDays(month)));
 }
 
 export const rebuildRuns = (months: Months): Run[] =>

@@ -1,9 +1,11 @@
 import type { AppData, CoreRecords, History } from '../../model/records';
-import { review } from '../awards/review';
+import { grantRewards } from '../awards/grantRewards';
+import { markAnnounced, unannouncedRewards } from '../awards/rewards';
+import { outcome } from '../events';
 import { BADGES } from '../badges/catalog';
 import { withRuns } from '../streak/runs';
 import type { Moment } from '../time/calendar';
-import { rebuildMonthTotals, rebuildRuns } from './rebuild';
+import { rebuildDigests, rebuildRuns } from './rebuild';
 import { sumTotals } from './totals';
 
 /** Shares leave no history, but the sharing badges have been counting them. */
@@ -22,15 +24,15 @@ export function repair(
 ): AppData {
   let data = { ...fresh, ...sound };
   if (!sound.progress) {
-    const totals = sumTotals(Object.values(rebuildMonthTotals(months)));
+    const totals = sumTotals(Object.values(rebuildDigests(months)).map(digest => digest.totals));
     const shareCount = sharesSeenByBadges(data);
     data = { ...data, progress: { ...data.progress, totals, shareCount } };
   }
   if (!sound.progress || !sound.pastRuns) data = withRuns(data, rebuildRuns(months));
   if (!sound.awards) {
     // What is won back here was celebrated the first time.
-    data = review(data, data, now, null);
-    data = { ...data, awards: { ...data.awards, celebrations: [] } };
+    data = grantRewards(data, outcome(data, { kind: 'stepsSynced' }), now);
+    data = markAnnounced(data, unannouncedRewards(data));
   }
   return data;
 }

@@ -1,6 +1,7 @@
 import { mapValues, sumBy } from 'es-toolkit';
 import type { DailySummary, Month, Totals } from '../../model/history';
 import type { Session, SessionType } from '../../model/session';
+import { focusSecOf } from '../session/finished';
 import { countsAsCompleted } from '../session/plans';
 import { dayNumber, weekdayOfDay } from '../time/calendar';
 import { sessionsOfDay, walksOf } from './day';
@@ -14,10 +15,12 @@ export const NO_TOTALS: Totals = {
   xp: 0,
   steps: 0,
   estimatedSteps: 0,
+  outsideSteps: 0,
   distanceM: 0,
   focusSec: 0,
   sessionsKept: 0,
   sessionsCompleted: 0,
+  daysCounted: 0,
   goalDays: 0,
   quick: 0,
   pad: 0,
@@ -33,19 +36,25 @@ export const NO_TOTALS: Totals = {
 function totalsOfDay(day: DailySummary, sessions: Session[]): Totals {
   const kept = sessionsOfDay(day, sessions);
   const completed = kept.filter(countsAsCompleted);
-  const ofType = (type: SessionType): number => completed.filter(each => each.type === type).length;
+  const walks = walksOf(day, sessions);
+  // An added walk moves no badge for a type of session or a time of day.
+  const timed = kept.filter(session => !session.isAdded);
+  const ofType = (type: SessionType): number =>
+    timed.filter(each => each.type === type && countsAsCompleted(each)).length;
   // A session ended within its first minute earned nothing, and is no start to speak of.
-  const started = kept.filter(session => session.xpAwarded > 0);
+  const started = timed.filter(session => session.xpAwarded > 0);
   const startedIn = ([from, to]: readonly [number, number]): number =>
     started.filter(({ slices: [first] }) => first && from <= first.hour && first.hour < to).length;
   return {
     xp: day.xp,
     steps: day.steps,
-    estimatedSteps: sumBy(walksOf(day, sessions), walk => (walk.estimated ? walk.steps : 0)),
+    estimatedSteps: sumBy(walks, walk => (walk.estimated ? walk.steps : 0)),
+    outsideSteps: sumBy(walks, walk => (walk.session ? 0 : walk.steps)),
     distanceM: day.distanceM,
-    focusSec: sumBy(kept, session => session.activeSec),
+    focusSec: sumBy(kept, focusSecOf),
     sessionsKept: kept.length,
     sessionsCompleted: day.sessionsCompleted,
+    daysCounted: Number(day.sessionsCompleted > 0),
     goalDays: Number(day.goalMet),
     quick: ofType('quick'),
     pad: ofType('pad'),

@@ -1,29 +1,38 @@
 import { clamp } from 'es-toolkit';
-import type { OpenSession, SessionPlan, Span } from '../../model/session';
+import type { SessionBasics } from '../../model/session';
+import type { OpenSession, Span, Tally } from '../../model/timer';
 import { dateOf, HOUR_MS, type Moment, SECOND_MS } from '../time/calendar';
 import { limitSec } from './plans';
 
 const ABANDONED_PAUSE_MS = 4 * HOUR_MS;
 
-const spanFrom = (from: number): Span => ({ from, to: null, sensorSteps: null, settled: false });
+const spanFrom = (from: number, tally: Tally | null = null): Span => ({
+  from,
+  to: null,
+  sensorSteps: null,
+  tally,
+  isFinal: false,
+});
 
 export function openSession(
-  basics: SessionPlan & Pick<OpenSession, 'id' | 'isBreak' | 'strideCm'>,
-  now: Moment,
+  basics: Omit<SessionBasics, 'date' | 'zone' | 'startedAt' | 'overtimeMin'>,
+  start: Moment,
+  tally: Tally | null = null,
 ): OpenSession {
   return {
     ...basics,
     state: 'running',
-    date: dateOf(now),
-    zone: now.zone,
-    startedAt: now.at,
+    date: dateOf(start),
+    zone: start.zone,
+    startedAt: start.at,
+    overtimeMin: 0,
     pausedSec: 0,
     pausedAt: null,
-    seenAt: now.at,
-    spans: [spanFrom(now.at)],
+    spans: [spanFrom(start.at, tally)],
     trail: [],
-    isOnDesk: false,
-    belt: [],
+    belt: [{ fromSec: 0, kmh: 0 }],
+    beltTurnedOn: null,
+    pad: null,
   };
 }
 
@@ -46,7 +55,7 @@ export const endsAt = (session: OpenSession): number | null =>
 export function pause(session: OpenSession, at: number): OpenSession {
   if (session.pausedAt !== null) return session;
   const spans = session.spans.map(span => ({ ...span, to: span.to ?? at }));
-  return { ...session, state: 'paused', pausedAt: at, seenAt: at, spans };
+  return { ...session, state: 'paused', pausedAt: at, spans };
 }
 
 /** All paused time up to `at`, the present pause included. */
@@ -60,25 +69,7 @@ export function resume(session: OpenSession, at: number): OpenSession {
     state: 'running',
     pausedSec: pausedSecUntil(session, at),
     pausedAt: null,
-    seenAt: at,
     spans: [...session.spans, spanFrom(at)],
-  };
-}
-
-/** Moves every timestamp along with a clock that was set back, so that no duration changes. */
-export function shiftBack(session: OpenSession, byMs: number, at: number): OpenSession {
-  const earlier = (time: number | null): number | null => (time === null ? null : time - byMs);
-  return {
-    ...session,
-    startedAt: session.startedAt - byMs,
-    pausedAt: earlier(session.pausedAt),
-    seenAt: at,
-    spans: session.spans.map(span => ({
-      ...span,
-      from: span.from - byMs,
-      to: earlier(span.to),
-      tally: span.tally && { ...span.tally, at: span.tally.at - byMs },
-    })),
   };
 }
 

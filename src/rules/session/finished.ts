@@ -1,67 +1,80 @@
 import { pick, uniq } from 'es-toolkit';
-import type { OpenSession, Session, Slice } from '../../model/session';
+import * as z from 'zod/mini';
+import { type Session, sessionBasics, type SessionRef, type Slice } from '../../model/session';
 import type { StepSourceName } from '../../model/settings';
+import type { OpenSession } from '../../model/timer';
 import { xpLines } from '../experience/xp';
 import { chooseSteps } from '../steps/chooseSteps';
-import { wholeMetres } from '../steps/distance';
-import { countsOf, slicesOf } from '../steps/slices';
-import { activeSec, pause, pausedSecUntil } from './clock';
+import { type MeasuredSlice, slicesOf } from '../steps/slices';
+import { activeSec, pausedSecUntil } from './clock';
 import { limitSec } from './plans';
 
-const MAX_STEPS_PER_MINUTE = 250;
+const BASICS = z.keyof(sessionBasics).options;
 
-type Tally = Pick<Session, 'steps' | 'stepsOrigin'>;
-type Untallied = Omit<Session, keyof Tally | 'distanceM' | 'xpAwarded'>;
+type Uncounted = Omit<Session, 'slices' | 'stepsOrigin' | 'steps' | 'distanceM' | 'xpAwarded'> & {
+  slices: MeasuredSlice[];
+};
 
-const withSteps = (session: Untallied, tally: Tally): Session => ({
-  ...session,
-  ...tally,
-  distanceM: wholeMetres([{ steps: tally.steps, strideCm: session.strideCm }]),
-  xpAwarded: xpLines(session, tally.steps).total,
+export const refOf = ({ id, date }: SessionRef): SessionRef => ({ id, date });
+
+export const isKept = (session: Pick<Session, 'state'>): boolean => session.state !== 'discarded';
+
+/** It ran on to the 4-hour cap, perhaps with nobody there. */
+export const mayBeForgotten = (session: Session): boolean =>
+  session.plannedMin === null && session.state === 'completed';
+
+export const focusSecOf = (session: Session): number => (session.isBreak ? 0 : session.activeSec);
+
+/** Steps that the health store holds were walked, whatever became of the session. */
+const healthOnly = (slice: MeasuredSlice): Slice => ({
+  ...pick(slice, ['from', 'to', 'date', 'hour']),
+  counts: pick(slice.counts, ['health']),
+  origin: 'health',
+  steps: slice.counts.health ?? 0,
 });
 
-const tallied = (session: Untallied): Session =>
-  withSteps(session, chooseSteps(countsOf(session), session.activeSec));
+/** Works out a session's steps, distance and XP from what was typed and what its slices hold. */
+export function recount(session: Uncounted): Session {
+  if (!isKept(session)) {
+    const slices = session.slices.map(healthOnly);
+    return { ...session, slices, stepsOrigin: 'health', steps: 0, distanceM: 0, xpAwarded: 0 };
+  }
+  const chosen = chooseSteps(session, session.slices);
+  return { ...session, ...chosen, xpAwarded: xpLines(session, chosen.steps).total };
+}
 
-export const isKept = (session: Session): boolean => session.state !== 'discarded';
+/** Takes in the health store's counts, for the slices that it gives one for. */
+export const withHealthCounts = (
+  session: Session,
+  countOf: (slice: Slice) => number | undefined,
+): Session =>
+  recount({
+    ...session,
+    slices: session.slices.map(slice => {
+      const health = countOf(slice);
+      return health === undefined ? slice : { ...slice, counts: { ...slice.counts, health } };
+    }),
+  });
 
 export function finish(open: OpenSession, endedAt: number, stepSource: StepSourceName): Session {
   const seconds = activeSec(open, endedAt);
-  return tallied({
-    ...pick(open, ['id', 'date', 'type', 'plannedMin', 'isBreak', 'startedAt', 'zone', 'strideCm']),
+  return recount({
+    ...pick(open, BASICS),
     state: seconds >= limitSec(open) ? 'completed' : 'ended',
     endedAt,
     activeSec: seconds,
     pausedSec: Math.round(pausedSecUntil(open, endedAt)),
+    isAdded: false,
     stepSource,
-    slices: slicesOf(pause(open, endedAt)),
+    typed: {},
+    uncut: null,
+    slices: slicesOf(open, endedAt),
   });
 }
 
-/** Takes in a later count from the sensor or the health store. A correction outranks both. */
-export function recount(session: Session, counted: (slice: Slice) => Partial<Slice>): Session {
-  const slices = session.slices.map(slice => ({ ...slice, ...counted(slice) }));
-  const isFixed = !isKept(session) || session.stepsOrigin === 'edited';
-  return isFixed ? { ...session, slices } : tallied({ ...session, slices });
-}
-
-export const correctionLimit = (session: Pick<Session, 'activeSec'>): number =>
-  Math.floor((session.activeSec * MAX_STEPS_PER_MINUTE) / 60);
-
-export const correct = (session: Session, steps: number): Session =>
-  isKept(session) && steps <= correctionLimit(session)
-    ? withSteps(session, { steps, stepsOrigin: 'edited' })
-    : session;
-
 /** Only its windows remain, so that the health store's steps inside them earn no XP. */
-export const discard = (session: Session): Session => ({
-  ...session,
-  state: 'discarded',
-  steps: 0,
-  distanceM: 0,
-  xpAwarded: 0,
-  slices: session.slices.map(slice => pick(slice, ['from', 'to', 'date', 'hour', 'health'])),
-});
+export const discard = (session: Session): Session =>
+  recount({ ...session, state: 'discarded', label: null, typed: {}, uncut: null });
 
 /** The date it belongs to, and any other on which some of its steps were walked. */
 export const datesTouched = (session: Session): string[] =>

@@ -1,74 +1,69 @@
 import type { AppData } from '../../model/records';
-import type { OpenSession, SessionPlan, Timer } from '../../model/session';
+import type { SessionPlan } from '../../model/session';
+import type { Block } from '../../model/timer';
+import { holdJudgement } from '../awards/judgement';
+import { type Outcome, outcome } from '../events';
 import { fileSession } from '../history/ledger';
 import { followBelt } from '../steps/belt';
-import { isEveOfDayOff } from '../streak/daysOff';
-import { streakOf } from '../streak/streak';
-import { dateOf, type Moment } from '../time/calendar';
+import { countedRuns, isCounted } from '../streak/runs';
+import { dateOf, dayNumber, type Moment } from '../time/calendar';
 import { openSession, pause } from './clock';
-import { discard, finish } from './finished';
-import { clampDuration } from './plans';
+import { discard, finish, mayBeForgotten, refOf } from './finished';
+import { countsAsCompleted } from './plans';
+import { withTimer } from './withTimer';
 
-export const withTimer = (data: AppData, change: Partial<Timer>): AppData => ({
-  ...data,
-  timer: { ...data.timer, ...change },
-});
-
-export function withOpen(data: AppData, change: (open: OpenSession) => OpenSession): AppData {
-  const open = data.timer.open && change(data.timer.open);
-  return open === data.timer.open ? data : withTimer(data, { open });
+/** Opens the block's next session. Its id follows from the block's, so a kill cannot change it. */
+export function beginSession(
+  data: AppData,
+  block: Block,
+  { isBreak, ...plan }: SessionPlan & { isBreak: boolean },
+  start: Moment,
+): Outcome {
+  const basics = {
+    id: `${block.id}-${block.sessions.length + 1}`,
+    ...plan,
+    isBreak,
+    isSeated: !isBreak && block.walksIn === 'breaks',
+    label: isBreak ? null : data.timer.label,
+    strideCm: data.settings.strideCm,
+  };
+  const open = followBelt(openSession(basics, start, block.tally), data.settings, start.at);
+  const begun = withTimer(data, { open, block: { ...block, rest: null } });
+  return outcome(begun, { kind: 'sessionStarted' });
 }
 
-export interface StartRequest {
-  id: string;
-  plan: SessionPlan;
-  isBreak: boolean;
-}
-
-export function startSession(data: AppData, request: StartRequest, now: Moment): AppData {
-  if (data.timer.open) return data;
-  const { id, isBreak } = request;
-  const { type, plannedMin } = request.plan;
-  const plan = { type, plannedMin: plannedMin === null ? null : clampDuration(plannedMin) };
-  const open = openSession({ id, ...plan, isBreak, strideCm: data.settings.strideCm }, now);
-  return withTimer(data, {
-    open: followBelt(open, data.settings, now.at),
-    summary: null,
-    lastPlan: isBreak ? data.timer.lastPlan : plan,
-  });
-}
-
-/** Awards the open session as of `endedAt`, which may be long past, and queues its Summary. */
+/** Awards the open session as of `endedAt`, which may be long past. */
 export function endSession(
   data: AppData,
   now: Moment,
   { endedAt, hasSensor }: { endedAt: number; hasSensor: boolean },
-): AppData {
-  const { open, awaitingSensor } = data.timer;
-  if (!open) return data;
-  const { settings } = data;
-  const today = dateOf(now);
-  const session = finish(open, endedAt, settings.stepSource);
-  const filed = withTimer(fileSession(data, session, today), { open: null });
-  const streak = streakOf(filed, today);
-  const offersDaysOff =
-    streak.days > 0 && !settings.daysOffOffered && isEveOfDayOff(settings, today);
-  return withTimer(
-    offersDaysOff ? { ...filed, settings: { ...settings, daysOffOffered: true } } : filed,
-    {
-      awaitingSensor: hasSensor ? [...awaitingSensor, pause(open, endedAt)] : awaitingSensor,
-      summary: {
-        id: session.id,
-        date: session.date,
-        litStreak: streak.daysCounted > streakOf(data, today).daysCounted,
-        offersDaysOff,
-      },
+): Outcome {
+  const { open, block, closing } = data.timer;
+  if (!open || !block) return outcome(data);
+  const session = finish(open, endedAt, data.settings.stepSource);
+  const lightsStreak =
+    countsAsCompleted(session) && !isCounted(countedRuns(data), dayNumber(session.date));
+  const hasCounter = hasSensor || open.pad !== null;
+  const ended = withTimer(fileSession(data, session, dateOf(now)), {
+    open: null,
+    closing: hasCounter ? [...closing, pause(open, endedAt)] : closing,
+    block: {
+      ...block,
+      sessions: [...block.sessions, refOf(session)],
+      litStreak: block.litStreak || lightsStreak,
+      tally: open.spans.at(-1)?.tally ?? null,
     },
-  );
+  });
+  const mayChange = hasCounter || session.stepSource === 'health' || mayBeForgotten(session);
+  return outcome(mayChange ? holdJudgement(ended, session) : ended, {
+    kind: 'sessionEnded',
+    session,
+  });
 }
 
-export function discardSession(data: AppData, now: Moment): AppData {
-  if (!data.timer.open) return data;
+export function discardSession(data: AppData, now: Moment): Outcome {
+  if (!data.timer.open) return outcome(data);
   const session = discard(finish(data.timer.open, now.at, data.settings.stepSource));
-  return withTimer(fileSession(data, session, dateOf(now)), { open: null });
+  const filed = fileSession(data, session, dateOf(now));
+  return outcome(withTimer(filed, { open: null }), { kind: 'sessionDiscarded' });
 }

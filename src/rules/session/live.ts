@@ -1,21 +1,24 @@
-import type { OpenSession, StepsOrigin } from '../../model/session';
+import type { StepsOrigin } from '../../model/session';
+import type { OpenSession } from '../../model/timer';
 import { xpLines } from '../experience/xp';
-import { beltStepsAt } from '../steps/belt';
-import { chooseSteps, estimatedSteps, isUnderWalkingRate } from '../steps/chooseSteps';
-import { metresOf, wholeMetres } from '../steps/distance';
-import { sensorStepsAt, sensorStepsInLast } from '../steps/sensor';
+import { chooseSteps, type StepsNote, stepsNoteOf } from '../steps/chooseSteps';
+import { metresOf } from '../steps/distance';
+import { estimatedSteps, isUnderWalkingRate } from '../steps/rates';
+import { sensorStepsInLast } from '../steps/sensor';
+import { countsSoFar } from '../steps/slices';
+import { STEP_SOURCES } from '../steps/sources';
 import { activeSec } from './clock';
-import { clockSec, completionSec, limitSec } from './plans';
+import { completionSec } from './plans';
 
 const PACE_WINDOW_SEC = 30;
 
-/** What the session screen shows at one instant. */
+/** What the session screen shows beside the clock, at one instant. */
 export interface LiveFigures {
-  clockSec: number;
-  fraction: number;
   secToBonus: number;
   steps: number;
+  /** The source that is counting now. */
   stepsOrigin: StepsOrigin;
+  stepsNote: StepsNote | null;
   distanceM: number;
   stepsPerMin: number;
   metresPerHour: number;
@@ -26,33 +29,30 @@ export interface LiveFigures {
 
 function stepsPerMinute(session: OpenSession, origin: StepsOrigin, sec: number): number {
   if (origin === 'estimate') return estimatedSteps(60);
-  // The sensor is read every few seconds, so its window ends at the last reading.
-  const until = origin === 'desk' ? sec : (session.trail.at(-1)?.sec ?? 0);
-  const stepsAt = origin === 'desk' ? beltStepsAt : sensorStepsAt;
-  const window = Math.min(PACE_WINDOW_SEC, until);
-  const steps = (stepsAt(session, until) ?? 0) - (stepsAt(session, until - window) ?? 0);
+  const { measure, lastReadSec } = STEP_SOURCES[origin];
+  const toSec = lastReadSec?.(session) ?? sec;
+  const window = Math.min(PACE_WINDOW_SEC, toSec);
+  const steps = measure?.(session, { fromSec: toSec - window, toSec }) ?? 0;
   return window === 0 ? 0 : (steps * 60) / window;
 }
 
 export function liveFigures(session: OpenSession, at: number): LiveFigures {
   const sec = activeSec(session, at);
-  const effort = { plannedMin: session.plannedMin, activeSec: sec };
-  const { steps, stepsOrigin } = chooseSteps(
-    { sensor: sensorStepsAt(session, sec), desk: beltStepsAt(session, sec) },
-    sec,
-  );
+  // The health store is read only once the session is over.
+  const terms = { ...session, stepSource: 'builtin', typed: {}, isAdded: false } as const;
+  const chosen = chooseSteps(terms, countsSoFar(session, at));
+  const stepsOrigin = chosen.slices.at(-1)?.origin ?? chosen.stepsOrigin;
   const pace = stepsPerMinute(session, stepsOrigin, sec);
   const lastMinute = sensorStepsInLast(session, 60);
   return {
-    clockSec: clockSec(effort),
-    fraction: sec / limitSec(session),
     secToBonus: Math.max(0, completionSec(session) - sec),
-    steps,
+    steps: chosen.steps,
     stepsOrigin,
-    distanceM: wholeMetres([{ steps, strideCm: session.strideCm }]),
+    stepsNote: stepsNoteOf(chosen),
+    distanceM: chosen.distanceM,
     stepsPerMin: Math.round(pace),
     metresPerHour: metresOf(pace * 60, session.strideCm),
-    xp: xpLines(effort, steps).total,
+    xp: xpLines({ plannedMin: session.plannedMin, activeSec: sec }, chosen.steps).total,
     sensorIsStill: lastMinute !== undefined && isUnderWalkingRate(lastMinute, 60),
   };
 }

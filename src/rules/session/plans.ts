@@ -1,10 +1,9 @@
 import { clamp } from 'es-toolkit';
-import type { SessionPlan } from '../../model/session';
 import { LIMITS } from '../../model/limits';
+import type { SessionBasics, SessionPlan } from '../../model/session';
 
 const COMPLETION_PERCENT = 80;
-const OPEN_ENDED_COMPLETION_SEC = 5 * 60;
-const OPEN_ENDED_CAP_SEC = 4 * 60 * 60;
+const OVERTIME_STEP_MIN = 5;
 
 export const TIMED_TYPES = ['quick', 'pad', 'street'] as const;
 export const SESSION_TYPES = [...TIMED_TYPES, 'endOfDay'] as const;
@@ -20,17 +19,16 @@ export interface Effort extends Planned {
 export const clampDuration = (minutes: number): number =>
   clamp(Math.round(minutes), LIMITS.durationMin.min, LIMITS.durationMin.max);
 
-/** The active time at which a session ends by itself. */
-export const limitSec = ({ plannedMin }: Planned): number =>
-  plannedMin === null ? OPEN_ENDED_CAP_SEC : plannedMin * 60;
+/** A countdown's minutes after "+5 min". They stay the same once it is as long as it can be. */
+export const lengthened = (minutes: number): number => clampDuration(minutes + OVERTIME_STEP_MIN);
 
-/** What the clock shows: time left, or time spent for End of day. */
-export const clockSec = (effort: Effort): number =>
-  effort.plannedMin === null ? effort.activeSec : Math.max(0, limitSec(effort) - effort.activeSec);
+/** The active time at which a session ends by itself. */
+export const limitSec = (session: Pick<SessionBasics, 'plannedMin' | 'overtimeMin'>): number =>
+  ((session.plannedMin ?? LIMITS.walkMin.max) + session.overtimeMin) * 60;
 
 /** The active time from which a session counts as completed. */
 export const completionSec = ({ plannedMin }: Planned): number =>
-  plannedMin === null ? OPEN_ENDED_COMPLETION_SEC : (plannedMin * 60 * COMPLETION_PERCENT) / 100;
+  plannedMin === null ? LIMITS.walkMin.min * 60 : (plannedMin * 60 * COMPLETION_PERCENT) / 100;
 
 /** The one test of completion. XP, the streak, stats and badges all ask it. */
 export const countsAsCompleted = (effort: Effort): boolean =>

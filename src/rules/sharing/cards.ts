@@ -1,7 +1,8 @@
 import type { Totals } from '../../model/history';
-import type { AppData, HistoryRequest } from '../../model/records';
+import type { Records, HistoryRequest } from '../../model/records';
 import type { Session, SessionRef } from '../../model/session';
-import { rewardsOf, xpGainedBy } from '../awards/sessionRewards';
+import { rewardsOf } from '../awards/rewards';
+import { xpGainedBy } from '../experience/sessionXp';
 import type { Badge } from '../badges/catalog';
 import { unlockedBadges } from '../badges/evaluate';
 import { dayOf, findSession, keptSessions } from '../history/lookup';
@@ -55,7 +56,7 @@ const weekUpTo = (today: string): [string, string] => [addDays(today, -6), today
 const datesOf = ({ first, last }: Chain): [string, string] => [dateOfDay(first), dateOfDay(last)];
 
 /** The history that `cardFacts` reads. */
-export function historyForCards(data: AppData, today: string, ref?: SessionRef): HistoryRequest {
+export function historyForCards(data: Records, today: string, ref?: SessionRef): HistoryRequest {
   const { chain } = streakOf(data, today);
   const streak = historyBetween(...(chain ? datesOf(chain) : weekUpTo(today)));
   const others = [historyBetween(...weekUpTo(today)), historyAround(ref?.date ?? today)];
@@ -63,7 +64,7 @@ export function historyForCards(data: AppData, today: string, ref?: SessionRef):
 }
 
 /** The figures of all three cards. With no session given, the session card is today's latest. */
-export function cardFacts(data: AppData, today: string, ref?: SessionRef): CardFacts {
+export function cardFacts(data: Records, today: string, ref?: SessionRef): CardFacts {
   const { days, chain } = streakOf(data, today);
   const runs = countedRuns(data);
   const week = datesBetween(...weekUpTo(today)).map(date => ({
@@ -73,13 +74,15 @@ export function cardFacts(data: AppData, today: string, ref?: SessionRef): CardF
   }));
   const weekTotals = totalsBetween(data, ...weekUpTo(today));
   const session = ref ? findSession(data, ref) : keptSessions(data, today)[0];
+  const won = rewardsOf(data, session ? [session] : []);
   return {
     session: session
       ? {
           session,
           xp: xpGainedBy(data, session),
           streakDays: streakAsOf(data, session.date).days,
-          ...rewardsOf(data, session),
+          level: won.flatMap(each => (each.kind === 'level' ? each.value : [])).at(-1) ?? null,
+          badges: won.flatMap(each => (each.kind === 'badge' ? each.badge : [])),
         }
       : null,
     progress: {

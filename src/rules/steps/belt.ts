@@ -1,38 +1,67 @@
 import { clamp, round, sumBy } from 'es-toolkit';
-import type { OpenSession } from '../../model/session';
-import type { Settings, Units } from '../../model/settings';
-import { activeSec } from '../session/clock';
 import { LIMITS } from '../../model/limits';
-import { METRES_PER, metresOf } from './distance';
+import type { Settings, Units } from '../../model/settings';
+import type { OpenSession } from '../../model/timer';
+import { activeSec } from '../session/clock';
+import { type ActiveRange, cutAt, cutByMinute, secondsIn } from './activeTime';
+import { METRES_PER, stepsOf } from './distance';
+import { estimatedSteps, isUnderWalkingRate } from './rates';
+import { sensorReadSec, sensorSteps } from './sensor';
 
-/** The steps, not rounded, that the belt's speeds add up to by an active second. */
-export function beltStepsAt(
-  { isOnDesk, belt, strideCm }: OpenSession,
-  sec: number,
-): number | undefined {
-  if (!isOnDesk) return undefined;
-  const metres = sumBy(belt, ({ fromSec, kmh }, index) => {
-    const toSec = Math.min(sec, belt[index + 1]?.fromSec ?? sec);
-    return (kmh * METRES_PER.km * Math.max(0, toSec - fromSec)) / 3600;
-  });
-  // Binary fractions must not turn 2,500 steps into 2,499.
-  return round(metres / metresOf(1, strideCm), 6);
+/** The time that the user has to set the real speed, after turning the switch on. */
+const SETTING_UP_SEC = 30;
+
+const kmPer = (units: Units): number => METRES_PER[units] / METRES_PER.km;
+
+/** The speed as the user sees it: to a tenth, in their units. */
+const shownSpeed = (kmh: number, units: Units): number => round(kmh / kmPer(units), 1);
+
+/** A minute that the sensor has not read to its end is judged by the last 60 seconds that it has. */
+function layStill(session: OpenSession, sec: number): boolean {
+  const toSec = Math.min((Math.floor(sec / 60) + 1) * 60, sensorReadSec(session));
+  const minute = { fromSec: Math.max(0, toSec - 60), toSec };
+  const felt = sensorSteps(session, minute);
+  return !felt || isUnderWalkingRate(round(felt, 4), secondsIn(minute));
 }
 
-/** Turning the switch on covers the session so far. A new speed applies from now. */
+/** The belt's steps where the phone lay still, and the sensor's elsewhere. */
+export function deskSteps(session: OpenSession, range: ActiveRange): number | undefined {
+  const { belt, strideCm } = session;
+  if (belt.every(({ kmh }) => kmh === 0)) return undefined;
+  const changes = belt.map(speed => speed.fromSec);
+  const parts = cutByMinute(range)
+    .flatMap(minute => cutAt(minute, changes))
+    .map(part => {
+      const kmh = belt.filter(speed => speed.fromSec <= part.fromSec).at(-1)?.kmh ?? 0;
+      return { ...part, kmh: layStill(session, part.fromSec) ? kmh : 0 };
+    });
+  if (parts.every(({ kmh }) => kmh === 0)) return undefined;
+  return sumBy(parts, part =>
+    part.kmh > 0
+      ? stepsOf((part.kmh * METRES_PER.km * secondsIn(part)) / 3600, strideCm)
+      : (sensorSteps(session, part) ?? estimatedSteps(secondsIn(part))),
+  );
+}
+
+/** Turning the switch on covers the session so far. After setting up, a change applies from now. */
 export function followBelt(session: OpenSession, settings: Settings, at: number): OpenSession {
-  const [isOnDesk, kmh] = [settings.walkingPadMode && settings.phoneOnDesk, settings.beltKmh];
-  if (!isOnDesk || kmh === session.belt.at(-1)?.kmh) {
-    return isOnDesk === session.isOnDesk ? session : { ...session, isOnDesk };
-  }
-  const fromSec = session.belt.length === 0 ? 0 : activeSec(session, at);
-  const earlier = session.belt.filter(speed => speed.fromSec < fromSec);
-  return { ...session, isOnDesk, belt: [...earlier, { fromSec, kmh }] };
+  const { walkingPadMode, phoneOnDesk, beltKmh, units } = settings;
+  const isOn = walkingPadMode && phoneOnDesk && !session.isSeated;
+  const kmh = isOn ? shownSpeed(beltKmh, units) * kmPer(units) : 0;
+  const lastKmh = session.belt.at(-1)?.kmh;
+  if (kmh === lastKmh) return session;
+
+  const sec = activeSec(session, at);
+  const beltTurnedOn = lastKmh ? session.beltTurnedOn : { sec, over: session.belt };
+  const belt =
+    beltTurnedOn && sec - beltTurnedOn.sec <= SETTING_UP_SEC
+      ? beltTurnedOn.over.map(speed => ({ ...speed, kmh: speed.kmh || kmh }))
+      : [...session.belt.filter(speed => speed.fromSec < sec), { fromSec: sec, kmh }];
+  return { ...session, belt, beltTurnedOn };
 }
 
 /** The speed one tenth up or down, in the units that the user sees. */
 export function stepBeltSpeed(kmh: number, units: Units, direction: 1 | -1): number {
-  const kmPerUnit = METRES_PER[units] / METRES_PER.km;
-  const shown = round(kmh / kmPerUnit, 1) + direction / 10;
-  return clamp(round(shown * kmPerUnit, 3), LIMITS.beltKmh.min, LIMITS.beltKmh.max);
+  const shown = shownSpeed(kmh, units) + direction / 10;
+  return clamp(round(shown * kmPer(units), 3), LIMITS.beltKmh.min, LIMITS.beltKmh.max);
 }

@@ -1,37 +1,80 @@
-import type { StepsOrigin } from '../../model/session';
+import { partition, sumBy, uniq } from 'es-toolkit';
+import { isWithin, LIMITS } from '../../model/limits';
+import type { Session, Slice, StepsOrigin } from '../../model/session';
+import { metresOf, stepsOf, strideCmOf } from './distance';
+import { type Counted, isEstimated, STEP_ORIGINS, STEP_SOURCES, type Terms } from './sources';
 
-const WALKING_STEPS_PER_MINUTE = 20;
-const ESTIMATED_STEPS_PER_MINUTE = 96;
-/** Under this share of the sensor's count, the health store has yet to catch up. */
-const HEALTH_CAUGHT_UP_PERCENT = 80;
+type Choice = Pick<Slice, 'origin' | 'steps'>;
 
-/** What each counter made of a session. One that took no part is absent. */
-export interface Counts {
-  sensor?: number;
-  health?: number;
-  desk?: number;
+interface Chosen<Window> extends Pick<Session, 'stepsOrigin' | 'steps' | 'distanceM'> {
+  slices: (Window & Choice)[];
 }
 
-export const estimatedSteps = (activeSec: number): number =>
-  Math.floor((activeSec * ESTIMATED_STEPS_PER_MINUTE) / 60);
+export type StepsNote = 'edited' | 'fromPad' | 'estimated' | 'partlyEstimated';
 
-export const isUnderWalkingRate = (steps: number, activeSec: number): boolean =>
-  steps * 60 < WALKING_STEPS_PER_MINUTE * activeSec;
+const firstRanked = (slices: Choice[]): StepsOrigin =>
+  STEP_ORIGINS.find(origin => slices.some(slice => slice.origin === origin)) ?? 'estimate';
 
-export const isEstimated = (origin: StepsOrigin): boolean =>
-  origin === 'estimate' || origin === 'desk';
-
-export function chooseSteps(
-  { sensor, health, desk }: Counts,
-  activeSec: number,
-): { steps: number; stepsOrigin: StepsOrigin } {
-  const measured = Math.max(sensor ?? 0, health ?? 0);
-  if (desk !== undefined && (measured === 0 || isUnderWalkingRate(measured, activeSec))) {
-    return { steps: Math.floor(desk), stepsOrigin: 'desk' };
+function claimed<Window extends Counted>(terms: Terms, windows: Window[]): (Window & Choice)[] {
+  const slices: (Window & Choice)[] = [];
+  let unclaimed = windows;
+  for (const origin of STEP_ORIGINS) {
+    const counts =
+      STEP_SOURCES[origin].claim?.(unclaimed, terms) ?? unclaimed.map(each => each.counts[origin]);
+    for (const [index, window] of unclaimed.entries()) {
+      const count = counts[index];
+      if (count === undefined) continue;
+      // The user's word is the only one that outranks a pad's counters.
+      const steps = origin === 'edited' ? count : Math.min(count, window.atMost ?? count);
+      slices.push({ ...window, origin, steps });
+    }
+    unclaimed = unclaimed.filter((_, index) => counts[index] === undefined);
   }
-  if (health !== undefined && health * 100 >= (sensor ?? 0) * HEALTH_CAUGHT_UP_PERCENT) {
-    return { steps: health, stepsOrigin: 'health' };
-  }
-  if (sensor !== undefined) return { steps: Math.floor(sensor), stepsOrigin: 'sensor' };
-  return { steps: estimatedSteps(activeSec), stepsOrigin: 'estimate' };
+  return slices.sort((a, b) => a.from - b.from);
+}
+
+/** A pad's distance stands where it makes a human stride. The rest is steps times the user's. */
+function metresWalked(slices: (Counted & Choice)[], strideCm: number): number {
+  const [onPad, elsewhere] = partition(slices, slice => slice.metres !== undefined);
+  const stepsIn = (some: Choice[]): number => sumBy(some, slice => slice.steps);
+  const metres = sumBy(onPad, slice => slice.metres ?? 0);
+  return isWithin(strideCmOf(metres, stepsIn(onPad)), LIMITS.strideCm)
+    ? metres + metresOf(stepsIn(elsewhere), strideCm)
+    : metresOf(stepsIn(slices), strideCm);
+}
+
+/** Typed steps or a typed distance gives the other, by the stride that the session was walked with. */
+function completeTyped(terms: Terms, windows: Counted[]): Terms['typed'] {
+  const { steps, distanceM } = terms.typed;
+  if (steps === undefined && distanceM === undefined) return {};
+  const measured = claimed({ ...terms, typed: {} }, windows);
+  const measuredSteps = sumBy(measured, slice => slice.steps);
+  const strideCm =
+    strideCmOf(metresWalked(measured, terms.strideCm), measuredSteps) || terms.strideCm;
+  return {
+    steps: steps ?? Math.round(stepsOf(distanceM ?? 0, strideCm)),
+    distanceM: distanceM ?? metresOf(steps ?? 0, strideCm),
+  };
+}
+
+/** A session's steps and whole metres, for an open session and a finished one alike. */
+export function chooseSteps<Window extends Counted>(
+  terms: Terms,
+  windows: Window[],
+): Chosen<Window> {
+  const typed = completeTyped(terms, windows);
+  const slices = claimed({ ...terms, typed }, windows);
+  return {
+    slices,
+    stepsOrigin: firstRanked(slices),
+    steps: sumBy(slices, slice => slice.steps),
+    distanceM: Math.round(typed.distanceM ?? metresWalked(slices, terms.strideCm)),
+  };
+}
+
+/** The word that marks the steps of a session, or of a block's slices together. */
+export function stepsNoteOf({ slices }: { slices: Choice[] }): StepsNote | null {
+  const walked = slices.some(({ steps }) => steps > 0) ? slices.filter(s => s.steps > 0) : slices;
+  const isMixed = uniq(walked.map(slice => isEstimated(slice.origin))).length > 1;
+  return isMixed ? 'partlyEstimated' : STEP_SOURCES[firstRanked(walked)].note;
 }

@@ -1,21 +1,22 @@
 import { sumBy, uniqBy } from 'es-toolkit';
 import type { DailySummary, HealthSync } from '../../model/history';
 import type { AppData } from '../../model/records';
-import type { Session, Slice } from '../../model/session';
-import { fileHistory } from '../history/ledger';
+import type { Session, SessionRef, Slice } from '../../model/session';
+import { type Outcome, outcome } from '../events';
+import { fileHistory, storedSession } from '../history/ledger';
 import { dayOf } from '../history/lookup';
-import { recount } from '../session/finished';
+import { datesTouched, withHealthCounts } from '../session/finished';
 import {
   dateOf,
   dateOfDay,
   datesBetween,
   dayNumber,
-  HOUR_MS,
+  hourOf,
   type Moment,
   type TimeWindow,
-  wallClock,
   windowOfDate,
 } from '../time/calendar';
+import { OutsideSteps } from './OutsideSteps';
 
 const MAX_DAYS_FILLED = 30;
 
@@ -29,17 +30,25 @@ export interface SyncPlan {
   next: HealthSync;
 }
 
+/** The store's steps inside session slices, by each slice's start. */
+export type SliceCounts = Map<number, number>;
+
 export interface DayReading {
   window: DayWindow;
   hours: { from: number; steps: number }[];
-  /** The store's steps inside each session slice, by the slice's start. */
-  slices: Map<number, number>;
+  slices: SliceCounts;
+}
+
+function sealedUpTo({ zone, sealedAt, syncedTo }: HealthSync, now: Moment): number {
+  // In a new zone the days begin at other instants, so reading them again would count steps twice.
+  if (zone !== now.zone) return Math.min(syncedTo, now.at);
+  // A seal that lies ahead was set while the clock was fast.
+  return sealedAt <= now.at ? sealedAt : windowOfDate(dateOf(now), zone).from;
 }
 
 export function planSync(data: AppData, now: Moment): SyncPlan {
   const last = data.healthSync;
-  // In a new zone the days begin at other instants, so reading them again would count steps twice.
-  const sealedAt = last.zone === now.zone ? last.sealedAt : Math.min(last.syncedTo, now.at);
+  const sealedAt = sealedUpTo(last, now);
   // An open session's steps must not be filed as outside steps.
   const syncedTo = data.timer.open?.startedAt ?? now.at;
   const today = dayNumber(dateOf(now));
@@ -54,7 +63,8 @@ export function planSync(data: AppData, now: Moment): SyncPlan {
       return { date, from: Math.max(from, sealedAt), to: Math.min(to, syncedTo) };
     })
     .filter(({ from, to }) => from < to);
-  return { days, next: { syncedTo: Math.max(syncedTo, sealedAt), zone: now.zone, sealedAt } };
+  const next = { ...last, syncedTo: Math.max(syncedTo, sealedAt), zone: now.zone, sealedAt };
+  return { days, next };
 }
 
 const startsIn = (window: TimeWindow, { from }: { from: number }): boolean =>
@@ -72,43 +82,33 @@ export const slicesIn = (data: AppData, window: TimeWindow): Slice[] =>
 
 /** True when the store holds just what is filed, so the day's sessions need no reads of their own. */
 export function isFiled(data: AppData, window: DayWindow, hours: DayReading['hours']): boolean {
-  const slices = slicesIn(data, window);
+  const counts = slicesIn(data, window).map(slice => slice.counts.health);
   const outside = dayOf(data, window.date).outside.filter(bucket => startsIn(window, bucket));
-  const filed = sumBy(outside, bucket => bucket.steps) + sumBy(slices, slice => slice.health ?? 0);
-  return (
-    slices.every(slice => slice.health !== undefined) && filed === sumBy(hours, hour => hour.steps)
-  );
+  const filed = sumBy(outside, bucket => bucket.steps) + sumBy(counts, count => count ?? 0);
+  return !counts.includes(undefined) && filed === sumBy(hours, hour => hour.steps);
 }
 
 function outsideSteps(data: AppData, reading: DayReading, zone: string): DailySummary['outside'] {
-  const buckets = reading.hours.map(({ from, steps }) => ({
-    from,
-    hour: wallClock({ at: from, zone }).hour,
-    steps,
-  }));
+  const outside = new OutsideSteps(
+    reading.hours.map(({ from, steps }) => ({ from, hour: hourOf({ at: from, zone }), steps })),
+  );
   for (const slice of slicesIn(data, reading.window)) {
-    let left = reading.slices.get(slice.from) ?? 0;
-    for (const bucket of buckets) {
-      if (bucket.from >= slice.to || bucket.from + HOUR_MS <= slice.from) continue;
-      const taken = Math.min(left, bucket.steps);
-      bucket.steps -= taken;
-      left -= taken;
-    }
+    outside.take(slice, reading.slices.get(slice.from) ?? 0);
   }
-  return buckets.filter(bucket => bucket.steps > 0);
+  return outside.hours;
 }
 
 /** Files what the store holds, so that each of its steps is in one session or outside them all. */
 export function fileReadings(
   data: AppData,
   readings: DayReading[],
+  healthSync: HealthSync,
   now: Moment,
-  sessionId: string | null,
-): AppData {
+): Outcome {
   const counted = new Map(readings.flatMap(reading => [...reading.slices]));
   const windows = readings.map(reading => reading.window);
   const sessions = sessionsIn(data, windows).map(session =>
-    recount(session, slice => ({ health: counted.get(slice.from) ?? slice.health })),
+    withHealthCounts(session, slice => counted.get(slice.from)),
   );
   const days = readings.map((reading): DailySummary => {
     const day = dayOf(data, reading.window.date);
@@ -116,5 +116,31 @@ export function fileReadings(
     const outside = [...sealed, ...outsideSteps(data, reading, now.zone)];
     return { ...day, stepsSource: 'health', outside };
   });
-  return fileHistory(data, { sessions, days }, { today: dateOf(now), sessionId });
+  const filed = fileHistory({ ...data, healthSync }, { sessions, days }, dateOf(now));
+  return outcome(filed, { kind: 'stepsSynced' });
+}
+
+/** Replaces the guess at a mended session's share of the store's steps with the store's own count. */
+export function fileReread(
+  data: AppData,
+  ref: SessionRef,
+  counts: SliceCounts,
+  now: Moment,
+): Outcome {
+  const rereads = data.healthSync.rereads.filter(each => each !== ref);
+  const reread = { ...data, healthSync: { ...data.healthSync, rereads } };
+  const guessed = storedSession(data, ref);
+  if (!guessed) return outcome(reread);
+
+  const days = datesTouched(guessed).map(date => {
+    const day = dayOf(data, date);
+    const outside = new OutsideSteps(day.outside);
+    const slices = guessed.slices.filter(slice => slice.date === date);
+    for (const slice of slices) outside.add(slice, slice.counts.health ?? 0);
+    for (const slice of slices) outside.take(slice, counts.get(slice.from) ?? 0);
+    return { ...day, outside: outside.hours };
+  });
+  const session = withHealthCounts(guessed, slice => counts.get(slice.from));
+  const filed = fileHistory(reread, { sessions: [session], days }, dateOf(now));
+  return outcome(filed, { kind: 'sessionRecounted', session });
 }

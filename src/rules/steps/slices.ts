@@ -1,54 +1,64 @@
-import { sum, sumBy } from 'es-toolkit';
-import type { OpenSession, Session, Slice } from '../../model/session';
-import { SECOND_MS, splitByHour } from '../time/calendar';
-import { beltStepsAt } from './belt';
-import type { Counts } from './chooseSteps';
-import { sensorStepsAt } from './sensor';
+import { isUndefined, omitBy } from 'es-toolkit';
+import type { Slice } from '../../model/session';
+import type { OpenSession } from '../../model/timer';
+import { padEdges, padLimit, padMetres } from '../pad/stretches';
+import { activeSec } from '../session/clock';
+import { SECOND_MS, splitByHour, type TimeWindow } from '../time/calendar';
+import { type ActiveRange, cutByMinute, inActiveTime, wholeParts } from './activeTime';
+import { type Counted, STEP_ORIGINS, STEP_SOURCES } from './sources';
 
-/** Cuts a stopped session's active time at each local hour, with the steps counted in each part. */
-export function slicesOf(session: OpenSession): Slice[] {
+/** A slice before a source is chosen for it. */
+export type MeasuredSlice = Omit<Slice, 'origin' | 'steps'>;
+
+type Measure = (session: OpenSession, range: ActiveRange) => number | undefined;
+
+/** The active time up to an instant, cut at each pause and wherever a pad came or went. */
+function activeWindows(session: OpenSession, until: number): TimeWindow[] {
+  const edgesMs = padEdges(session, activeSec(session, until)).map(sec => sec * SECOND_MS);
   let elapsedMs = 0;
-  return session.spans
-    .flatMap(({ from, to }) => splitByHour({ from, to: to ?? from }, session.zone))
-    .map(part => {
-      const fromSec = Math.floor(elapsedMs / SECOND_MS);
-      elapsedMs += part.to - part.from;
-      const within = (stepsAt: typeof sensorStepsAt): number | undefined => {
-        const total = stepsAt(session, Math.floor(elapsedMs / SECOND_MS));
-        return total && Math.floor(total) - Math.floor(stepsAt(session, fromSec) ?? 0);
-      };
-      return { ...part, sensor: within(sensorStepsAt), desk: within(beltStepsAt) };
-    });
+  return session.spans.flatMap(({ from, to }) => {
+    const end = Math.max(from, Math.min(to ?? until, until));
+    const cuts = edgesMs.map(ms => from + ms - elapsedMs).filter(at => from < at && at < end);
+    elapsedMs += end - from;
+    return [from, ...cuts].map((start, index) => ({ from: start, to: cuts[index] ?? end }));
+  });
 }
 
-export function countsOf({ slices, stepSource }: Pick<Session, 'slices' | 'stepSource'>): Counts {
-  const total = (counter: keyof Counts): number | undefined =>
-    slices.length > 0 && slices.every(slice => slice[counter] !== undefined)
-      ? sumBy(slices, slice => slice[counter] ?? 0)
-      : undefined;
-  return {
-    sensor: total('sensor'),
-    desk: total('desk'),
-    health: stepSource === 'health' ? total('health') : undefined,
-  };
+function withCounts<Window extends TimeWindow>(
+  session: OpenSession,
+  windows: Window[],
+): (Window & Counted)[] {
+  const ranges = inActiveTime(windows).map(([, range]) => range);
+  const inEach = (measure?: Measure): (number | undefined)[] =>
+    wholeParts(ranges.map(range => measure?.(session, range)));
+  const steps = STEP_ORIGINS.map(origin => [origin, inEach(STEP_SOURCES[origin].measure)] as const);
+  const [metres, limits] = [inEach(padMetres), inEach(padLimit)];
+  return windows.map((window, index) => {
+    const counts = Object.fromEntries(steps.map(([origin, each]) => [origin, each[index]]));
+    return {
+      ...window,
+      counts: omitBy(counts, isUndefined),
+      ...omitBy({ metres: metres[index], atMost: limits[index] }, isUndefined),
+    };
+  });
 }
 
-function weightsOf({ slices, stepsOrigin }: Session): number[] {
-  const isCounted = stepsOrigin !== 'edited' && stepsOrigin !== 'estimate';
-  return slices.map(slice => (isCounted ? (slice[stepsOrigin] ?? 0) : slice.to - slice.from));
-}
+/** What each source has counted in an open session. */
+export const countsSoFar = (session: OpenSession, at: number): Counted[] =>
+  withCounts(session, activeWindows(session, at));
 
-/** Where a session's steps were walked. A discarded one leaves what the health store holds. */
-export function stepsBySlice(session: Session): { slice: Slice; steps: number }[] {
-  if (session.state === 'discarded') {
-    return session.slices.map(slice => ({ slice, steps: slice.health ?? 0 }));
-  }
-  const weights = weightsOf(session);
-  // Rounding the running total, rather than each share, keeps the parts' sum exact.
-  const before = (index: number): number =>
-    Math.round((session.steps * sum(weights.slice(0, index))) / (sum(weights) || 1));
-  return session.slices.map((slice, index) => ({
-    slice,
-    steps: before(index + 1) - before(index),
-  }));
+const bestMeasure: Measure = (session, range) =>
+  STEP_ORIGINS.reduce<number | undefined>(
+    (steps, origin) => steps ?? STEP_SOURCES[origin].measure?.(session, range),
+    undefined,
+  );
+
+/** Cuts a session's active time into slices, each with what every source counted in it. */
+export function slicesOf(session: OpenSession, endedAt: number): MeasuredSlice[] {
+  const hours = activeWindows(session, endedAt).flatMap(each => splitByHour(each, session.zone));
+  return inActiveTime(withCounts(session, hours)).map(([slice, range]) => {
+    if (Object.keys(slice.counts).length === 0) return slice;
+    const minutes = cutByMinute(range).map(minute => bestMeasure(session, minute) ?? 0);
+    return { ...slice, byMinute: wholeParts(minutes) };
+  });
 }

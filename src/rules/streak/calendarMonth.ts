@@ -1,5 +1,5 @@
 import { chunk } from 'es-toolkit';
-import type { AppData } from '../../model/records';
+import type { Records } from '../../model/records';
 import { datesOfMonth, dayNumber, weekdayOfDay } from '../time/calendar';
 import { isDayOff } from './daysOff';
 import { countedRuns, isCounted } from './runs';
@@ -16,7 +16,7 @@ export interface CalendarDay {
 
 /** A month as weeks of seven cells. Cells outside the month are null. */
 export function calendarWeeks(
-  data: AppData,
+  data: Records,
   month: string,
   today: string,
   firstWeekday: number,
@@ -28,7 +28,7 @@ export function calendarWeeks(
     if (isCounted(runs, day)) {
       return chain && chain.first <= day && day <= chain.last ? 'streak' : 'counted';
     }
-    if (isDayOff(data.settings.daysOffLog, day)) return 'off';
+    if (isDayOff(data.daysOff, day)) return 'off';
     return date < today ? 'missed' : 'ahead';
   };
   const blanks = (length: number): null[] => Array.from({ length }, () => null);

@@ -1,17 +1,21 @@
 import { difference, isEqual, range } from 'es-toolkit';
-import type { DaysOffLog, Settings } from '../../model/settings';
-import { dayNumber, weekdayOfDay } from '../time/calendar';
+import type { DaysOff } from '../../model/daysOff';
+import type { Records } from '../../model/records';
+import type { Settings } from '../../model/settings';
+import { dateOfDay, dayNumber, weekdayOfDay } from '../time/calendar';
 
-export function isDayOff(log: DaysOffLog, day: number): boolean {
+export function isDayOff({ log, timeOff }: DaysOff, day: number): boolean {
   const inForce = log.filter(entry => dayNumber(entry.from) <= day).at(-1);
-  return inForce?.weekdays.includes(weekdayOfDay(day)) ?? false;
+  return inForce?.weekdays.includes(weekdayOfDay(day)) || timeOff.includes(dateOfDay(day));
 }
 
-/** The log with the settings' present days off in force from today. */
-export function logDaysOff(settings: Settings, today: string): DaysOffLog {
+/** Puts the settings' days off in force from today, if they are not already. */
+export function logDaysOff({ settings, daysOff }: Records, today: string): DaysOff {
   const weekdays = settings.daysOff ? difference(range(7), settings.workDays) : [];
-  if (isEqual(weekdays, settings.daysOffLog.at(-1)?.weekdays ?? [])) return settings.daysOffLog;
-  return [...settings.daysOffLog.filter(entry => entry.from < today), { from: today, weekdays }];
+  const last = daysOff.log.at(-1) ?? { from: today, weekdays: [] };
+  if (last.from <= today && isEqual(weekdays, last.weekdays)) return daysOff;
+  const earlier = daysOff.log.filter(entry => entry.from < today);
+  return { ...daysOff, log: [...earlier, { from: today, weekdays }] };
 }
 
 export function isEveOfDayOff({ workDays }: Settings, today: string): boolean {

@@ -1,10 +1,10 @@
-import type { AppData } from '../../model/records';
+import type { AppData, Records } from '../../model/records';
 import type { Run } from '../../model/history';
 
 const RECENT_RUNS_KEPT = 2;
 const RECENT_RUNS_LIMIT = 8;
 
-export const countedRuns = (data: AppData): Run[] => [
+export const countedRuns = (data: Records): Run[] => [
   ...data.pastRuns,
   ...data.progress.recentRuns,
 ];
@@ -30,13 +30,13 @@ export function markDay(runs: Run[], day: number, counted: boolean): Run[] {
   ];
 }
 
-function splitAt(data: AppData, runs: Run[], pastRuns: Run[]): AppData {
+function splitAt<Data extends Records>(data: Data, runs: Run[], pastRuns: Run[]): Data {
   const progress = { ...data.progress, recentRuns: runs.slice(pastRuns.length) };
   return { ...data, pastRuns, progress };
 }
 
 /** Old runs have a record of their own, which is left alone unless one of them changed. */
-export function withRuns(data: AppData, runs: Run[]): AppData {
+export function withRuns<Data extends Records>(data: Data, runs: Run[]): Data {
   const pastHolds = data.pastRuns.every((run, index) => run === runs[index]);
   return splitAt(data, runs, pastHolds ? data.pastRuns : runs.slice(0, -RECENT_RUNS_KEPT));
 }

@@ -1,7 +1,7 @@
 import { maxBy, sumBy } from 'es-toolkit';
 import type { Run } from '../../model/history';
-import type { AppData } from '../../model/records';
-import type { DaysOffLog } from '../../model/settings';
+import type { Records } from '../../model/records';
+import type { DaysOff } from '../../model/daysOff';
 import { dayNumber } from '../time/calendar';
 import { isDayOff } from './daysOff';
 import { countedRuns, isCounted, markDay, withRuns } from './runs';
@@ -26,17 +26,17 @@ export interface Streak {
   daysCounted: number;
 }
 
-function onlyDaysOffBetween(log: DaysOffLog, after: number, before: number): boolean {
-  for (let day = after + 1; day < before; day++) if (!isDayOff(log, day)) return false;
+function onlyDaysOffBetween(daysOff: DaysOff, after: number, before: number): boolean {
+  for (let day = after + 1; day < before; day++) if (!isDayOff(daysOff, day)) return false;
   return true;
 }
 
-function chainsOf(runs: Run[], log: DaysOffLog): Chain[] {
+export function chainsOf(data: Records): Chain[] {
   const chains: Chain[] = [];
-  for (const [first, last] of runs) {
+  for (const [first, last] of countedRuns(data)) {
     const days = last - first + 1;
     const previous = chains.at(-1);
-    if (previous && onlyDaysOffBetween(log, previous.last, first)) {
+    if (previous && onlyDaysOffBetween(data.daysOff, previous.last, first)) {
       previous.last = last;
       previous.days += days;
     } else {
@@ -48,17 +48,16 @@ function chainsOf(runs: Run[], log: DaysOffLog): Chain[] {
 
 const longest = (chains: Chain[]): Chain | null => maxBy(chains, chain => chain.days) ?? null;
 
-export function streakOf(data: AppData, date: string): Streak {
-  const log = data.settings.daysOffLog;
+export function streakOf(data: Records, date: string): Streak {
   const runs = countedRuns(data);
-  const chains = chainsOf(runs, log);
+  const chains = chainsOf(data);
   const today = dayNumber(date);
   // An open session can still make the day on which it started count.
   const firstUndecided = Math.min(today, dayNumber(data.timer.open?.date ?? date));
   const chain = longest(
     chains.filter(
       ({ first, last }) =>
-        first <= today + DATE_LINE_DAYS && onlyDaysOffBetween(log, last, firstUndecided),
+        first <= today + DATE_LINE_DAYS && onlyDaysOffBetween(data.daysOff, last, firstUndecided),
     ),
   );
   const days = chain?.days ?? 0;
@@ -74,11 +73,11 @@ export function streakOf(data: AppData, date: string): Streak {
 }
 
 /** What one completed session today would make the streak. */
-export const streakIfCounted = (data: AppData, today: string): number =>
+export const streakIfCounted = (data: Records, today: string): number =>
   streakOf(withRuns(data, markDay(countedRuns(data), dayNumber(today), true)), today).days;
 
 /** The streak as it stood on a past date. */
-export function streakAsOf(data: AppData, date: string): Streak {
+export function streakAsOf(data: Records, date: string): Streak {
   const day = dayNumber(date);
   const runs = countedRuns(data)
     .filter(([first]) => first <= day)

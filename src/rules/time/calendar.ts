@@ -31,6 +31,12 @@ export function isoDate(time: DateTime): string {
 /** The local date as "YYYY-MM-DD". Dates in this form sort as text. */
 export const dateOf = (moment: Moment): string => isoDate(wallClock(moment));
 
+export const hourOf = (moment: Moment): number => wallClock(moment).hour;
+
+/** When a zone's clocks show "HH:mm" on a date. */
+export const instantOf = (date: string, time: string, zone: string): number =>
+  DateTime.fromISO(`${date}T${time}`, { zone }).toMillis();
+
 export const monthOf = (date: string): string => date.slice(0, 7);
 
 export const yearOf = (dateOrMonth: string): string => dateOrMonth.slice(0, 4);
@@ -55,10 +61,10 @@ export const datesOfMonth = (month: string): string[] =>
   datesBetween(`${month}-01`, isoDate(calendarDay(month).endOf('month')));
 
 /** The instants between which a date holds in a zone: 23, 24 or 25 hours. */
-export function windowOfDate(date: string, zone: string): TimeWindow {
-  const startOf = (day: string): number => DateTime.fromISO(day, { zone }).toMillis();
-  return { from: startOf(date), to: startOf(addDays(date, 1)) };
-}
+export const windowOfDate = (date: string, zone: string): TimeWindow => ({
+  from: instantOf(date, '00:00', zone),
+  to: instantOf(addDays(date, 1), '00:00', zone),
+});
 
 /** Cuts a window wherever the local hour changes. */
 export function splitByHour(

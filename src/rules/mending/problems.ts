@@ -1,0 +1,61 @@
+import { uniq, uniqBy } from 'es-toolkit';
+import { isWithin, LIMITS, MENDABLE_DAYS } from '../../model/limits';
+import type { History, HistoryRequest } from '../../model/records';
+import type { Session, SessionBasics } from '../../model/session';
+import { isKept } from '../session/finished';
+import { strideCmOf } from '../steps/distance';
+import { TOP_STEP_RATE } from '../steps/rates';
+import { addDays, dateOf, type Moment, monthOf } from '../time/calendar';
+
+/** Why an added walk or an edit cannot be saved. */
+export type Problem =
+  | { kind: 'tooOld' | 'endsInFuture' }
+  /** The other session has no end while it is open. */
+  | { kind: 'overlap'; other: SessionBasics & { endedAt?: number } }
+  | { kind: 'tooManySteps'; most: number }
+  | { kind: 'stride'; strideCm: number };
+
+export interface Surroundings extends Pick<History, 'months'> {
+  open: SessionBasics | null;
+  now: Moment;
+}
+
+/** Where the sessions are that could overlap one of this date: a zone or a long pause shifts them. */
+export const historyNear = (date: string): HistoryRequest => ({
+  months: uniq([-2, 2].map(days => monthOf(addDays(date, days)))),
+});
+
+export const sessionsNear = (months: History['months'], date: string): Session[] =>
+  uniqBy(
+    historyNear(date).months.flatMap(month => months[month]?.sessions ?? []),
+    session => session.id,
+  );
+
+/** Only time that the session did not have before is checked. */
+function problemWithTime(session: Session, { months, open, now }: Surroundings): Problem | null {
+  const near = sessionsNear(months, session.date);
+  const stored = near.find(({ id }) => id === session.id);
+  const [from, to] = [stored?.endedAt ?? session.startedAt, session.endedAt];
+  if (to <= from) return null;
+  if (!stored && session.date < addDays(dateOf(now), -MENDABLE_DAYS)) return { kind: 'tooOld' };
+  if (!stored && to > now.at) return { kind: 'endsInFuture' };
+  const other =
+    near.find(each => isKept(each) && each.startedAt < to && from < each.endedAt) ??
+    (open && open.startedAt < to ? open : null);
+  return other && { kind: 'overlap', other };
+}
+
+function problemWithFigures(session: Session): Problem | null {
+  const { stepsOrigin, steps, distanceM, typed, activeSec } = session;
+  if (stepsOrigin !== 'edited') return null;
+  const most = Math.floor((activeSec * TOP_STEP_RATE.perMinute) / 60);
+  if (steps > most) return { kind: 'tooManySteps', most };
+  const hasBoth = typed.steps !== undefined && typed.distanceM !== undefined;
+  const strideCm = strideCmOf(distanceM, steps);
+  const isSound = !hasBoth || steps + distanceM === 0 || isWithin(strideCm, LIMITS.strideCm);
+  return isSound ? null : { kind: 'stride', strideCm };
+}
+
+/** `historyNear` the session's date must be in memory. */
+export const problemWith = (session: Session, surroundings: Surroundings): Problem | null =>
+  problemWithTime(session, surroundings) ?? problemWithFigures(session);

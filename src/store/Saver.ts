@@ -1,0 +1,32 @@
+import type { Archive } from '../storage/Archive';
+import { FORMAT, recordsOf } from '../storage/records';
+import type { StateStore } from './state';
+
+/** Writes the data in memory to the archive. */
+export class Saver {
+  private readonly waitingForSave: (() => void)[] = [];
+
+  constructor(
+    private readonly state: StateStore,
+    private readonly archive: Archive,
+  ) {}
+
+  /** Resolves to whether everything is stored. */
+  async save(): Promise<boolean> {
+    const { phase, data } = this.state.getState();
+    if (phase !== 'ready') return true;
+    try {
+      await this.archive.save({ format: FORMAT, ...recordsOf(data) });
+    } catch {
+      this.state.setState({ notice: { kind: 'saveFailed' } });
+      return false;
+    }
+    if (this.state.getState().notice?.kind === 'saveFailed') this.state.setState({ notice: null });
+    for (const resolve of this.waitingForSave.splice(0)) resolve();
+    return true;
+  }
+
+  nextSave(): Promise<void> {
+    return new Promise(resolve => this.waitingForSave.push(resolve));
+  }
+}

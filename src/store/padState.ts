@@ -1,0 +1,5 @@
+export interface PadState {
+  status: 'idle';
+}
+
+export const NO_PAD: PadState = { status: 'idle' };

@@ -1,0 +1,11 @@
+export type Notice = 'saveFailed' | 'readFailed' | 'damaged' | 'healthUnavailable' | 'healthDenied';
+
+/** How opening and saving stand. */
+export interface StorageState {
+  /** Nothing is written in any phase but "ready". */
+  phase: 'opening' | 'onboarding' | 'ready' | 'unreadable' | 'newer' | 'closed';
+  /** A new object each time, so that a repeated notice shows again. */
+  notice: { kind: Notice } | null;
+}
+
+export const OPENING: StorageState = { phase: 'opening', notice: null };
