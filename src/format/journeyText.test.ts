@@ -13,6 +13,6 @@ test.each([
   [1680, 'mi', '1.0 of 1.7 mi'],
   [75_499, 'mi', '26.6 of 26.7 mi'],
 ])('a lifetime of %i m, in %s, is %s', (distanceM, units, text) => {
-  const progress = routeProgress(journeyPlace(distanceM), createFormats(region, units), units);
+  const progress = routeProgress(journeyPlace(distanceM), createFormats(region, units));
   expect(progress.replace('\u00a0', ' ')).toBe(text);
 });

@@ -1,12 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { isEqual } from 'es-toolkit';
 import { type Ref, useEffect, useEffectEvent, useImperativeHandle } from 'react';
-import { type Control, useForm } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod/mini';
 import { showToast } from '../components/Feedback/Toasts';
 import { useActions } from '../contexts/StoreContext';
 import type { Settings } from '../model/settings';
+import { useSchemaForm } from './useSchemaForm';
 
 type Texts = Record<string, string>;
 
@@ -26,7 +26,7 @@ export function useSettingsForm(
 ): SettingsForm & { control: Control<Texts, unknown, Partial<Settings>> } {
   const { t } = useTranslation();
   const { updateSettings } = useActions();
-  const { control, trigger, getValues } = useForm({ resolver: zodResolver(schema), values });
+  const { control, trigger, getValues } = useSchemaForm(schema, { values });
 
   /** Returns what is wrong, if anything is. */
   function applyIfSound(): string | undefined {

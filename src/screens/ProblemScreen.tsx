@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Tomato } from '../components/Art/Tomato';
 import { Button } from '../components/Controls/Button';
 import { layout } from '../components/Layout/layout';
-import { Screen, screenStyles } from '../components/Layout/Screen';
+import { Screen } from '../components/Layout/Screen';
 import { Type } from '../components/Text/Type';
 import { usePlatformServices } from '../contexts/ServicesContext';
 
@@ -29,7 +29,7 @@ export function ProblemScreen(props: Props): ReactElement {
         )
       }
     >
-      <View role="alert" style={[screenStyles.grow, layout.centre, layout.stack]}>
+      <View role="alert" style={[layout.grow, layout.centre, layout.stack]}>
         <Tomato size={96} />
         <Type variant="title" role="heading" centred>
           {t(`problems.${props.problem}.title`)}

@@ -28,11 +28,12 @@ export function ShareScreen({ route }: StackScreenProps<StackRoutes, 'Share'>): 
   const { cardSharer } = usePlatformServices();
   const { updateSettings } = useActions();
   const [data, today, formats, photo] = [useRecords(), useToday(), useFormats(), usePhoto()];
-  const [kind, setKind] = useState(route.params.card);
+  const [kind, setKind] = useState(KINDS.find(each => each === route.params.card) ?? 'progress');
+  const session = route.params.card === 'session' ? route.params.sessions[0] : undefined;
   const card = useRef<View>(null);
 
-  const load = useHistory(historyForCards(data, today, route.params.session));
-  const facts = cardFacts(data, today, route.params.session);
+  const load = useHistory(historyForCards(data, today, session));
+  const facts = cardFacts(data, today, session);
   const { cardShape: shape, cardShowsProfile } = data.settings;
   const author = cardShowsProfile ? { name: data.profile.displayName, photo: photo ?? null } : null;
   const unit = PIXELS_PER_UNIT / cardSharer.pixelsPerPoint();

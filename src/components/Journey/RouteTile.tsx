@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { routeLength, routeName } from '../../format/journeyText';
 import { useFormats } from '../../hooks/useFormats';
-import { useSetting } from '../../hooks/useRecords';
 import type { Route } from '../../rules/journey/routes';
 import { artColors, landscapeColors, radius } from '../../theme';
 import { Tappable } from '../Controls/Tappable';
@@ -25,7 +24,7 @@ export function RouteTile({ route, width, onShare }: Props): ReactElement {
   const { t } = useTranslation();
   const words = {
     name: routeName(route),
-    length: routeLength(route, useFormats(), useSetting('units')),
+    length: routeLength(route, useFormats()),
   };
   const [, , , ground] = landscapeColors[route.id].land;
   const style = [styles.tile, { width, backgroundColor: ground }];

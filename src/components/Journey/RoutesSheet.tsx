@@ -5,7 +5,6 @@ import { useAppState } from '../../contexts/StoreContext';
 import { useLargeText } from '../../contexts/TextScaleContext';
 import { routeName, routeProgress } from '../../format/journeyText';
 import { useFormats } from '../../hooks/useFormats';
-import { useSetting } from '../../hooks/useRecords';
 import { type JourneyPlace, type ListedRoute, routesAround } from '../../rules/journey/journey';
 import { ROUTES } from '../../rules/journey/routes';
 import { artColors, radius, size, space } from '../../theme';
@@ -41,7 +40,7 @@ function PresentRoute({ place, width }: { place: JourneyPlace; width: number }):
           {routeName(place.route)}
         </Type>
         <Type variant="strong" style={styles.text}>
-          {routeProgress(place, useFormats(), useSetting('units'))}
+          {routeProgress(place, useFormats())}
         </Type>
       </View>
     </View>

@@ -59,13 +59,8 @@ export function LevelsSheet({ onClose }: { onClose(): void }): ReactElement {
   const { number } = useFormats();
   const { level, totalXp } = useAppState(state => state.data.progress);
   return (
-    <Sheet label={t('level.sheetTitle')} onClose={onClose}>
-      <View style={styles.heading}>
-        <Type variant="title" role="heading">
-          {t('level.sheetTitle')}
-        </Type>
-        <Type color="secondary">{t('level.withXp', { level, xp: number(totalXp) })}</Type>
-      </View>
+    <Sheet label={t('level.sheetTitle')} title={t('level.sheetTitle')} onClose={onClose}>
+      <Type color="secondary">{t('level.withXp', { level, xp: number(totalXp) })}</Type>
       <View style={layout.tiles}>
         {range(1, TOP_LEVEL + 1).map(each => (
           <LevelCell key={each} level={each} reached={level} />
@@ -76,7 +71,6 @@ export function LevelsSheet({ onClose }: { onClose(): void }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: 6, paddingRight: 36 },
   cell: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: 10, paddingHorizontal: 4 },
   title: { flexGrow: 1 },
   tick: { position: 'absolute', top: 8, right: 8 },

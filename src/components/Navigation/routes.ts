@@ -1,4 +1,4 @@
-import type { CardKind } from '../../rules/sharing/cards';
+import type { CardRequest } from '../../rules/sharing/cardRequest';
 import type { SessionRef } from '../../model/session';
 
 export type StackRoutes = {
@@ -6,7 +6,7 @@ export type StackRoutes = {
   ActiveSession: undefined;
   Summary: undefined;
   SessionDetail: SessionRef;
-  Share: { card: CardKind; session?: SessionRef };
+  Share: CardRequest;
   Settings: undefined;
 };
 

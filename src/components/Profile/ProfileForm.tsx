@@ -1,11 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useActions, useAppState } from '../../contexts/StoreContext';
 import { profileForm } from '../../forms/schemas';
 import { usePhoto } from '../../hooks/usePhoto';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { radius, space } from '../../theme';
 import { Button } from '../Controls/Button';
 import { Card } from '../Layout/Card';
@@ -19,10 +18,8 @@ export function ProfileForm(): ReactElement {
   const { saveProfile } = useActions();
   const savedPhoto = usePhoto();
   const [newPhoto, setNewPhoto] = useState<string | null>();
-  const { control, handleSubmit, reset, formState } = useForm({
-    resolver: zodResolver(profileForm()),
+  const { control, handleSubmit, reset, formState } = useSchemaForm(profileForm(), {
     values: { displayName: useAppState(state => state.data.profile.displayName) },
-    mode: 'onChange',
   });
   const { isDirty, isSubmitting } = formState;
   const hasEdits = isDirty || newPhoto !== undefined;

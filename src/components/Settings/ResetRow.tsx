@@ -1,9 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useActions } from '../../contexts/StoreContext';
 import { RESET_WORD, resetForm } from '../../forms/schemas';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { Dialog } from '../Overlays/Dialog';
 import { Field } from '../Controls/Field';
 import { LinkRow } from '../Controls/LinkRow';
@@ -11,8 +10,7 @@ import { LinkRow } from '../Controls/LinkRow';
 function ResetQuestion({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const { resetAllData } = useActions();
-  const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(resetForm()),
+  const { control, handleSubmit, setError } = useSchemaForm(resetForm(), {
     defaultValues: { word: '' },
   });
   const reset = handleSubmit(() =>

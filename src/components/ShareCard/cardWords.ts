@@ -39,7 +39,7 @@ export function describeCard(
       ? [
           sessionOutcome(won.session),
           formats.duration(won.session.activeSec),
-          walked(won.session, noteText(stepsNoteOf(session.session))),
+          walked(won.session, noteText(stepsNoteOf(won.session))),
           t('common.xpGain', { xp: number(won.xp) }),
           streakOf(won.streakDays),
           won.level !== null && t('share.levelUp', { level: won.level }),

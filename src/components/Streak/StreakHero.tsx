@@ -8,9 +8,7 @@ import { isDayOff } from '../../rules/streak/daysOff';
 import type { Streak } from '../../rules/streak/streak';
 import { tierOf } from '../../rules/streak/tiers';
 import { dayNumber, MINUTE_MS, windowOfDate } from '../../rules/time/calendar';
-import { space } from '../../theme';
 import { Flame } from '../Art/Flame';
-import { Glow } from '../Graphics/Glow';
 import { Type } from '../Text/Type';
 
 /** What to do about a day that is not counted yet. */
@@ -41,7 +39,6 @@ export function StreakHero({ streak }: { streak: Streak }): ReactElement {
   const unlitTitle = t(best > 0 ? 'streak.freshStart' : 'streak.lightIt');
   return (
     <View style={styles.hero}>
-      {todayCounts && <Glow color="warmGlow" y={38} reach={62} />}
       <Flame tier={tier} lit={todayCounts} size={116} testID="sheet-flame" />
       <Type variant="display" role="heading" centred>
         {days > 0 ? t('streak.title', { days: number(days) }) : unlitTitle}
@@ -57,7 +54,6 @@ export function StreakHero({ streak }: { streak: Streak }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The glow reaches the sheet's edges.
-  hero: { alignItems: 'center', margin: -space.gutter, padding: space.gutter, paddingTop: 28 },
+  hero: { alignItems: 'center' },
   advice: { marginTop: 8, marginBottom: 4 },
 });

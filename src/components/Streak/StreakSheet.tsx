@@ -66,7 +66,12 @@ export function StreakSheet({ onClose }: { onClose(): void }): ReactElement {
   );
 
   return (
-    <Sheet label={t('streak.sheet')} onClose={onClose} footer={streak.todayCounts ? share : walk}>
+    <Sheet
+      label={t('streak.sheet')}
+      glow={streak.todayCounts ? 'warmGlow' : undefined}
+      onClose={onClose}
+      footer={streak.todayCounts ? share : walk}
+    >
       <StreakHero streak={streak} />
       <Milestone days={streak.days} />
       <StreakCalendar />

@@ -18,7 +18,7 @@ export function ShareSessionButton({ session: { id, date }, kind }: Props): Reac
       icon="share-variant"
       label={t('common.share')}
       testID="summary-share"
-      onPress={() => stack.navigate('Share', { card: 'session', session: { id, date } })}
+      onPress={() => stack.navigate('Share', { card: 'session', sessions: [{ id, date }] })}
     />
   );
 }

@@ -1,10 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useActions } from '../../contexts/StoreContext';
 import { correctionForm } from '../../forms/schemas';
 import { useFormats } from '../../hooks/useFormats';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { Session } from '../../model/session';
 import { Dialog } from '../Overlays/Dialog';
 import { Field } from '../Controls/Field';
@@ -19,8 +18,7 @@ export function StepsDialog({
   const { t } = useTranslation();
   const { editSession } = useActions();
   const formats = useFormats();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(correctionForm(session, formats)),
+  const { control, handleSubmit } = useSchemaForm(correctionForm(session, formats), {
     defaultValues: { steps: formats.number(session.steps) },
   });
   const submit = handleSubmit(({ steps }) => {

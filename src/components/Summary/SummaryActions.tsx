@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActions, useAppState } from '../../contexts/StoreContext';
 import type { Session } from '../../model/session';
-import { Button, ButtonPair } from '../Controls/Button';
+import { Button, ButtonRow } from '../Controls/Button';
 import { ShareSessionButton } from './ShareSessionButton';
 
 export function SummaryActions({ session }: { session: Session }): ReactElement {
@@ -11,7 +11,7 @@ export function SummaryActions({ session }: { session: Session }): ReactElement 
   const lastPlan = useAppState(state => state.data.timer.lastPlan);
   return (
     <>
-      <ButtonPair>
+      <ButtonRow>
         <ShareSessionButton session={session} kind="secondary" />
         <Button
           kind="secondary"
@@ -20,7 +20,7 @@ export function SummaryActions({ session }: { session: Session }): ReactElement 
           testID="start-another"
           onPress={() => start(lastPlan)}
         />
-      </ButtonPair>
+      </ButtonRow>
       <Button label={t('summary.done')} testID="summary-done" onPress={closeSummary} />
     </>
   );
