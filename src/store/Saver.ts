@@ -18,10 +18,11 @@ export class Saver {
     try {
       await this.archive.save({ format: FORMAT, ...recordsOf(data) });
     } catch {
-      this.state.setState({ notice: { kind: 'saveFailed' } });
+      this.state.setState({ notice: { kind: 'saveFailed' }, isUnsaved: true });
       return false;
     }
     if (this.state.getState().notice?.kind === 'saveFailed') this.state.setState({ notice: null });
+    this.state.setState({ isUnsaved: false });
     for (const resolve of this.waitingForSave.splice(0)) resolve();
     return true;
   }
