@@ -1,1 +1,69 @@
-export const pad = {};
+export const pad = {
+  title: 'Walking pad',
+  chip: {
+    connect: 'Connect pad',
+    searching: 'Searching…',
+    connecting: 'Connecting…',
+    connected: 'Pad connected',
+    silent: 'Pad is silent',
+    lost: 'Looking for pad…',
+    off: 'Bluetooth is off',
+  },
+  states: {
+    idle: {
+      title: 'Count with your pad',
+      detail:
+        'Steps, distance and speed come straight from a WalkingPad, or any treadmill with Bluetooth FTMS. Switch it on and close its maker’s app.',
+    },
+    searching: {
+      title: 'Looking for pads…',
+      detail: 'Keep the pad switched on and its maker’s app closed.',
+    },
+    choosing: { title: 'Which one is yours?', detail: 'Tap your pad to connect.' },
+    connecting: { title: 'Connecting…', detail: 'This takes a few seconds.' },
+    connected: {
+      title: 'Connected',
+      detail: 'Sessions take their steps and distance from the pad.',
+    },
+    silent: {
+      title: 'Connected, but silent',
+      detail:
+        'Some pads send figures only while the belt runs. If it is running, switch the pad off and on. Until then, steps are counted without it.',
+    },
+    lost: {
+      title: 'Out of reach, still trying',
+      detail:
+        'Check that the pad is on and its maker’s app is closed. The timer goes on, and your steps still count.',
+    },
+    unavailable: {
+      title: 'No Bluetooth here',
+      detail:
+        'Reading a pad takes the phone app, or Chrome or Edge on a device with Bluetooth. You can still type the pad’s figures into a session’s Summary.',
+    },
+    off: { title: 'Bluetooth is off', detail: 'Switch Bluetooth on, then try again.' },
+    refused: {
+      title: 'Bluetooth is not allowed',
+      detail: 'Allow Ambledoro to use Bluetooth or nearby devices in settings, then try again.',
+    },
+    notFound: {
+      title: 'No pad found',
+      detail:
+        'A pad takes one connection at a time. Close its maker’s app on every device, check that the pad is on, and try again.',
+    },
+    unreachable: {
+      title: 'Couldn’t reach the pad',
+      detail: 'Check that it is on and close by, and that its maker’s app is closed.',
+    },
+    unsupported: {
+      title: 'Can’t read this device',
+      detail:
+        'It is neither an FTMS treadmill nor a WalkingPad that Ambledoro knows. You can still type its figures into a session’s Summary.',
+    },
+  },
+  stride: {
+    title: 'Your pad measured a {{cm}} cm stride',
+    detail: 'Use it for distances when the pad is not connected?',
+    use: 'Use {{cm}} cm',
+    keep: 'Keep {{cm}} cm',
+  },
+} as const;
