@@ -68,6 +68,7 @@ input:focus-visible {
 @media (forced-colors: active) {
   /* A box with no text in it is a drawing, such as a bar or a switch. All text has a `dir`. */
   div:not([dir], :has([dir])),
+  svg,
   [role='img'],
   [data-keeps-colors] {
     forced-color-adjust: none;

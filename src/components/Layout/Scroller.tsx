@@ -26,12 +26,14 @@ interface EdgeProps extends Pick<ScrollEdges, 'hasMore'> {
 }
 
 function EdgeCue({ edge, surface, hasMore }: EdgeProps): ReactElement | null {
-  const color = useColors()[surface];
+  const colors = useColors();
   if (!useStore(hasMore, more => more[edge])) return null;
   return (
     <View testID={`more-at-${edge}`} style={[layout.untouchable, styles.cue, styles[edge]]}>
-      <Gradient downwards colors={FADE.map(alpha => color + alpha)} style={styles.fade} />
-      <Icon name="chevron-up" size={16} color="secondary" />
+      <Gradient downwards colors={FADE.map(alpha => colors[surface] + alpha)} style={styles.fade} />
+      <View style={[styles.arrow, { backgroundColor: colors.raised }]}>
+        <Icon name="chevron-up" size={16} />
+      </View>
     </View>
   );
 }
@@ -42,12 +44,20 @@ interface CueProps {
   style?: StyleProp<ViewStyle>;
 }
 
+interface ListProps extends CueProps {
+  /** For a caller that follows the edges too. */
+  edges?: ScrollEdges;
+  children(watchers: ScrollWatchers): ReactNode;
+}
+
 /** Marks each edge of a list that has more beyond it. The list takes the given props. */
-export function ScrollCue(
-  props: CueProps & { children(watchers: ScrollWatchers): ReactNode },
-): ReactElement {
-  const { surface = 'background', style, children } = props;
-  const [{ hasMore, watchers }] = useState(watchScrollEdges);
+export function ScrollCue({
+  surface = 'background',
+  style,
+  edges,
+  children,
+}: ListProps): ReactElement {
+  const [{ hasMore, watchers }] = useState(edges ?? watchScrollEdges);
   return (
     <View style={[layout.grow, layout.shrink, style]}>
       {children(watchers)}
@@ -80,5 +90,6 @@ const styles = StyleSheet.create({
   cue: { position: 'absolute', left: 0, right: 0, height: 28, alignItems: 'center' },
   top: { top: 0 },
   bottom: { bottom: 0, transform: [{ scaleY: -1 }] },
+  arrow: { marginTop: 2, paddingHorizontal: 9, borderRadius: 8 },
   fade: { position: 'absolute', inset: 0 },
 });

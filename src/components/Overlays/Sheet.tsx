@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { usePinsFooter } from '../../hooks/usePinsFooter';
 import { space } from '../../theme';
 import { layout } from '../Layout/layout';
 import { pageMarks } from '../Layout/pageMarks';
+import { watchScrollEdges } from '../Layout/scrollEdges';
 import { ScrollCue } from '../Layout/Scroller';
 import { Overlay, type OverlayProps } from './Overlay';
 import { screenStyles } from '../Layout/Screen';
@@ -17,7 +18,7 @@ import { type SheetChrome, SheetChromeContext, SheetGlow, SheetHeader } from './
 const FULL_HEIGHT = ['100%'];
 const SLIDE = { duration: 260 };
 
-interface Props extends OverlayProps, Omit<SheetChrome, 'onClose'> {
+interface Props extends OverlayProps, Pick<SheetChrome, 'title' | 'glow'> {
   /** A sheet with a footer takes the full height. One without is as tall as its content. */
   footer?: ReactNode;
 }
@@ -26,6 +27,7 @@ export function Sheet({ label, title, glow, onClose, footer, children }: Props):
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isPinned = usePinsFooter() && Boolean(footer);
+  const [edges] = useState(watchScrollEdges);
   const surface = { backgroundColor: colors.background, borderColor: colors.border };
   const end = (
     <View style={[Boolean(footer) && screenStyles.footer, { marginBottom: insets.bottom }]}>
@@ -38,7 +40,7 @@ export function Sheet({ label, title, glow, onClose, footer, children }: Props):
       <GestureHandlerRootView style={layout.fill}>
         <Scrim onPress={onClose} />
         <View {...pageMarks.slideStage} style={[layout.column, styles.stage]}>
-          <SheetChromeContext value={{ title, glow, onClose }}>
+          <SheetChromeContext value={{ title, glow, edges, onClose }}>
             <BottomSheet
               enablePanDownToClose
               enableDynamicSizing={!footer}
@@ -54,7 +56,7 @@ export function Sheet({ label, title, glow, onClose, footer, children }: Props):
               accessibilityLabel={null}
               style={[styles.sheet, surface]}
             >
-              <ScrollCue style={layout.fill}>
+              <ScrollCue edges={edges} style={layout.fill}>
                 {watchers => (
                   <BottomSheetScrollView {...watchers}>
                     <View style={[screenStyles.content, styles.content]} tabIndex={0}>

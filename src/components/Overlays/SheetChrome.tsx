@@ -1,23 +1,29 @@
 import { createContext, type ReactElement, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useStore } from 'zustand';
 import { useColors } from '../../contexts/ThemeContext';
 import { space, type ThemeColor } from '../../theme';
 import { RoundButton } from '../Controls/Button';
 import { Glow } from '../Graphics/Glow';
 import { layout } from '../Layout/layout';
+import { type ScrollEdges, watchScrollEdges } from '../Layout/scrollEdges';
 import { Type } from '../Text/Type';
+
+const FADE = { transitionProperty: 'opacity', transitionDuration: 200 } as const;
 
 export interface SheetChrome {
   /** Stands beside Close, and stays there while the content scrolls. */
   title?: string;
-  /** A pool of light behind the sheet's top. */
+  /** A pool of light behind the sheet's top, until that is scrolled away. */
   glow?: ThemeColor;
+  edges: ScrollEdges;
   onClose?(): void;
 }
 
 /** The library draws the two parts below itself, and passes them no props of ours. */
-export const SheetChromeContext = createContext<SheetChrome>({});
+export const SheetChromeContext = createContext<SheetChrome>({ edges: watchScrollEdges() });
 
 export function SheetHeader(): ReactElement {
   const { t } = useTranslation();
@@ -43,11 +49,12 @@ export function SheetHeader(): ReactElement {
 }
 
 export function SheetGlow(): ReactElement | null {
-  const { glow } = useContext(SheetChromeContext);
+  const { glow, edges } = useContext(SheetChromeContext);
+  const opacity = useStore(edges.hasMore, more => (more.top ? 0 : 1));
   return glow ? (
-    <View style={[layout.untouchable, styles.glow]}>
+    <Animated.View style={[layout.untouchable, styles.glow, FADE, { opacity }]}>
       <Glow color={glow} y={38} reach={62} />
-    </View>
+    </Animated.View>
   ) : null;
 }
 

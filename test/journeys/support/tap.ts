@@ -21,9 +21,10 @@ function secondTapWindow({ ms, points }) {
 /** Taps on purpose, as a person does: never so soon after a tap there as to make a double tap. */
 export async function tap(target: Locator) {
   const page = target.page();
-  const timeLeft = () => page.evaluate(secondTapWindow, DOUBLE_TAP);
-  // The pointer still rests on the last tap, so this is over 0 whenever that tap was recent.
-  if ((await timeLeft()) > 0) await target.hover();
+  const timeLeft = (points = DOUBLE_TAP.points) =>
+    page.evaluate(secondTapWindow, { ...DOUBLE_TAP, points });
+  const followsATap = (await timeLeft(Infinity)) > 0;
+  if (followsATap) await target.hover();
   const realMs = await timeLeft();
   if (realMs > 0) {
     await page.waitForTimeout(realMs + MARGIN_MS);
