@@ -83,9 +83,6 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-/** @deprecated Use `ButtonRow`. */
-export const ButtonPair = ButtonRow;
-
 const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',

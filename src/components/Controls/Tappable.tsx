@@ -14,8 +14,6 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'>
   onPress?: () => unknown;
   /** A stepper's button, on which every tap of a quick run counts. */
   repeats?: boolean;
-  /** @deprecated Every control does. */
-  swallowsDoubleTap?: boolean;
 }
 
 /** Everything that can be pressed. */

@@ -94,7 +94,6 @@ export function ScreenTitle({ title }: { title: string }): ReactElement {
 }
 
 export const screenStyles = StyleSheet.create({
-  grow: layout.grow,
   content: { padding: space.gutter, gap: space.gap },
   footer: { padding: space.gutter, paddingTop: space.tight, gap: space.tight },
 });
