@@ -1,4 +1,5 @@
 import { clamp, noop, once } from 'es-toolkit';
+import { createStore } from 'zustand/vanilla';
 import chimeUrl from '../../assets/sounds/chime.wav';
 import { endAlertText, tabTitleText } from '../../src/format/notificationText';
 import { i18n } from '../../src/locales/i18n';
@@ -27,6 +28,7 @@ function showInTitle(alert: SessionAlert | null): void {
 }
 
 export const alerts: SessionAlerts = {
+  soundIsBlocked: createStore(() => false),
   async show(alert) {
     showInTitle(alert);
     // Browsers put off loading sound in a hidden tab, so it is fetched while the user is here.

@@ -1,3 +1,4 @@
+import type { StoreApi } from 'zustand/vanilla';
 import type { SessionType } from '../model/session';
 
 export interface SessionAlert {
@@ -27,4 +28,6 @@ export interface SessionAlerts {
    * once: by a chime and a haptic with the app open, and by the end alert otherwise.
    */
   ring(): Promise<void>;
+  /** A browser plays nothing until the page has been tapped. */
+  soundIsBlocked: StoreApi<boolean>;
 }

@@ -1,3 +1,4 @@
+import { createStore } from 'zustand/vanilla';
 import { MINUTE_MS } from '../../src/rules/time/calendar';
 import type { SessionAlert } from '../../src/services/SessionAlerts';
 
@@ -19,3 +20,11 @@ export const runningEndOfDay = (activeMin = 0): SessionAlert => ({
 });
 
 export const paused = (alert: SessionAlert): SessionAlert => ({ ...alert, endsAt: null });
+
+export const createRecordedAlerts = () => ({
+  show: jest.fn(),
+  showClock: jest.fn(),
+  ring: jest.fn(),
+  clear: jest.fn(),
+  soundIsBlocked: createStore(() => false),
+});

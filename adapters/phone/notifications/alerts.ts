@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit';
 import { AppState } from 'react-native';
+import { createStore } from 'zustand/vanilla';
 import { oneAtATime } from '../../../src/async/oneAtATime';
 import { SECOND_MS } from '../../../src/rules/time/calendar';
 import type { SessionAlert, SessionAlerts } from '../../../src/services/SessionAlerts';
@@ -83,6 +84,7 @@ async function tellOnce(): Promise<void> {
 }
 
 export const alerts: SessionAlerts = {
+  soundIsBlocked: createStore(() => false),
   show: alert => inOrder(() => arm(alert).finally(() => countdown.show(alert))),
   clear: () => inOrder(() => disarm().finally(countdown.hide)),
   ring: () => inOrder(() => tellOnce().finally(countdown.hide)),

@@ -20,6 +20,7 @@ export const notifications = {
     title: 'That’s 4 hours. Time to rest.',
     body: 'Your {{type}} session has ended, and all of it counts.',
   },
+  soundBlocked: 'Sound is blocked. Tap anywhere to turn it on.',
   reminder: { title: 'Time for a walk?', body: 'Five minutes on your feet is a good start.' },
   streakAtRisk: {
     title: 'Keep your {{days}}-day streak going',

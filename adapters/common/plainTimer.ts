@@ -1,0 +1,6 @@
+import type { StartTimer } from '../../src/services/StartTimer';
+
+export const plainTimer: StartTimer = (callback, delayMs) => {
+  const timer = setTimeout(callback, delayMs);
+  return () => clearTimeout(timer);
+};
