@@ -25,6 +25,9 @@ export type Rule = (data: AppData, now: Moment) => AppData | Outcome;
 
 export const outcome = (data: AppData, ...events: AppEvent[]): Outcome => ({ data, events });
 
+export const tellOf = (events: AppEvent[], ...kinds: AppEvent['kind'][]): boolean =>
+  events.some(event => kinds.includes(event.kind));
+
 export function andThen(first: Outcome, next: (data: AppData) => Outcome): Outcome {
   const { data, events } = next(first.data);
   return outcome(data, ...first.events, ...events);

@@ -77,6 +77,40 @@ test('a watch that syncs the next morning replaces the belt estimate', async () 
   expect(app.xp).toBe(96);
 });
 
+test.each([
+  [1427, 1785, 'desk'],
+  [1428, 1428, 'health'],
+])(
+  'with %i in the store and 1,785 from the belt, it has %i',
+  async (stored, steps, stepsOrigin) => {
+    const options = { felt: [], settings: { phoneOnDesk: true } };
+    const { app } = await withHealth([{ ...IN_SESSION, steps: stored }], options);
+    await app.walk(PAD);
+    expect(app.sessions()).toMatchObject([{ steps, stepsOrigin }]);
+  },
+);
+
+test('after onboarding with the clock a year fast, everything goes on from today', async () => {
+  const settings = { daysOff: true };
+  const { app } = await withHealth([COMMUTE], { at: '2028-01-07T10:00', settings });
+  await app.sleepUntil('10:00');
+  expect(app.day().steps).toBe(3600);
+  expect(app.data.profile.createdAt).toBe(app.state.now);
+  await app.walkOn('2027-01-08', '2027-01-11');
+  expect(app.streak.days).toBe(2);
+});
+
+test('a read that answers after a restore files nothing in the restored data', async () => {
+  const backup = await (await openApp()).exportBackup();
+  const { app, health } = await withHealth([]);
+  Object.assign(health, { walks: [COMMUTE], answersAfterMs: 2000 });
+  await app.do('syncHealth');
+  await app.pass(0, 3);
+  await app.restore(backup);
+  await app.pass(0, 10);
+  expect(app.data.progress.totals.steps).toBe(0);
+});
+
 test('outside XP stops at 100 a day, and the goal adds 50', async () => {
   const { app } = await withHealth([{ ...COMMUTE, steps: 30_000 }]);
   expect(app.xp).toBe(150);

@@ -2,7 +2,7 @@ import { withTimeout } from 'es-toolkit';
 import { coalesce } from '../async/coalesce';
 import type { Session, SessionRef } from '../model/session';
 import type { StepSourceName } from '../model/settings';
-import type { Rule } from '../rules/events';
+import { type Rule, tellOf } from '../rules/events';
 import { findSession } from '../rules/history/lookup';
 import { historyAround } from '../rules/history/periods';
 import { withHealthCounts } from '../rules/session/finished';
@@ -111,10 +111,9 @@ export function healthActions(keeper: StateKeeper): HealthActions {
     if (fault) await handleFault(fault);
   });
 
-  keeper.onEvents(events => {
-    const kinds = events.map(event => event.kind);
-    return (kinds.includes('sessionEnded') || kinds.includes('sessionDiscarded')) && syncHealth();
-  });
+  keeper.onEvents(
+    events => tellOf(events, 'sessionEnded', 'sessionDiscarded', 'sessionMended') && syncHealth(),
+  );
   keeper.state.subscribe(
     state => state.phase,
     (_, previous) => previous === 'onboarding' && syncHealth(),

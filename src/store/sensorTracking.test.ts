@@ -74,6 +74,39 @@ describe('the built-in tracker', () => {
   });
 });
 
+describe('a hardware counter', () => {
+  async function stepsAfter([first, ...later], secondsApart) {
+    const sensor = { access: 'ready', counter: first };
+    const app = await openApp({ sensor });
+    await app.do('start', PAD);
+    for (const counter of later) {
+      sensor.counter = counter;
+      await app.sleep(0, secondsApart);
+    }
+    return app.live.steps;
+  }
+
+  test.each([
+    ['restarts at a reboot', [50_000, 50_900, 200], 300, 1100],
+    ['wavers', [81_400, 81_398, 81_400], 1, 2],
+    ['leaps, and goes on from there', [81_400, 2_000_000_000, 2_000_000_003], 1, 3],
+    ['reports late and in a batch', [0, 0, 0, 0, 900], 60, 900],
+    ['takes the session just to its limit', [0, 520], 120, 520],
+    ['takes the session past its limit', [0, 521], 120, 0],
+    ['falls to what could just have been walked', [9000, 270], 60, 270],
+    ['falls to more than that', [9000, 9000, 271], 60, 0],
+  ])('that %s', async (_, readings, secondsApart, steps) => {
+    expect(await stepsAfter(readings, secondsApart)).toBe(steps);
+  });
+
+  test('read long after the end, gives the session only its share', async () => {
+    const sensor = { access: 'ready', counter: 0, walks: STEADY };
+    const app = await openApp({ sensor });
+    await app.walk(PAD, 100);
+    expect(app.sessions()[0].steps).toBe(2500);
+  });
+});
+
 test('a steady session from 23:50 gives 960 steps to its day and 1,440 to the next', async () => {
   const app = await openApp({ at: '23:50' });
   await app.walk(PAD);
@@ -104,14 +137,55 @@ describe('phone on desk', () => {
   });
 
   test.each([
-    [499, 'desk', 1785],
-    [500, 'sensor', 500],
-  ])('with %i steps felt in 25 minutes, the %s count stands', async (felt, stepsOrigin, steps) => {
-    const { app } = await started([walkOf('10:00', '10:25', felt)], {
+    ['10:19', '10:25', 'pass'],
+    ['10:00', '10:06', 'pass'],
+    ['10:19', '10:25', 'sleep'],
+  ])(
+    '19 minutes on the desk and 600 steps from %s to %s are 1,957 (%s)',
+    async (from, to, wait) => {
+      const { app } = await started([walkOf(from, to, 600)], { settings: { phoneOnDesk: true } });
+      await app[wait](25);
+      expect(app.sessions()).toMatchObject([{ steps: 1957, stepsOrigin: 'desk' }]);
+    },
+  );
+
+  test.each([
+    [19, 'desk', 1785],
+    [20, 'sensor', 500],
+  ])('with %i steps felt each minute, the %s count stands', async (felt, stepsOrigin, steps) => {
+    const { app } = await started([walkOf('10:00', '10:25', felt * 25)], {
       settings: { phoneOnDesk: true },
     });
     await app.sleep(25);
     expect(app.sessions()).toMatchObject([{ steps, stepsOrigin }]);
+  });
+
+  test.each([
+    [30, 5000],
+    [31, 2948],
+  ])('6 km/h set %i seconds after turning it on gives %i steps', async (seconds, steps) => {
+    const app = await openApp({ settings: { strideCm: 50 } });
+    await app.do('start', PAD);
+    await app.sleep(20);
+    await app.do('updateSettings', { phoneOnDesk: true });
+    await app.pass(0, seconds);
+    await app.do('updateSettings', { beltKmh: 6 });
+    await app.sleep(5);
+    expect(app.sessions()[0].steps).toBe(steps);
+  });
+
+  test('turning it off applies from that moment', async () => {
+    const { app } = await started([], { settings: { strideCm: 50, phoneOnDesk: true } });
+    await app.sleep(10);
+    await app.do('updateSettings', { phoneOnDesk: false });
+    await app.sleep(15);
+    expect(app.sessions()[0].steps).toBe(1000);
+  });
+
+  test('in miles, the 1.9 mph that is shown is the speed used', async () => {
+    const { app } = await started([], { settings: { units: 'mi', phoneOnDesk: true } });
+    await app.sleep(1);
+    expect(app.live.metresPerHour).toBeCloseTo(1.9 * 1609.34);
   });
 
   test('does nothing outside pad mode', async () => {

@@ -1,6 +1,7 @@
 import { withTimeout } from 'es-toolkit';
 import { coalesce } from '../async/coalesce';
 import type { OpenSession } from '../model/timer';
+import { tellOf } from '../rules/events';
 import { recordReading, type SpanReading, unreadMinuteEnds } from '../rules/steps/sensor';
 import { stopAwaitingReadings, takeReading } from '../rules/steps/takeReading';
 import { MINUTE_MS } from '../rules/time/calendar';
@@ -73,14 +74,14 @@ export function sensorTracking(keeper: StateKeeper): SensorTracking {
   }
 
   keeper.onEvents(events => {
-    const kinds = events.map(event => event.kind);
     // A prompt needs the user in front of it, which a round that starts by itself may not have.
-    if (kinds.includes('sessionStarted') && !kinds.includes('timeUp')) {
+    if (tellOf(events, 'sessionStarted') && !tellOf(events, 'timeUp')) {
       keeper.state.setState({ sensorAccess: 'asking' });
       return pollWith(sensor.requestAccess());
     }
-    const edges = ['sessionStarted', 'sessionPaused', 'sessionResumed', 'sessionEnded'];
-    return kinds.some(kind => edges.includes(kind)) && poll();
+    return (
+      tellOf(events, 'sessionStarted', 'sessionPaused', 'sessionResumed', 'sessionEnded') && poll()
+    );
   });
 
   return {

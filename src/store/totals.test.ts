@@ -1,9 +1,9 @@
-import { sumBy, uniqBy } from 'es-toolkit';
+import { sortBy, sumBy, uniqBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { END_OF_DAY, openApp, PAD, QUICK, walkOf } from '../../test/standIns/testApp';
-import { rebuildMonthTotals, rebuildRuns } from '../rules/history/rebuild';
+import { rebuildDigests, rebuildRuns } from '../rules/history/rebuild';
 import { sumTotals } from '../rules/history/totals';
-import { correctionLimit } from '../rules/session/finished';
+import { addDays } from '../rules/time/calendar';
 import { countedRuns } from '../rules/streak/runs';
 import { monthSchema } from '../model/history';
 import { monthKey, monthsAmong } from '../storage/records';
@@ -13,6 +13,11 @@ const ALWAYS_WALKING = [walkOf('2026-12-20T00:00', '2027-02-20T00:00', 62 * 1440
 function someSession(app, pick) {
   const sessions = Object.values(app.data.months).flatMap(month => month.sessions);
   return sessions[pick % sessions.length];
+}
+
+function edit(app, pick, editOf) {
+  const session = someSession(app, pick);
+  return session && app.do('editSession', session, editOf(session));
 }
 
 const MOVES = {
@@ -33,16 +38,33 @@ const MOVES = {
       dailyStepGoal: 1000 + n * 9,
       strideCm: 50 + (n % 40),
       phoneOnDesk: n % 2 === 0,
+      rounds: 1 + (n % 4),
+      walksIn: ['focus', 'breaks', 'always'][n % 3],
+      autoStartsRounds: n % 5 > 0,
     }),
   switchSource: (app, n) => app.do('chooseStepSource', n % 2 ? 'health' : 'builtin'),
   delete: (app, n) => someSession(app, n) && app.do('deleteSession', someSession(app, n)),
-  correct(app, n) {
-    const session = someSession(app, n);
-    return (
-      session && app.do('correctSteps', session, Math.floor((correctionLimit(session) * n) / 1000))
-    );
-  },
+  correct: (app, n) =>
+    edit(app, n, ({ activeSec }) => ({ steps: Math.floor((activeSec * n) / 250) })),
+  typeDistance: (app, n) => edit(app, n, () => ({ distanceM: n, label: `Task ${n % 3}` })),
+  cut: (app, n) =>
+    edit(app, n, ({ activeSec }) => ({ minutes: Math.ceil((activeSec * n) / 120_000) || 1 })),
+  putBack: (app, n) => edit(app, n, () => ({ putsBack: true })),
+  addWalk: (app, n) =>
+    app.do('addWalk', {
+      date: addDays(app.state.today, -(n % 4)),
+      startTime: ['23:40', '22:15', '06:00'][n % 3],
+      minutes: 5 + (n % 236),
+    }),
 };
+
+test('a session cut back across midnight leaves the next day and month', async () => {
+  const app = await openApp({ at: '2026-12-31T23:50' });
+  await app.walk(PAD);
+  await app.do('editSession', app.sessions('2026-12-31')[0], { minutes: 5 });
+  expect(app.data.months['2027-01']).toMatchObject({ sessions: [], days: [{ steps: 0 }] });
+  expect(app.data.progress.totals).toMatchObject({ steps: 480, xp: 14 });
+});
 
 test('whatever happens, the kept totals equal those rebuilt from history', async () => {
   const moves = fc.array(fc.tuple(fc.constantFrom(...Object.keys(MOVES)), fc.nat(1000)), {
@@ -68,9 +90,11 @@ test('whatever happens, the kept totals equal those rebuilt from history', async
         monthSchema.parse(JSON.parse(records[monthKey(name)])),
       ]),
     );
-    const byMonth = rebuildMonthTotals(months);
+    const byMonth = rebuildDigests(months);
     expect(JSON.parse(records.progress)).toEqual(app.data.progress);
-    expect(app.data.progress.totals).toEqual(sumTotals(Object.values(byMonth)));
+    expect(app.data.progress.totals).toEqual(
+      sumTotals(Object.values(byMonth).map(digest => digest.totals)),
+    );
     expect({
       ...JSON.parse(records['year:2026'] ?? '{}'),
       ...JSON.parse(records['year:2027'] ?? '{}'),
@@ -82,10 +106,14 @@ test('whatever happens, the kept totals equal those rebuilt from history', async
       Object.values(months).flatMap(month => month.sessions),
       ({ id }) => id,
     );
+    for (const month of Object.values(months)) {
+      expect(month.sessions).toEqual(sortBy(month.sessions, ['startedAt']));
+      expect(sessions).toEqual(expect.arrayContaining(month.sessions));
+    }
     const days = Object.values(months).flatMap(month => month.days);
     const outside = day => sumBy(day.outside, bucket => bucket.steps);
     const walked = ({ state, steps, slices }) =>
-      state === 'discarded' ? sumBy(slices, slice => slice.health ?? 0) : steps;
+      state === 'discarded' ? sumBy(slices, slice => slice.counts.health ?? 0) : steps;
     const dayXp = day =>
       Math.min(100, Math.floor(outside(day) / 200)) + (day.steps >= day.goal ? 50 : 0);
     expect(app.data.progress.totals.steps).toBe(sumBy(sessions, walked) + sumBy(days, outside));

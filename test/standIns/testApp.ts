@@ -110,7 +110,7 @@ export async function openApp({
     /** The process dies with no warning, and is launched again later. */
     async restart(minutesLater = 0) {
       jest.clearAllTimers();
-      jest.setSystemTime(app.state.now + minutesLater * 60_000);
+      jest.setSystemTime(app.state.now + Math.round(minutesLater * 60_000));
       store = createAppStore(services, true);
       await settle();
     },

@@ -1,10 +1,10 @@
-import { difference } from 'es-toolkit';
+import { difference, uniq } from 'es-toolkit';
 import type { AppData } from '../../model/records';
 import type { Session } from '../../model/session';
 import { evaluateBadges } from '../badges/evaluate';
-import type { AppEvent, Outcome } from '../events';
+import { type Outcome, tellOf } from '../events';
 import { levelOf } from '../experience/levels';
-import { dayOf, findSession, monthAt } from '../history/lookup';
+import { dayOf, monthAt } from '../history/lookup';
 import { keepIfEqual } from '../keepIfEqual';
 import { datesTouched } from '../session/finished';
 import { countedRuns } from '../streak/runs';
@@ -12,9 +12,6 @@ import { streakOf } from '../streak/streak';
 import { dateOf, dateOfDay, type Moment } from '../time/calendar';
 import { isJudged, withoutUnjudged } from './judgement';
 import { milestonesAfter } from './milestones';
-
-/** Besides a judged session, only these can unlock a badge. A mistyped setting must win nothing. */
-const UNLOCKING_EVENTS: AppEvent['kind'][] = ['stepsSynced', 'shared', 'timeOffChanged'];
 
 const FIGURE_RECORDS = ['months', 'progress', 'settings', 'daysOff', 'awards'] as const;
 
@@ -44,35 +41,33 @@ export function withStanding(data: AppData, today: string): AppData {
   return { ...data, progress: keepIfEqual(data.progress, progress) };
 }
 
-/** The session that a change was about. A sync is about the one that is waiting for it. */
-function causeOf({ data, events }: Outcome): Session | undefined {
-  const waiting = data.awards.unjudged.at(-1);
-  if (waiting && events.some(({ kind }) => kind === 'stepsSynced')) {
-    return findSession(data, waiting);
-  }
-  return events.flatMap(event => ('session' in event ? event.session : [])).at(-1);
-}
+/** The session that a change was about, once it can win. */
+const winnerOf = ({ data, events }: Outcome): Session | undefined =>
+  events
+    .flatMap(event => ('session' in event ? event.session : []))
+    .find(session => isJudged(data, session.id));
 
 /** Brings the level, the streak, the milestones and the badges in line with a change. */
 export function grantRewards(before: AppData, change: Outcome, now: Moment): AppData {
-  if (change.events.length === 0 && !changesFigures(before, change.data)) return change.data;
+  const { data, events } = change;
+  if (events.length === 0 && !changesFigures(before, data)) return data;
   const today = dateOf(now);
-  const after = withStanding(change.data, today);
-  const cause = causeOf(change);
-  const winner = cause && isJudged(after, cause.id) ? cause : undefined;
-
+  const after = withStanding(data, today);
   const certain = withStanding(withoutUnjudged(after, today), today);
+
+  const winner = winnerOf(change);
   const dates = [today, ...changedDates(before, after), ...(winner ? datesTouched(winner) : [])];
   const occasion = {
-    days: dates.map(date => dayOf(certain, date)),
+    days: uniq(dates).map(date => dayOf(certain, date)),
     at: winner?.endedAt ?? now.at,
     sessionId: winner?.id ?? null,
   };
-  const unlocks = winner || change.events.some(({ kind }) => UNLOCKING_EVENTS.includes(kind));
+  // Nothing else unlocks a badge, so that a mistyped setting wins none.
+  const unlocks = winner || tellOf(events, 'stepsSynced', 'shared', 'timeOffChanged');
   const awards = {
     ...after.awards,
     badges: evaluateBadges(certain, today, unlocks ? occasion : null),
-    milestones: milestonesAfter(before, after, cause, today),
+    milestones: milestonesAfter(withoutUnjudged(before, today), certain, winner, today),
   };
   return { ...after, awards: keepIfEqual(after.awards, awards) };
 }

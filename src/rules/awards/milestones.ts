@@ -48,7 +48,7 @@ function streakCrossed(chain: Chain, earlier: Chain[], all: Chain[], date: strin
 export function milestonesAfter(
   before: Records,
   after: Records,
-  cause: Session | undefined,
+  winner: Session | undefined,
   today: string,
 ): Milestone[] {
   const [earlier, chains] = [chainsOf(before), chainsOf(after)];
@@ -63,11 +63,11 @@ export function milestonesAfter(
     // The later half of a chain that was split is new, but has not grown.
     .filter(({ first, last }) => !earlier.some(each => each.first < first && last <= each.last));
   const crossed = [
-    ...totalsCrossed(before.progress.totals, after.progress.totals, cause?.date ?? today),
+    ...totalsCrossed(before.progress.totals, after.progress.totals, winner?.date ?? today),
     ...grown.flatMap(chain =>
-      streakCrossed(chain, earlier, chains, cause?.date ?? dateOfDay(chain.last)),
+      streakCrossed(chain, earlier, chains, winner?.date ?? dateOfDay(chain.last)),
     ),
-  ].map(crossing => ({ ...crossing, sessionId: cause?.id ?? null, isAnnounced: false }));
+  ].map(crossing => ({ ...crossing, sessionId: winner?.id ?? null, isAnnounced: false }));
 
   const milestones = [...after.awards.milestones.filter(stillStands), ...crossed];
   return Object.values(groupBy(milestones, milestone => milestone.kind)).flatMap(ofKind =>

@@ -1,0 +1,139 @@
+import { END_OF_DAY, openApp, PAD, STREET, timeIn, walkOf } from '../../test/standIns/testApp';
+import { rewardsOf, unannouncedRewards } from '../rules/awards/rewards';
+import { unlockedBadges } from '../rules/badges/evaluate';
+
+const nameOf = reward => reward.badge?.id ?? `${reward.kind} ${reward.value}`;
+const waiting = app => unannouncedRewards(app.data).map(nameOf);
+const wonBy = (app, session) => rewardsOf(app.data, [session]).map(nameOf);
+const unlocked = app => unlockedBadges(app.data.awards).map(badge => badge.badgeId);
+const announce = app => app.do('markAnnounced', unannouncedRewards(app.data));
+
+test('rewards wait across a restart, and are announced once', async () => {
+  const app = await openApp();
+  await app.walk(STREET);
+  await app.restart();
+  expect(waiting(app)).toEqual(['level 2', 'route 1', 'firstTomato']);
+  await announce(app);
+  await app.restart();
+  expect(waiting(app)).toEqual([]);
+  expect(wonBy(app, app.sessions()[0])).toHaveLength(3);
+});
+
+test('a level and a route that a correction takes back are celebrated at the real crossing', async () => {
+  const app = await openApp();
+  await app.walk(STREET);
+  await announce(app);
+  await app.do('editSession', app.sessions()[0], { steps: 3000 });
+  expect(app.data.progress).toMatchObject({ totalXp: 140, level: 1 });
+  expect(wonBy(app, app.sessions()[0])).toEqual(['firstTomato']);
+  await app.walk(PAD, 10);
+  expect(waiting(app)).toEqual(['level 2', 'route 1']);
+  expect(wonBy(app, app.sessions()[0])).toEqual(['level 2', 'route 1']);
+});
+
+test('a deletion takes its milestones out of what is waiting, and leaves the badges', async () => {
+  const app = await openApp();
+  await app.walk(STREET);
+  await app.do('deleteSession', app.sessions()[0]);
+  expect(app.data.progress).toMatchObject({ totalXp: 0, level: 1, streakDays: 0, bestStreak: 0 });
+  expect(waiting(app)).toEqual(['firstTomato']);
+});
+
+test('each 5,000 XP past the top level is announced as one more Golden Tomato', async () => {
+  const app = await openApp();
+  const golden = () => waiting(app).filter(name => name.startsWith('golden'));
+  while (app.xp < 23_150) {
+    expect(golden()).toEqual([]);
+    await app.walk(END_OF_DAY, 239);
+  }
+  expect([app.data.progress.level, golden()]).toEqual([12, ['goldenTomato 2']]);
+});
+
+describe('with health and no sensor', () => {
+  const fewSteps = () => ({ access: 'ready', walks: [walkOf('10:00', '10:45', 300)] });
+  const settings = { dailyStepGoal: 4000 };
+
+  test('a session is judged on the store’s count, and never on the estimate before it', async () => {
+    const health = fewSteps();
+    const app = await openApp({ health, settings });
+    await app.do('start', STREET);
+    health.answersAfterMs = 1000;
+    await app.pass(45, 1);
+    expect([app.sessions()[0].steps, waiting(app), unlocked(app)]).toEqual([4320, [], []]);
+    await app.pass(0, 3);
+    expect([app.sessions()[0].steps, waiting(app)]).toEqual([300, ['firstTomato']]);
+  });
+
+  test('a store that never answers holds the rewards for 5 seconds', async () => {
+    const health = fewSteps();
+    const app = await openApp({ health });
+    await app.do('start', PAD);
+    health.neverAnswers = true;
+    await app.pass(25, 4.9);
+    expect(waiting(app)).toEqual([]);
+    await app.pass(0, 0.1);
+    expect(waiting(app)).toEqual(['firstTomato']);
+  });
+
+  test('a kill before the store answers leaves the judging to the next launch', async () => {
+    const health = fewSteps();
+    const app = await openApp({ health, settings });
+    await app.do('start', STREET);
+    health.neverAnswers = true;
+    await app.pass(45, 1);
+    health.neverAnswers = false;
+    await app.restart(10);
+    expect(waiting(app)).toEqual(['firstTomato']);
+  });
+});
+
+test.each(['unavailable', 'ready'])(
+  'rounds filed days late each get their own rewards and date (sensor %s)',
+  async access => {
+    const sensor = { access, walks: [walkOf('10:00', '12:00', 11_520)] };
+    const app = await openApp({ sensor, settings: { rounds: 4, autoStartsRounds: true } });
+    await app.do('start', PAD);
+    await app.restart(4 * 24 * 60);
+    const rounds = app.sessions('2027-01-07').reverse();
+    expect(rounds.map(round => wonBy(app, round))).toEqual([
+      ['firstTomato'],
+      ['level 2', 'route 1'],
+      ['powerHour', 'parkLoop'],
+      ['fullSet'],
+    ]);
+    expect(unlockedBadges(app.data.awards).map(badge => badge.unlockedAt)).toEqual(
+      ['10:25', '11:55', '11:25', '11:25'].map(time => timeIn(time)),
+    );
+  },
+);
+
+describe('a session that stopped at the 4-hour cap', () => {
+  async function forgotten() {
+    const app = await openApp();
+    await app.do('start', END_OF_DAY);
+    await app.restart(9 * 60);
+    await app.pass(1);
+    expect([app.data.timer.summary.asksIfForgotten, waiting(app)]).toEqual([true, []]);
+    return app;
+  }
+
+  test('wins only what is left of it after an edit', async () => {
+    const app = await forgotten();
+    await app.do('editSession', app.sessions()[0], { minutes: 40 });
+    expect([app.xp, waiting(app)]).toEqual([138, ['firstTomato']]);
+  });
+
+  test.each(['keepWholeSession', 'closeSummary'])('wins it all after %s', async action => {
+    const app = await forgotten();
+    await app.do(action);
+    expect(waiting(app)).toEqual(expect.arrayContaining(['level 3', 'bigDay', 'tunnelVision']));
+  });
+
+  test('holds back only its own badges meanwhile', async () => {
+    const app = await forgotten();
+    await app.do('countShare');
+    expect(unannouncedRewards(app.data)).toMatchObject([
+      { badge: { id: 'showOff' }, sessionId: null },
+    ]);
+  });
+});
