@@ -10,5 +10,6 @@ export { reminders } from './reminders';
 export { photoFiles } from './photoFiles';
 export { photoPicker } from './photoPicker';
 export { health, sensor } from './steps';
+export { startTimer } from './timer';
 
 export const storage = createAsyncStorage('ambledoro');

@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
+export { plainTimer as startTimer } from '../common/plainTimer';
 export { AnimationPlayer } from './AnimationPlayer';
 export { backupFiles } from './backupFiles';
 export { cardSharer } from './cardSharer';

@@ -7,12 +7,14 @@ import type { KeyValueStore } from './KeyValueStore';
 import type { PhotoFiles, PhotoPicker } from './Photos';
 import type { ReminderScheduler } from './ReminderScheduler';
 import type { SessionAlerts } from './SessionAlerts';
+import type { StartTimer } from './StartTimer';
 import type { HealthStore, StepSource } from './StepSource';
 
 /** All that the app needs from a platform. Each entry point supplies one set. */
 export interface Services {
   storage: KeyValueStore;
   device: Device;
+  startTimer: StartTimer;
   sensor: StepSource;
   health: HealthStore;
   alerts: SessionAlerts;

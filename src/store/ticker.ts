@@ -1,15 +1,15 @@
+import { noop } from 'es-toolkit';
 import { stageClock } from '../rules/session/stages';
-import { SECOND_MS } from '../rules/time/calendar';
+import { MINUTE_MS, SECOND_MS } from '../rules/time/calendar';
 import { BY_VALUE } from './state';
 import type { StateKeeper } from './StateKeeper';
 
 /** It divides a minute, so that a reading falls on the end of each. */
 const SENSOR_READ_SEC = 3;
 
-/** Looks at the clock once a second. No time is ever counted from these ticks. */
+/** Looks at the clock once a second, or once a minute when idle out of sight. It counts no time. */
 export function keepTicking(keeper: StateKeeper, readSensor: () => Promise<void>): void {
-  let nextTick: ReturnType<typeof setTimeout> | undefined;
-  let finalTick: ReturnType<typeof setTimeout> | undefined;
+  let cancelTick = noop;
 
   async function tick(): Promise<void> {
     await keeper.tick();
@@ -18,24 +18,24 @@ export function keepTicking(keeper: StateKeeper, readSensor: () => Promise<void>
     if (stageClock(timerStatus, now).clockSec % SENSOR_READ_SEC === 0) await readSensor();
   }
 
-  function scheduleTick(end: number): void {
+  function scheduleTick(end: number, everyMs: number): void {
     // Ticks fall on the countdown's own seconds, so that the clock never skips or repeats one.
-    const untilNextSecond = Math.max(0, (end - Date.now()) % SECOND_MS) || SECOND_MS;
-    nextTick = setTimeout(() => {
-      scheduleTick(end);
+    const sinceBeat = (((Date.now() - end) % everyMs) + everyMs) % everyMs;
+    cancelTick = keeper.services.startTimer(() => {
+      scheduleTick(end, everyMs);
       void tick();
-    }, untilNextSecond);
+    }, everyMs - sinceBeat);
   }
 
   keeper.state.subscribe(
-    state => ({ isReady: state.phase === 'ready', end: state.timerStatus?.endsAt }),
-    ({ isReady, end }) => {
-      clearTimeout(nextTick);
-      clearTimeout(finalTick);
-      if (!isReady) return;
-      scheduleTick(end ?? 0);
-      // A hidden browser tab slows a chain of timers to one a minute, but not a single one.
-      if (end) finalTick = setTimeout(() => void keeper.tick(), end - Date.now());
+    ({ phase, timerStatus, inForeground }) => ({
+      isReady: phase === 'ready',
+      end: timerStatus?.endsAt ?? 0,
+      everyMs: inForeground || timerStatus?.endsAt ? SECOND_MS : MINUTE_MS,
+    }),
+    ({ isReady, end, everyMs }) => {
+      cancelTick();
+      if (isReady) scheduleTick(end, everyMs);
     },
     BY_VALUE,
   );

@@ -1,5 +1,6 @@
 /** The store with no screens, on stand-in services and Jest's fake clock. */
 import { DateTime } from 'luxon';
+import { plainTimer } from '../../adapters/common/plainTimer';
 import { keptSessions, dayOf } from '../../src/rules/history/lookup';
 import { liveFigures } from '../../src/rules/session/live';
 import { stageClock } from '../../src/rules/session/stages';
@@ -9,6 +10,7 @@ import { createAppStore } from '../../src/store/createAppStore';
 import { createMemoryStorage } from './memoryStorage';
 import { createRecordedReminders } from './recordedReminders';
 import { createScriptedSteps, type StepScript } from './scriptedSteps';
+import { createRecordedAlerts } from './sessionAlerts';
 
 export const QUICK = { type: 'quick', plannedMin: 5 };
 export const PAD = { type: 'pad', plannedMin: 25 };
@@ -57,7 +59,8 @@ export async function openApp({
     device: { region: () => ({ ...region }), keepScreenAwake: jest.fn() },
     sensor: createScriptedSteps(sensor),
     health: createScriptedSteps(health),
-    alerts: { show: jest.fn(), clear: jest.fn(), ring: jest.fn() },
+    alerts: createRecordedAlerts(),
+    startTimer: plainTimer,
     reminders: createRecordedReminders(),
     photoFiles: createPhotoFiles(),
     backupFiles: { save: jest.fn(async () => 'saved') },
