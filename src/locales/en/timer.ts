@@ -16,6 +16,11 @@ export const timer = {
   willEarn: '{{xp}} XP, plus your steps',
   openEnded: 'Until you end it',
   openEndedXp: '{{perMinute}} XP a minute, plus your steps. Up to 4 hours.',
+  label: {
+    name: 'Label',
+    recent: 'Recent labels',
+    tooLong: 'A label can have up to {{max}} characters.',
+  },
   start: 'Start',
   backToSession: 'Back to session',
   noSessions: 'No sessions yet today',
