@@ -6,12 +6,14 @@ import { photoPicker } from './photoPicker';
 jest.mock('./cropper/cropPhoto', () => ({ cropPhoto: jest.fn() }));
 
 const PHOTO = new File(['jpeg'], 'me.jpg');
+const FRAME = { width: 512, height: 512, isFace: true };
 
 test.each([
-  ['camera', 'user'],
-  ['library', null],
-])('the %s chooser sets capture to %p, and can be cancelled', async (origin, capture) => {
-  const choice = photoPicker.pick(origin, 512);
+  ['camera', 'user', true],
+  ['camera', 'environment', false],
+  ['library', null, true],
+])('the %s chooser sets capture to %p, and can be cancelled', async (origin, capture, isFace) => {
+  const choice = photoPicker.pick(origin, { ...FRAME, isFace });
   const input = document.querySelector('input');
   expect([input.accept, input.getAttribute('capture')]).toEqual(['image/*', capture]);
 
@@ -26,10 +28,10 @@ test.each([
   ['a file that is no image', () => Promise.reject(new Error('Bad image')), { status: 'failed' }],
 ])('%s is reported as such', async (_case, crop, expected) => {
   cropPhoto.mockImplementation(crop);
-  const choice = photoPicker.pick('library', 512);
+  const choice = photoPicker.pick('library', FRAME);
   const input = document.querySelector('input');
   Object.defineProperty(input, 'files', { value: [PHOTO] }).dispatchEvent(new Event('change'));
 
   expect(await choice).toEqual(expected);
-  expect(cropPhoto).toHaveBeenLastCalledWith(PHOTO, 512);
+  expect(cropPhoto).toHaveBeenLastCalledWith(PHOTO, FRAME);
 });

@@ -8,7 +8,7 @@ import {
 } from 'react-native-image-picker';
 import { request, RESULTS } from 'react-native-permissions';
 import { i18n } from '../../src/locales/i18n';
-import type { PhotoChoice, PhotoOrigin, PhotoPicker } from '../../src/services/Photos';
+import type { PhotoChoice, PhotoFrame, PhotoOrigin, PhotoPicker } from '../../src/services/Photos';
 import { cameraPermission } from './cameraPermission';
 import { discard, discardFrom } from './fileCleanup';
 
@@ -18,28 +18,28 @@ const SCALED_DOWN: CameraOptions = { mediaType: 'photo', maxWidth: 2048, maxHeig
 /** On Android both libraries leave copies behind that their replies do not name. */
 const WORKING_COPY = /^(rn_image_picker_lib_temp_|react-native-image-crop-picker$)/;
 
-const launchers: Record<PhotoOrigin, () => Promise<ImagePickerResponse>> = {
+const launchers: Record<PhotoOrigin, (frame: PhotoFrame) => Promise<ImagePickerResponse>> = {
   // The system's photo picker runs outside the app, and needs no permission.
   library: () => launchImageLibrary(SCALED_DOWN),
 
   // The library never reports a refused camera as such, so the permission is asked for here.
-  async camera() {
+  async camera({ isFace }) {
     const access = await request(cameraPermission);
     if (access === RESULTS.UNAVAILABLE) return { errorCode: 'camera_unavailable' };
     if (access !== RESULTS.GRANTED) return { errorCode: 'permission' };
-    return launchCamera({ ...SCALED_DOWN, cameraType: 'front' });
+    return launchCamera({ ...SCALED_DOWN, cameraType: isFace ? 'front' : 'back' });
   },
 };
 
-async function crop(uri: string, side: number): Promise<PhotoChoice> {
+async function crop(uri: string, { width, height, isFace }: PhotoFrame): Promise<PhotoChoice> {
   // No compressImageQuality: with it, Android leaves one more copy, outside the cache.
   const { data, path } = await openCropper({
     path: uri,
     mediaType: 'photo',
-    width: side,
-    height: side,
+    width,
+    height,
     includeBase64: true,
-    cropperCircleOverlay: true,
+    cropperCircleOverlay: isFace,
     cropperToolbarTitle: i18n.t('cropper.title'),
     cropperChooseText: i18n.t('cropper.accept'),
     cropperCancelText: i18n.t('common.cancel'),
@@ -49,13 +49,13 @@ async function crop(uri: string, side: number): Promise<PhotoChoice> {
 }
 
 export const photoPicker: PhotoPicker = {
-  async pick(origin, side) {
+  async pick(origin, frame) {
     try {
-      const { didCancel, errorCode, assets } = await launchers[origin]();
+      const { didCancel, errorCode, assets } = await launchers[origin](frame);
       if (didCancel) return { status: 'cancelled' };
       const uri = assets?.[0]?.uri;
       if (!uri) return { status: errorCode === 'permission' ? 'denied' : 'failed' };
-      return await crop(uri, side).finally(() => discard(uri));
+      return await crop(uri, frame).finally(() => discard(uri));
     } catch (error) {
       const { code } = error as { code?: string };
       return { status: code === 'E_PICKER_CANCELLED' ? 'cancelled' : 'failed' };

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, RoundButton } from '../components/Controls/Button';
+import { RoundButton } from '../components/Controls/Button';
 import { layout } from '../components/Layout/layout';
 import { Screen, ScreenTitle } from '../components/Layout/Screen';
 import { Type } from '../components/Text/Type';
 import { LevelProgress } from '../components/Level/LevelProgress';
 import { ProfileForm } from '../components/Profile/ProfileForm';
+import { ShareProgressButton } from '../components/Profile/ShareProgressButton';
+import { useProfileDraft } from '../components/Profile/useProfileDraft';
 import { PeriodTotals } from '../components/Stats/PeriodTotals';
 import { useAppState } from '../contexts/StoreContext';
 import { useStack } from '../hooks/useStack';
@@ -15,18 +17,9 @@ export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const stack = useStack();
   const totals = useAppState(state => state.data.progress.totals);
+  const draft = useProfileDraft();
   return (
-    <Screen
-      inTabs
-      footer={
-        <Button
-          icon="share-variant"
-          label={t('profile.share')}
-          testID="share-progress"
-          onPress={() => stack.navigate('Share', { card: 'progress' })}
-        />
-      }
-    >
+    <Screen inTabs footer={<ShareProgressButton draft={draft} />}>
       <View style={[layout.row, styles.heading]}>
         <ScreenTitle title={t('common.tabs.profile')} />
         <RoundButton
@@ -37,7 +30,7 @@ export function ProfileScreen(): ReactElement {
           onPress={() => stack.navigate('Settings')}
         />
       </View>
-      <ProfileForm />
+      <ProfileForm draft={draft} />
       <LevelProgress />
       <Type variant="label" role="heading">
         {t('profile.lifetime')}

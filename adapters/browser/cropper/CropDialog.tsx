@@ -1,7 +1,9 @@
 import { useEffect, useRef, useState, type CSSProperties, type ReactElement } from 'react';
 import Cropper, { type Area } from 'react-easy-crop';
 import { useColorScheme } from 'react-native';
+import { BrowserBack } from '../../../src/components/Navigation/BrowserBack';
 import { i18n } from '../../../src/locales/i18n';
+import type { PhotoFrame } from '../../../src/services/Photos';
 import { darkTheme, fonts, lightTheme, radius, size, space, type Theme } from '../../../src/theme';
 import './CropDialog.css';
 
@@ -10,6 +12,7 @@ const POINTS_PER_KEY_PRESS = 10;
 
 interface Props {
   photoUri: string;
+  frame: PhotoFrame;
   /** The chosen area in the photo's pixels, or null for a cancel. */
   onClose(area: Area | null): void;
 }
@@ -35,8 +38,8 @@ const themeVariables = (theme: Theme): CSSProperties & Record<`--${string}`, str
   '--target': `${size.target}px`,
 });
 
-/** A native dialog, which holds the focus, closes on Escape and gives the focus back. */
-export function CropDialog({ photoUri, onClose }: Props): ReactElement {
+/** A native dialog, which holds the focus and gives it back. */
+export function CropDialog({ photoUri, frame, onClose }: Props): ReactElement {
   const theme = useColorScheme() === 'light' ? lightTheme : darkTheme;
   const dialog = useRef<HTMLDialogElement>(null);
   const [isOpen, setIsOpen] = useState(false);
@@ -59,6 +62,7 @@ export function CropDialog({ photoUri, onClose }: Props): ReactElement {
       aria-describedby="crop-hint"
       onClose={event => onClose(event.currentTarget.returnValue === 'accept' ? area : null)}
     >
+      <BrowserBack onBack={() => dialog.current?.close()} />
       <header>
         <h2 id="crop-title">{i18n.t('cropper.title')}</h2>
         <p id="crop-hint">{i18n.t('cropper.hint')}</p>
@@ -67,8 +71,8 @@ export function CropDialog({ photoUri, onClose }: Props): ReactElement {
         {isOpen && (
           <Cropper
             image={photoUri}
-            aspect={1}
-            cropShape="round"
+            aspect={frame.width / frame.height}
+            cropShape={frame.isFace ? 'round' : 'rect'}
             objectFit="cover"
             showGrid={false}
             crop={position}

@@ -5,7 +5,7 @@ import { lightTheme } from '../../../src/theme';
 const LONGEST_SIDE = 2048;
 const JPEG_QUALITY = 0.9;
 
-function drawArea(
+export function drawArea(
   source: CanvasImageSource,
   area: Area,
   width: number,
@@ -34,9 +34,6 @@ export async function decodePhoto(file: Blob): Promise<HTMLCanvasElement> {
     bitmap.close();
   }
 }
-
-export const cutSquare = (photo: HTMLCanvasElement, area: Area, side: number): HTMLCanvasElement =>
-  drawArea(photo, area, side, side);
 
 export const jpegDataUri = (canvas: HTMLCanvasElement): string =>
   canvas.toDataURL('image/jpeg', JPEG_QUALITY);

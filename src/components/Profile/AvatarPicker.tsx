@@ -1,21 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import { usePlatformServices } from '../../contexts/ServicesContext';
 import { useColors } from '../../contexts/ThemeContext';
 import { photoSource } from '../../hooks/usePhoto';
-import type { PhotoOrigin } from '../../services/Photos';
 import { Button } from '../Controls/Button';
-import { Dialog } from '../Overlays/Dialog';
-import { Icon } from '../Text/Icon';
-import { layout } from '../Layout/layout';
-import { Pulse } from '../Graphics/Pulse';
-import { SystemSettingsButton } from '../Controls/SystemSettingsButton';
 import { Tappable } from '../Controls/Tappable';
-import { showToast } from '../Feedback/Toasts';
+import { Pulse } from '../Graphics/Pulse';
+import { layout } from '../Layout/layout';
+import { Icon } from '../Text/Icon';
+import { PhotoDialog } from './PhotoDialog';
 
 const DIAMETER = 104;
-const PHOTO_PIXELS = 512;
+const FRAME = { width: 512, height: 512, isFace: true };
 
 interface Props {
   photo: string | null | undefined;
@@ -24,18 +20,8 @@ interface Props {
 
 export function AvatarPicker({ photo, onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const { photoPicker } = usePlatformServices();
   const { raised } = useColors();
   const [isChoosing, setChoosing] = useState(false);
-  const [refused, setRefused] = useState<PhotoOrigin | null>(null);
-
-  async function pick(origin: PhotoOrigin): Promise<void> {
-    setChoosing(false);
-    const choice = await photoPicker.pick(origin, PHOTO_PIXELS);
-    if (choice.status === 'picked') onChange(choice.jpegBase64);
-    if (choice.status === 'denied') setRefused(origin);
-    if (choice.status === 'failed') showToast('warning', t('profile.photo.failed'));
-  }
 
   function remove(): void {
     setChoosing(false);
@@ -58,43 +44,23 @@ export function AvatarPicker({ photo, onChange }: Props): ReactElement {
           )}
         </Tappable>
       </Pulse>
-      {isChoosing && (
-        <Dialog title={t('profile.photo.title')} onClose={() => setChoosing(false)}>
+      <PhotoDialog
+        isOpen={isChoosing}
+        title={t('profile.photo.title')}
+        frame={FRAME}
+        onPicked={onChange}
+        onClose={() => setChoosing(false)}
+      >
+        {Boolean(photo) && (
           <Button
-            kind="secondary"
-            icon="camera-outline"
-            label={t('profile.photo.camera')}
-            testID="photo-camera"
-            onPress={() => pick('camera')}
+            kind="danger"
+            icon="trash-can-outline"
+            label={t('profile.photo.remove')}
+            testID="photo-remove"
+            onPress={remove}
           />
-          <Button
-            kind="secondary"
-            icon="image-outline"
-            label={t('profile.photo.library')}
-            testID="photo-library"
-            onPress={() => pick('library')}
-          />
-          {Boolean(photo) && (
-            <Button
-              kind="danger"
-              icon="trash-can-outline"
-              label={t('profile.photo.remove')}
-              testID="photo-remove"
-              onPress={remove}
-            />
-          )}
-        </Dialog>
-      )}
-      {refused && (
-        <Dialog
-          title={t(`profile.photo.refused.${refused}.title`)}
-          message={t(`profile.photo.refused.${refused}.message`)}
-          cancelLabel={t('common.close')}
-          onClose={() => setRefused(null)}
-        >
-          <SystemSettingsButton />
-        </Dialog>
-      )}
+        )}
+      </PhotoDialog>
     </View>
   );
 }

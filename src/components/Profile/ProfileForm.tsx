@@ -1,46 +1,19 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
-import { useActions, useAppState } from '../../contexts/StoreContext';
-import { profileForm } from '../../forms/schemas';
-import { usePhoto } from '../../hooks/usePhoto';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { radius, space } from '../../theme';
 import { Button } from '../Controls/Button';
-import { Card } from '../Layout/Card';
 import { Field } from '../Controls/Field';
 import { Pulse } from '../Graphics/Pulse';
-import { showToast } from '../Feedback/Toasts';
+import { Card } from '../Layout/Card';
 import { AvatarPicker } from './AvatarPicker';
+import type { ProfileDraft } from './useProfileDraft';
 
-export function ProfileForm(): ReactElement {
+export function ProfileForm({ draft }: { draft: ProfileDraft }): ReactElement {
   const { t } = useTranslation();
-  const { saveProfile } = useActions();
-  const savedPhoto = usePhoto();
-  const [newPhoto, setNewPhoto] = useState<string | null>();
-  const { control, handleSubmit, reset, formState } = useSchemaForm(profileForm(), {
-    values: { displayName: useAppState(state => state.data.profile.displayName) },
-  });
-  const { isDirty, isSubmitting } = formState;
-  const hasEdits = isDirty || newPhoto !== undefined;
-
-  const save = handleSubmit(async ({ displayName }) => {
-    if (!hasEdits || isSubmitting) return;
-    Keyboard.dismiss();
-    if (await saveProfile({ displayName, photo: newPhoto })) {
-      reset({ displayName });
-      setNewPhoto(undefined);
-    } else {
-      showToast('warning', t('notices.saveFailed.text'));
-    }
-  });
-
+  const { control, photo, setPhoto, isStored, save } = draft;
   return (
     <Card style={{ gap: space.inset }}>
-      <AvatarPicker
-        photo={newPhoto === undefined ? savedPhoto : newPhoto}
-        onChange={photo => setNewPhoto(photo === savedPhoto ? undefined : photo)}
-      />
+      <AvatarPicker photo={photo} onChange={setPhoto} />
       <Field
         control={control}
         name="displayName"
@@ -49,13 +22,13 @@ export function ProfileForm(): ReactElement {
         testID="name-input"
         onSubmitEditing={() => void save()}
       />
-      <Pulse active={hasEdits} cornerRadius={radius.button} testID="save-pulse">
+      <Pulse active={!isStored} cornerRadius={radius.button} testID="save-pulse">
         <Button
           kind="secondary"
-          icon={hasEdits ? undefined : 'check'}
-          label={t(hasEdits ? 'common.save' : 'profile.saved')}
+          icon={isStored ? 'check' : undefined}
+          label={t(isStored ? 'profile.saved' : 'common.save')}
           testID="profile-save"
-          onPress={save}
+          onPress={() => save()}
         />
       </Pulse>
     </Card>

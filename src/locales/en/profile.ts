@@ -3,6 +3,11 @@ export const profile = {
   saved: 'Saved',
   lifetime: 'All time',
   share: 'Share progress',
+  saveFirst: {
+    title: 'Save your changes first?',
+    message: 'Cards use the name and photo that you have saved.',
+    confirm: 'Save and share',
+  },
   photo: {
     add: 'Add a photo',
     change: 'Change your photo',
