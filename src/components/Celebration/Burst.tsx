@@ -1,54 +1,86 @@
 import { range } from 'es-toolkit';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, {
-  Easing,
-  type SharedValue,
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-  withTiming,
-} from 'react-native-reanimated';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { css, type CSSAnimationProperties, cubicBezier } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
 import { useColors } from '../../contexts/ThemeContext';
+import { useStillMotion } from '../../hooks/useStillMotion';
+import { layout } from '../Layout/layout';
 
-const SPARKS = 22;
-const FLIGHT = { duration: 2200, easing: Easing.out(Easing.cubic) };
+const SPARKS = 21;
+const TINTS = ['button', 'goldFill', 'flameBase'] as const;
+/** The confetti's width, in heights of the picture. */
+const SPREAD = 2.2;
 
-function Spark({ index, flight }: { index: number; flight: SharedValue<number> }): ReactElement {
-  const { button, flameTip, flameBase } = useColors();
-  const angle = (2 * Math.PI * index) / SPARKS;
-  const reach = 100 + 22 * (index % 4);
-  const path = useAnimatedStyle(() => ({
-    opacity: 1 - flight.get() ** 6,
-    transform: [
-      { translateX: Math.cos(angle) * reach * flight.get() },
-      { translateY: Math.sin(angle) * reach * 0.62 * flight.get() },
-      { rotate: `${index * 40 + flight.get() * 300}deg` },
-    ],
-  }));
-  const backgroundColor = [button, flameTip, flameBase][index % 3];
-  return <Animated.View style={[styles.spark, { backgroundColor }, path]} />;
+/** One path for each tint, in a box from -50 to 50. */
+const CONFETTI = TINTS.map((tint, first) => {
+  const strokes = range(first, SPARKS, TINTS.length).map(index => {
+    const [angle, reach] = [(2 * Math.PI * index) / SPARKS, 31 + 4 * (index % 4)];
+    const start = `${reach * Math.cos(angle)} ${0.75 * reach * Math.sin(angle)}`;
+    return `M${start}l${3 * Math.cos(index)} ${3 * Math.sin(index)}`;
+  });
+  return { tint, path: strokes.join('') };
+});
+
+// CSS animations of opacity and transform alone, which run without the JavaScript thread.
+const SPRING: CSSAnimationProperties = {
+  animationName: css.keyframes({
+    '0%': { opacity: 0, transform: [{ scale: 0.3 }, { rotate: '-14deg' }] },
+    '45%': { opacity: 1, transform: [{ scale: 1.25 }, { rotate: '5deg' }] },
+    '72%': { opacity: 1, transform: [{ scale: 0.94 }, { rotate: '-2deg' }] },
+    '100%': { opacity: 1, transform: [{ scale: 1 }, { rotate: '0deg' }] },
+  }),
+  animationDuration: 700,
+  animationFillMode: 'backwards',
+};
+const SCATTER: CSSAnimationProperties = {
+  animationName: css.keyframes({
+    '0%': { opacity: 0, transform: [{ scale: 0.3 }] },
+    '65%': { opacity: 1, transform: [{ scale: 0.96 }] },
+    '100%': { opacity: 0, transform: [{ scale: 1 }] },
+  }),
+  animationDuration: 1700,
+  animationTimingFunction: cubicBezier(0.2, 0.7, 0.4, 1),
+};
+
+/** A new reward is "awaited" until it can be seen, and is "playing" from then on. */
+export type Entrance = 'none' | 'awaited' | 'playing';
+
+interface Props {
+  entrance: Entrance;
+  /** The picture's height. */
+  size: number;
+  delayMs?: number;
+  children: ReactNode;
 }
 
-/** A reward springs in, and confetti flies out from behind it. */
-export function Burst({ children }: { children: ReactNode }): ReactElement {
-  const scale = useSharedValue(0.4);
-  const flight = useSharedValue(0);
-  useEffect(() => {
-    scale.set(withSpring(1, { mass: 1, damping: 9, stiffness: 140 }));
-    flight.set(withTiming(1, FLIGHT));
-  }, [flight, scale]);
-  const entrance = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+/** A reward's picture springs in, and confetti flies out from behind it. */
+export function Burst({ entrance, size, delayMs = 0, children }: Props): ReactElement {
+  const colors = useColors();
+  const shown = useStillMotion() ? 'none' : entrance;
+  const wait = { animationDelay: delayMs };
   return (
-    <>
-      {range(SPARKS).map(index => (
-        <Spark key={index} index={index} flight={flight} />
-      ))}
-      <Animated.View style={entrance}>{children}</Animated.View>
-    </>
+    <View aria-hidden style={layout.centre}>
+      {shown === 'playing' && (
+        <Animated.View testID="reward-burst" style={[styles.confetti, SCATTER, wait]}>
+          <Svg width={SPREAD * size} height={SPREAD * size} viewBox="-50 -50 100 100">
+            {CONFETTI.map(({ tint, path }) => (
+              <Path key={tint} d={path} stroke={colors[tint]} strokeWidth={2.4} strokeLinecap="round" />
+            ))}
+          </Svg>
+        </Animated.View>
+      )}
+      <Animated.View
+        testID="celebration-art"
+        style={[shown === 'awaited' && styles.unseen, shown === 'playing' && [SPRING, wait]]}
+      >
+        {children}
+      </Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  spark: { position: 'absolute', width: 6, height: 11, borderRadius: 2 },
+  confetti: { position: 'absolute', opacity: 0, pointerEvents: 'none' },
+  unseen: { opacity: 0 },
 });

@@ -2,6 +2,8 @@ import type { Awards, Milestone } from '../../model/awards';
 import type { AppData, Records } from '../../model/records';
 import { type Badge, BADGES } from '../badges/catalog';
 import { unlockedBadges } from '../badges/evaluate';
+import { TOP_LEVEL } from '../experience/levels';
+import type { Achievement } from '../sharing/cardRequest';
 import { isJudged } from './judgement';
 
 type Winning = Pick<Milestone, 'sessionId' | 'isAnnounced'>;
@@ -14,7 +16,7 @@ const badgeKey = (badgeId: string): string => `badge:${badgeId}`;
 const milestoneKey = ({ kind, value, date }: Milestone): string => `${kind}:${value}:${date}`;
 
 /** Every reward that stands, but for those of sessions still to be judged. */
-function allRewards(data: Pick<Records, 'awards'>): Reward[] {
+export function allRewards(data: Pick<Records, 'awards'>): Reward[] {
   const milestones = data.awards.milestones.map(each => ({ ...each, key: milestoneKey(each) }));
   const badges = unlockedBadges(data.awards).flatMap(({ badgeId, sessionId, isAnnounced }) => {
     const badge = BADGES.find(({ id }) => id === badgeId);
@@ -29,6 +31,25 @@ export const rewardsOf = (data: Pick<Records, 'awards'>, sessions: { id: string 
 
 export const unannouncedRewards = (data: Pick<Records, 'awards'>): Reward[] =>
   allRewards(data).filter(reward => !reward.isAnnounced);
+
+/** The one reward that takes the whole screen. */
+export const isFirstGoldenTomato = (reward: Reward): boolean =>
+  reward.kind === 'level' && reward.value === TOP_LEVEL;
+
+export const isMidRound = ({ open }: AppData['timer']): boolean => open !== null && !open.isBreak;
+
+/** Those that no Summary or break is going to show. They wait for the end of a round. */
+export function bannerRewards(data: Pick<AppData, 'awards' | 'timer'>): Reward[] {
+  const { block, summary } = data.timer;
+  if (isMidRound(data.timer)) return [];
+  const inPlace = (block ?? summary)?.sessions ?? [];
+  return unannouncedRewards(data).filter(each => !inPlace.some(({ id }) => id === each.sessionId));
+}
+
+export const achievementOf = (reward: Reward): Achievement =>
+  reward.kind === 'badge'
+    ? { kind: 'badge', badgeId: reward.badge.id }
+    : { kind: reward.kind, value: reward.value };
 
 export function markAnnounced(data: AppData, rewards: Pick<Reward, 'key'>[]): AppData {
   const marked = <Won extends Winning>(won: Won, key: string): Won =>

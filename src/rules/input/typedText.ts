@@ -22,6 +22,12 @@ export function parseWholeNumber(text: string): number | null {
   return /^\d+$/.test(typed) || GROUPED.test(typed) ? Number(typed.replace(/\D/g, '')) : null;
 }
 
+/** "2.5" and "2,5" are both 2.5. It is for amounts under a thousand, so no mark groups digits. */
+export function parseDecimal(text: string): number | null {
+  const typed = plain(text).replace(/ ?[,.٫] ?/, '.');
+  return /^(\d+\.?\d*|\.\d+)$/.test(typed) ? Number(typed) : null;
+}
+
 /** "9", "9:00", "09.00", "0900", "9h00" and "9 am" are all "09:00". Anything else is null. */
 export function parseTimeOfDay(text: string): string | null {
   const typed = plain(text)

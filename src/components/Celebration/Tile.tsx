@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '../../contexts/TextScaleContext';
+import { radius } from '../../theme';
+import { Type, useFontSize } from '../Text/Type';
+
+export const TILE_ART = 50;
+
+/** One place on the shelf: a third of a row, or half of one for large text. */
+export function Tile({ ref, children }: { ref?: Ref<View>; children: ReactNode }): ReactElement {
+  return (
+    <View ref={ref} style={{ width: useLargeText() ? '50%' : '33.3%' }}>
+      {children}
+    </View>
+  );
+}
+
+interface WordsProps {
+  title: string;
+  caption: string;
+  /** Sets what was just won apart from where the user stands. */
+  isWon?: boolean;
+}
+
+export function TileWords({ title, caption, isWon }: WordsProps): ReactElement {
+  const size = useFontSize('caption');
+  return (
+    <View style={tileStyles.words}>
+      <Type variant="strong" size={size + 1} centred>
+        {title}
+      </Type>
+      <Type size={size - 1} color={isWon ? 'gold' : 'secondary'} centred>
+        {caption}
+      </Type>
+    </View>
+  );
+}
+
+export const tileStyles = StyleSheet.create({
+  button: { alignItems: 'center', gap: 4, paddingHorizontal: 2, borderRadius: radius.pill },
+  words: { alignSelf: 'stretch' },
+});
