@@ -8,7 +8,14 @@ export const streak = {
   tiers: { spark: 'Spark', flame: 'Flame', blaze: 'Blaze', bonfire: 'Bonfire', beacon: 'Beacon' },
   lightIt: 'Light your flame',
   freshStart: 'A fresh start',
+  yesterday: 'yesterday',
+  gap: { waiting: 'a missed day can be mended' },
+  countedEarlier: {
+    todayOpen: 'This counted for {{day}}, when it began. Today still needs a session.',
+    todayOff: 'This counted for {{day}}, when it began. You are off today.',
+  },
   advice: {
+    atStake: 'This session began {{day}}. That day counts only if you complete it.',
     atRisk: '{{left}} left today. One session keeps it burning.',
     dayOff: 'Today is a day off, so your streak is safe. A session would still add to it.',
     broken:
@@ -40,6 +47,11 @@ export const streak = {
   daysOff: {
     label: 'Days off',
     detail: "Days you don't work won't break your streak. Applies from today.",
-    offer: "Not working tomorrow? Turn this on, and days you don't work won't break your streak.",
+    offer: 'Not working tomorrow?',
+    offerDetail: 'With Days off, your streak waits for your next workday.',
+    accept: 'Turn it on',
+    decline: 'No thanks',
+    accepted: 'Days off is on. Your streak waits for your next workday.',
+    declined: 'Your streak needs a session every day. Days off stays in Settings.',
   },
 } as const;

@@ -4,13 +4,13 @@ import type { Run } from '../../model/history';
 const RECENT_RUNS_KEPT = 2;
 const RECENT_RUNS_LIMIT = 8;
 
-export const countedRuns = (data: Records): Run[] => [
-  ...data.pastRuns,
-  ...data.progress.recentRuns,
-];
+export const countedRuns = (data: Records): Run[] => data.pastRuns.concat(data.progress.recentRuns);
 
-export const isCounted = (runs: Run[], day: number): boolean =>
-  runs.some(([first, last]) => first <= day && day <= last);
+/** Searches from the end, since nearly every day that is asked about is recent. */
+export function isCounted(runs: Run[], day: number): boolean {
+  const run = runs.findLast(([first]) => first <= day);
+  return run !== undefined && day <= run[1];
+}
 
 /** Adds a day to the runs or takes it out, joining or splitting its neighbours. */
 export function markDay(runs: Run[], day: number, counted: boolean): Run[] {

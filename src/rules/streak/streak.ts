@@ -1,7 +1,7 @@
 import { maxBy, sumBy } from 'es-toolkit';
+import type { DaysOff } from '../../model/daysOff';
 import type { Run } from '../../model/history';
 import type { Records } from '../../model/records';
-import type { DaysOff } from '../../model/daysOff';
 import { dayNumber } from '../time/calendar';
 import { isDayOff } from './daysOff';
 import { countedRuns, isCounted, markDay, withRuns } from './runs';
@@ -21,24 +21,23 @@ export interface Streak {
   chain: Chain | null;
   todayCounts: boolean;
   best: number;
-  /** The best of the other chains: what this one has to beat. */
-  bestBefore: number;
   daysCounted: number;
 }
 
-function onlyDaysOffBetween(daysOff: DaysOff, after: number, before: number): boolean {
-  for (let day = after + 1; day < before; day++) if (!isDayOff(daysOff, day)) return false;
-  return true;
+/** The last day before this one that needed a session. */
+function lastDayDue(daysOff: DaysOff, before: number): number {
+  let day = before - 1;
+  while (isDayOff(daysOff, day)) day--;
+  return day;
 }
 
-export function chainsOf(data: Records): Chain[] {
-  const chains: Chain[] = [];
-  for (const [first, last] of countedRuns(data)) {
+function withRunsLinked(earlier: Chain[], runs: Run[], daysOff: DaysOff): Chain[] {
+  const chains = earlier.slice();
+  for (const [first, last] of runs) {
     const days = last - first + 1;
     const previous = chains.at(-1);
-    if (previous && onlyDaysOffBetween(data.daysOff, previous.last, first)) {
-      previous.last = last;
-      previous.days += days;
+    if (previous && previous.last >= lastDayDue(daysOff, first)) {
+      chains[chains.length - 1] = { first: previous.first, last, days: previous.days + days };
     } else {
       chains.push({ first, last, days });
     }
@@ -46,31 +45,43 @@ export function chainsOf(data: Records): Chain[] {
   return chains;
 }
 
+const pastChains = new WeakMap<Run[], { daysOff: DaysOff; chains: Chain[] }>();
+
+/** Oldest first. The old runs seldom change, so only the few recent ones are linked each time. */
+export function chainsOf({ pastRuns, progress, daysOff }: Records): Chain[] {
+  let past = pastChains.get(pastRuns);
+  if (past?.daysOff !== daysOff) {
+    past = { daysOff, chains: withRunsLinked([], pastRuns, daysOff) };
+    pastChains.set(pastRuns, past);
+  }
+  return withRunsLinked(past.chains, progress.recentRuns, daysOff);
+}
+
+/** Today, or the earlier day that an open session started on and can still make count. */
+export const firstUndecidedDay = ({ timer }: Records, today: string): number =>
+  Math.min(dayNumber(today), dayNumber(timer.open?.date ?? today));
+
 const longest = (chains: Chain[]): Chain | null => maxBy(chains, chain => chain.days) ?? null;
 
 export function streakOf(data: Records, date: string): Streak {
-  const runs = countedRuns(data);
   const chains = chainsOf(data);
   const today = dayNumber(date);
-  // An open session can still make the day on which it started count.
-  const firstUndecided = Math.min(today, dayNumber(data.timer.open?.date ?? date));
+  const mustReach = lastDayDue(data.daysOff, firstUndecidedDay(data, date));
   const chain = longest(
-    chains.filter(
-      ({ first, last }) =>
-        first <= today + DATE_LINE_DAYS && onlyDaysOffBetween(data.daysOff, last, firstUndecided),
-    ),
+    chains.filter(({ first, last }) => last >= mustReach && first <= today + DATE_LINE_DAYS),
   );
-  const days = chain?.days ?? 0;
-  const bestBefore = longest(chains.filter(other => other !== chain))?.days ?? 0;
   return {
-    days,
+    days: chain?.days ?? 0,
     chain,
-    todayCounts: isCounted(runs, today),
-    best: Math.max(days, bestBefore),
-    bestBefore,
+    todayCounts: isCounted(countedRuns(data), today),
+    best: longest(chains)?.days ?? 0,
     daysCounted: sumBy(chains, each => each.days),
   };
 }
+
+/** Whether a day breaks a streak if it stays as it is. */
+export const lacksSession = (data: Records, day: number): boolean =>
+  !isDayOff(data.daysOff, day) && !isCounted(countedRuns(data), day);
 
 /** What one completed session today would make the streak. */
 export const streakIfCounted = (data: Records, today: string): number =>
@@ -81,6 +92,6 @@ export function streakAsOf(data: Records, date: string): Streak {
   const day = dayNumber(date);
   const runs = countedRuns(data)
     .filter(([first]) => first <= day)
-    .map(([first, last]): Run => [first, Math.min(last, day)]);
+    .map((run): Run => (run[1] > day ? [run[0], day] : run));
   return streakOf(withRuns(data, runs), date);
 }
