@@ -14,6 +14,7 @@ import { advanceBlock } from '../rules/session/block';
 import { followClockBack } from '../rules/session/clockSetBack';
 import { timerStatus } from '../rules/session/stages';
 import { freshData } from '../rules/settings/freshData';
+import { noteLook } from '../rules/streak/look';
 import { dateOf, type Moment, yearOf } from '../rules/time/calendar';
 import type { Region } from '../services/Device';
 import type { Services } from '../services/Services';
@@ -183,6 +184,8 @@ export class StateKeeper {
     const region = keepIfEqual(this.current.region, this.services.device.region());
     const today = dateOf({ at, zone: region.zone });
     this.state.setState({ now: at, today, region });
+    // This comes first, so that no screen shows a streak broken by a date lost in the air.
+    if (this.current.inForeground) await this.apply(noteLook);
     // After a kill, only the last saved reading can show that the clock went back.
     await this.apply(data => followClockBack(data, setBackMs || data.timer.seenAt - at));
     await this.apply((data, now) => advanceBlock(data, now, mayHaveSensor(this.current)), {

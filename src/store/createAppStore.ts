@@ -12,11 +12,12 @@ import { keepScreenAwake } from './screenAwake';
 import { sensorTracking } from './sensorTracking';
 import type { StateStore } from './state';
 import { StateKeeper } from './StateKeeper';
+import { type StreakActions, streakActions } from './streakActions';
 import { keepTicking } from './ticker';
 import { type TimerActions, timerActions } from './timerActions';
 
 export interface Actions
-  extends TimerActions, RecordActions, HealthActions, ProfileActions, DataActions {
+  extends TimerActions, RecordActions, StreakActions, HealthActions, ProfileActions, DataActions {
   /** Looks at the clock and reads the sensor, for a caller that woke the app from outside. */
   check(): Promise<void>;
   enterForeground(): Promise<void>;
@@ -35,6 +36,7 @@ export function createAppStore(services: Services, inForeground: boolean): AppSt
   const actions: Actions = {
     ...timerActions(keeper),
     ...recordActions(keeper),
+    ...streakActions(keeper),
     ...healthActions(keeper),
     ...profileActions(keeper),
     ...dataActions(keeper),
