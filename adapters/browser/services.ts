@@ -5,6 +5,7 @@ export { backupFiles } from './backupFiles';
 export { cardSharer } from './cardSharer';
 export { crashReporter } from './crashReporter';
 export { device } from './device';
+export { FloatingWindow } from './FloatingWindow';
 export { alerts } from './alerts';
 export { reminders } from './reminders';
 export { photoFiles } from './photoFiles';

@@ -11,4 +11,5 @@ export { photoFiles } from './photoFiles';
 export { photoPicker } from './photoPicker';
 export { health, sensor } from './steps';
 
+export const FloatingWindow = null;
 export const storage = createAsyncStorage('ambledoro');

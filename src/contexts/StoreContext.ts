@@ -5,7 +5,7 @@ import type { AppState } from '../store/state';
 
 export const StoreContext = createContext<AppStore | null>(null);
 
-function useAppStore(): AppStore {
+export function useAppStore(): AppStore {
   const store = useContext(StoreContext);
   if (!store) throw new Error('StoreContext is missing');
   return store;

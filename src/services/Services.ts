@@ -3,6 +3,7 @@ import type { BackupFiles } from './BackupFiles';
 import type { CardSharer } from './CardSharer';
 import type { CrashReporter } from './CrashReporter';
 import type { Device } from './Device';
+import type { FloatingWindow } from './FloatingWindow';
 import type { KeyValueStore } from './KeyValueStore';
 import type { PhotoFiles, PhotoPicker } from './Photos';
 import type { ReminderScheduler } from './ReminderScheduler';
@@ -25,4 +26,6 @@ export interface Services {
   backupFiles: BackupFiles;
   crashReporter: CrashReporter;
   AnimationPlayer: AnimationPlayer;
+  /** Null where no window can stay above other apps. */
+  FloatingWindow: FloatingWindow | null;
 }
