@@ -14,6 +14,7 @@ const ON_ITS_WAY: StatusLook = { chip: 'connecting', icon: 'bluetooth-audio', ti
 
 export const STATUS_LOOKS: Record<PadStatus, StatusLook> = {
   idle: NOT_CONNECTED,
+  standby: { ...NOT_CONNECTED, chip: 'standby' },
   searching: { ...ON_ITS_WAY, chip: 'searching' },
   choosing: NOT_CONNECTED,
   connecting: ON_ITS_WAY,

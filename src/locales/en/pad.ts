@@ -1,6 +1,17 @@
 export const pad = {
   title: 'Walking pad',
+  yours: 'Your pad',
+  onlyReads: 'Ambledoro only reads. It never starts the belt or changes its speed.',
+  find: 'Find my pad',
+  connect: 'Connect',
+  searchAgain: 'Search again',
+  disconnect: 'Disconnect',
+  forget: 'Forget this pad',
+  done: 'Done',
+  foundPads: 'Pads nearby',
+  foundOthers: 'Other devices',
   chip: {
+    standby: 'Pad on standby',
     connect: 'Connect pad',
     searching: 'Searching…',
     connecting: 'Connecting…',
@@ -15,6 +26,11 @@ export const pad = {
       detail:
         'Steps, distance and speed come straight from a WalkingPad, or any treadmill with Bluetooth FTMS. Switch it on and close its maker’s app.',
     },
+    toChooseAgain: {
+      title: 'Not connected',
+      detail: 'A browser asks you to pick your pad again on each visit.',
+    },
+    standby: { title: 'On standby', detail: 'Your pad connects by itself when a session starts.' },
     searching: {
       title: 'Looking for pads…',
       detail: 'Keep the pad switched on and its maker’s app closed.',
