@@ -19,7 +19,7 @@ const stroke = (role: string, color: string, lineWidth: number, path: string): S
 
 const figureScale = ({ scale }: Stage): number => Math.max(scale, SMALLEST_FIGURES);
 
-function pointAt(stage: Stage, fraction: number): Point {
+export function pointAt(stage: Stage, fraction: number): Point {
   const { width, scale, top } = stage;
   const start = MARGIN.left * figureScale(stage);
   const end = width - MARGIN.right * figureScale(stage);

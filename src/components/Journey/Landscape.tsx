@@ -6,26 +6,26 @@ import { type Layer, type Stage, stageOf } from '../../art/landscape/stage';
 import { trail, walker } from '../../art/landscape/trail';
 import type { RouteId } from '../../rules/journey/routes';
 import { Shapes } from '../Art/Picture';
-import { useWalk } from './useWalk';
 
-interface TrailProps {
-  /** How much of the trail is walked, from 0 to 1. Without it there is no trail. */
-  fraction: number;
-  /** Stands the tomato of this level on the trail. */
-  level?: number;
-  /** The fraction from which the tomato walks, once. */
-  walkFrom?: number;
-}
-
-interface LandscapeProps extends Partial<TrailProps> {
+interface LandscapeProps {
   route: RouteId;
   width: number;
   height: number;
   /** White text keeps 4.5:1 from the top down to here, in points. */
   textDepth?: number;
+  /** How much of the trail is walked, from 0 to 1. Without it there is no trail. */
+  fraction?: number;
+  /** Stands the tomato of this level on the trail. */
+  level?: number;
 }
 
-function Layers({ stage, layers }: { stage: Stage; layers: Layer[] }): ReactElement {
+interface LayersProps {
+  stage: Pick<Stage, 'width' | 'height'>;
+  layers: Layer[];
+}
+
+/** Fills its parent, whatever the stage's size. */
+export function Layers({ stage, layers }: LayersProps): ReactElement {
   return (
     <View style={StyleSheet.absoluteFill}>
       <Svg
@@ -44,21 +44,16 @@ function Layers({ stage, layers }: { stage: Stage; layers: Layer[] }): ReactElem
   );
 }
 
-/** A picture of its own, so that a walk does not redraw the scenery. */
-function Trail({ stage, fraction, level, walkFrom }: TrailProps & { stage: Stage }): ReactElement {
-  const { place, paces } = useWalk(walkFrom, fraction);
-  const tomato = level === undefined ? [] : walker(stage, place, level, paces);
-  return <Layers stage={stage} layers={[...trail(stage, place), ...tomato]} />;
-}
-
 /** A route's picture at any shape: the ground stays at the bottom, and the sky takes the rest. */
 export const Landscape = memo(function Landscape(props: LandscapeProps): ReactElement {
-  const { route, width, height, textDepth = 0, fraction, ...tomato } = props;
+  const { route, width, height, textDepth = 0, fraction, level } = props;
   const stage = stageOf(width, height, textDepth);
+  const layers = scenery(route, stage);
+  if (fraction !== undefined) layers.push(...trail(stage, fraction));
+  if (fraction !== undefined && level) layers.push(...walker(stage, fraction, level, 0));
   return (
     <View aria-hidden style={[styles.picture, { width, height }]}>
-      <Layers stage={stage} layers={scenery(route, stage)} />
-      {fraction !== undefined && <Trail stage={stage} fraction={fraction} {...tomato} />}
+      <Layers stage={stage} layers={layers} />
     </View>
   );
 });
