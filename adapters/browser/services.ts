@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { PadRadio } from '../../src/services/PadRadio';
 
 export { AnimationPlayer } from './AnimationPlayer';
 export { backupFiles } from './backupFiles';
@@ -13,4 +14,5 @@ export { photoPicker } from './photoPicker';
 export { health, sensor } from './steps';
 export { startTimer } from './timer';
 
+export const loadPadRadio = async (): Promise<PadRadio> => (await import('./padRadio')).padRadio;
 export const storage = createAsyncStorage('ambledoro');

@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { PadRadio } from '../../src/services/PadRadio';
 
 export { plainTimer as startTimer } from '../common/plainTimer';
 export { AnimationPlayer } from './AnimationPlayer';
@@ -12,4 +13,6 @@ export { photoPicker } from './photoPicker';
 export { health, sensor } from './steps';
 
 export const FloatingWindow = null;
+export const loadPadRadio = async (): Promise<PadRadio> =>
+  (await import('./pad/padRadio')).padRadio;
 export const storage = createAsyncStorage('ambledoro');

@@ -5,6 +5,7 @@ import type { CrashReporter } from './CrashReporter';
 import type { Device } from './Device';
 import type { FloatingWindow } from './FloatingWindow';
 import type { KeyValueStore } from './KeyValueStore';
+import type { PadRadio } from './PadRadio';
 import type { PhotoFiles, PhotoPicker } from './Photos';
 import type { ReminderScheduler } from './ReminderScheduler';
 import type { SessionAlerts } from './SessionAlerts';
@@ -18,6 +19,7 @@ export interface Services {
   startTimer: StartTimer;
   sensor: StepSource;
   health: HealthStore;
+  loadPadRadio(): Promise<PadRadio>;
   alerts: SessionAlerts;
   reminders: ReminderScheduler;
   cardSharer: CardSharer;

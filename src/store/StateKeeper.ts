@@ -15,7 +15,7 @@ import { followClockBack } from '../rules/session/clockSetBack';
 import { timerStatus } from '../rules/session/stages';
 import { freshData } from '../rules/settings/freshData';
 import { noteLook } from '../rules/streak/look';
-import { dateOf, type Moment, yearOf } from '../rules/time/calendar';
+import { dateOf, MINUTE_MS, type Moment, yearOf } from '../rules/time/calendar';
 import type { Region } from '../services/Device';
 import type { Services } from '../services/Services';
 import { Archive } from '../storage/Archive';
@@ -29,7 +29,7 @@ import { type Notice, OPENING } from './storageState';
 interface ChangeOptions {
   /** Run the rule again and again, until it changes nothing. */
   repeats?: boolean;
-  /** Leave the change for the next write to carry. */
+  /** For a live count: write it only if nothing was written in the last minute. */
   deferSave?: boolean;
 }
 
@@ -54,6 +54,7 @@ export class StateKeeper {
   private readonly queue = oneAtATime();
   private readonly readClock = watchClock();
   private openedDay: string | null = null;
+  private savedAt = 0;
 
   constructor(readonly services: Services) {
     const region = services.device.region();
@@ -113,11 +114,12 @@ export class StateKeeper {
       }
       const before = this.current.data;
       await this.catchUp();
-      const mustSave = this.current.data !== before;
-      const caughtUp = this.current.data;
+      const { data: caughtUp, now } = this.current;
       await this.apply(rule, options);
-      const hasChanged = this.current.data !== caughtUp;
-      return { saving: mustSave || (hasChanged && !options.deferSave) ? save() : true };
+      const mayWait = options.deferSave && Math.abs(now - this.savedAt) < MINUTE_MS;
+      if ((mayWait ? caughtUp : this.current.data) === before) return { saving: true };
+      this.savedAt = now;
+      return { saving: save() };
     });
     return saving;
   }

@@ -5,6 +5,7 @@ import { leaveBreadcrumbs } from './breadcrumbs';
 import { type DataActions, dataActions } from './dataActions';
 import { type HealthActions, healthActions } from './healthActions';
 import { judgeAfterLastReads } from './judging';
+import { type PadActions, padTracking } from './padTracking';
 import { type ProfileActions, profileActions } from './profileActions';
 import { type RecordActions, recordActions } from './recordActions';
 import { followReminders } from './reminderEffects';
@@ -17,7 +18,14 @@ import { keepTicking } from './ticker';
 import { type TimerActions, timerActions } from './timerActions';
 
 export interface Actions
-  extends TimerActions, RecordActions, StreakActions, HealthActions, ProfileActions, DataActions {
+  extends
+    TimerActions,
+    RecordActions,
+    StreakActions,
+    HealthActions,
+    PadActions,
+    ProfileActions,
+    DataActions {
   /** Looks at the clock and reads the sensor, for a caller that woke the app from outside. */
   check(): Promise<void>;
   enterForeground(): Promise<void>;
@@ -33,11 +41,13 @@ export interface AppStore {
 export function createAppStore(services: Services, inForeground: boolean): AppStore {
   const keeper = new StateKeeper(services);
   const sensor = sensorTracking(keeper);
+  const pad = padTracking(keeper);
   const actions: Actions = {
     ...timerActions(keeper),
     ...recordActions(keeper),
     ...streakActions(keeper),
     ...healthActions(keeper),
+    ...pad.actions,
     ...profileActions(keeper),
     ...dataActions(keeper),
 
@@ -70,7 +80,7 @@ export function createAppStore(services: Services, inForeground: boolean): AppSt
   followReminders(keeper);
   keepScreenAwake(keeper);
   leaveBreadcrumbs(keeper);
-  judgeAfterLastReads(keeper, [sensor.poll, actions.syncHealth]);
+  judgeAfterLastReads(keeper, [sensor.poll, pad.nextFrame, actions.syncHealth]);
   void actions.open();
   if (inForeground) void actions.enterForeground();
   return { state: keeper.state, actions };

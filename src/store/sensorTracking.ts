@@ -4,7 +4,6 @@ import type { OpenSession } from '../model/timer';
 import { tellOf } from '../rules/events';
 import { recordReading, type SpanReading, unreadMinuteEnds } from '../rules/steps/sensor';
 import { stopAwaitingReadings, takeReading } from '../rules/steps/takeReading';
-import { MINUTE_MS } from '../rules/time/calendar';
 import type { SensorReading, StepAccess } from '../services/StepSource';
 import { mayHaveSensor } from './state';
 import type { StateKeeper } from './StateKeeper';
@@ -20,7 +19,6 @@ export interface SensorTracking {
 
 export function sensorTracking(keeper: StateKeeper): SensorTracking {
   const { sensor } = keeper.services;
-  let countSavedAt = 0;
 
   const sessionsToRead = (): OpenSession[] => {
     const { closing, open } = keeper.current.data.timer;
@@ -41,17 +39,15 @@ export function sensorTracking(keeper: StateKeeper): SensorTracking {
   async function read(session: OpenSession): Promise<void> {
     for (const [index, { from, ...span }] of session.spans.entries()) {
       if (span.isFinal) continue;
-      const { now } = keeper.current;
-      const to = span.to ?? Math.max(now, from);
+      const to = span.to ?? Math.max(keeper.current.now, from);
       const latest = await readSteps(from, to);
       keeper.state.setState({ sensorAccess: latest.status });
       if (latest.status !== 'ready') return;
       const missed = 'steps' in latest ? unreadMinuteEnds(session, index, to) : [];
       const readings = [...(await readUpTo(missed, index, from)), { ...latest, index, from, to }];
 
-      const isMidSpan = span.sensorSteps !== null && span.to === null;
-      const deferSave = isMidSpan && Math.abs(now - countSavedAt) < MINUTE_MS;
-      if (!deferSave) countSavedAt = now;
+      // A span's first reading is a counter's baseline, and must outlive a kill.
+      const deferSave = span.sensorSteps !== null && span.to === null;
       const record = (unread: OpenSession): OpenSession => readings.reduce(recordReading, unread);
       await keeper.change((data, moment) => takeReading(data, session.id, record, moment), {
         deferSave,

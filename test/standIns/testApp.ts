@@ -48,6 +48,7 @@ export async function openApp({
   zone = 'UTC',
   records = undefined,
   settings = {},
+  padRadio = undefined,
   sensor = { access: 'unavailable' } as StepScript,
   health = { access: 'unavailable' } as StepScript,
 } = {}) {
@@ -61,6 +62,7 @@ export async function openApp({
     health: createScriptedSteps(health),
     alerts: createRecordedAlerts(),
     startTimer: plainTimer,
+    loadPadRadio: jest.fn(async () => padRadio),
     reminders: createRecordedReminders(),
     photoFiles: createPhotoFiles(),
     backupFiles: { save: jest.fn(async () => 'saved') },

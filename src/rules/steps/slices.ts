@@ -1,7 +1,7 @@
 import { isUndefined, omitBy } from 'es-toolkit';
 import type { Slice } from '../../model/session';
 import type { OpenSession } from '../../model/timer';
-import { padEdges, padLimit, padMetres } from '../pad/stretches';
+import { awaitingPadFrame, padEdges, padLimit, padMetres } from '../pad/stretches';
 import { activeSec } from '../session/clock';
 import { SECOND_MS, splitByHour, type TimeWindow } from '../time/calendar';
 import { type ActiveRange, cutByMinute, inActiveTime, wholeParts } from './activeTime';
@@ -44,8 +44,10 @@ function withCounts<Window extends TimeWindow>(
 }
 
 /** What each source has counted in an open session. */
-export const countsSoFar = (session: OpenSession, at: number): Counted[] =>
-  withCounts(session, activeWindows(session, at));
+export function countsSoFar(open: OpenSession, at: number): Counted[] {
+  const session = awaitingPadFrame(open, at);
+  return withCounts(session, activeWindows(session, at));
+}
 
 const bestMeasure: Measure = (session, range) =>
   STEP_ORIGINS.reduce<number | undefined>(
@@ -54,7 +56,8 @@ const bestMeasure: Measure = (session, range) =>
   );
 
 /** Cuts a session's active time into slices, each with what every source counted in it. */
-export function slicesOf(session: OpenSession, endedAt: number): MeasuredSlice[] {
+export function slicesOf(open: OpenSession, endedAt: number): MeasuredSlice[] {
+  const session = awaitingPadFrame(open, endedAt);
   const hours = activeWindows(session, endedAt).flatMap(each => splitByHour(each, session.zone));
   return inActiveTime(withCounts(session, hours)).map(([slice, range]) => {
     if (Object.keys(slice.counts).length === 0) return slice;
