@@ -13,7 +13,7 @@ test('the browser’s Back closes one thing at a time, and leaves only from the 
   await back();
   await app.tap('return-to-session');
   await app.runOut();
-  await app.tap('celebration-dismiss', 'summary-done', 'streak-flame');
+  await app.tap('summary-done', 'streak-flame');
   await expect(app.el('sheet-flame')).toBeVisible();
   await back();
   await expect(app.el('sheet-flame')).toHaveCount(0);
