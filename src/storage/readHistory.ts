@@ -2,11 +2,9 @@ import { monthsOfYear } from '../rules/history/periods';
 import { EMPTY_MONTH } from '../rules/history/lookup';
 import { rebuildDigests } from '../rules/history/rebuild';
 import type { Archive } from './Archive';
-import { monthSchema, yearSchema } from '../model/history';
+import { monthSchema, type Year, yearSchema } from '../model/history';
 import type { History, HistoryRequest } from '../model/records';
-import { monthKey, recordsOf, yearKey } from './records';
-
-type Texts = Awaited<ReturnType<Archive['read']>>;
+import { isYearKey, monthKey, recordsOf, type Texts, yearKey } from './records';
 
 const decodeMonths = (archive: Archive, names: string[], texts: Texts): History['months'] =>
   Object.fromEntries(
@@ -19,6 +17,13 @@ const decodeMonths = (archive: Archive, names: string[], texts: Texts): History[
 /** Reads months to rebuild from, without keeping them. */
 export const scanMonths = async (archive: Archive, names: string[]): Promise<History['months']> =>
   decodeMonths(archive, names, await archive.read(names.map(monthKey)));
+
+/** The kept digest of every month, whatever its year. */
+export async function scanDigests(archive: Archive): Promise<Year> {
+  const texts = await archive.read((await archive.keys()).filter(isYearKey));
+  const years = Object.entries(texts).map(([key, text]) => archive.decode(key, yearSchema, text));
+  return Object.fromEntries(years.flatMap(year => Object.entries(year ?? {})));
+}
 
 /** Reads history to keep in memory. A year's lost totals are rebuilt from its months. */
 export async function readHistory(

@@ -1,7 +1,11 @@
-import { attempt, mapKeys, omit } from 'es-toolkit';
+import { attempt, mapKeys, omit, uniq } from 'es-toolkit';
+import { nanoid } from 'nanoid/non-secure';
 import * as z from 'zod/mini';
 import { monthName, monthSchema, yearSchema } from '../model/history';
 import { CORE_KEYS, type CoreRecords, coreSchema, type History } from '../model/records';
+
+/** Records as they are stored, by key. */
+export type Texts = Record<string, string>;
 
 export const FORMAT = { version: 2 };
 
@@ -11,8 +15,21 @@ export const monthKey = (month: string): string => `month:${month}`;
 
 export const yearKey = (year: string): string => `year:${year}`;
 
+export const isYearKey = (key: string): boolean => schemaOf(key) === yearSchema;
+
 export const monthsAmong = (keys: string[]): string[] =>
   keys.filter(key => schemaOf(key) === monthSchema).map(key => key.slice(monthKey('').length));
+
+const SET_ASIDE = /^damaged:(.+):[\w-]+$/;
+
+/** Unique, since a record can be damaged more than once. */
+export const setAsideKey = (key: string): string => `damaged:${key}:${nanoid(6)}`;
+
+export const isSetAside = (key: string): boolean => SET_ASIDE.test(key);
+
+/** The keys that the set-aside records among these once had. */
+export const damagedAmong = (keys: string[]): string[] =>
+  uniq(keys.flatMap(key => SET_ASIDE.exec(key)?.[1] ?? []));
 
 /** Undefined for a key that names no record of the user's data. */
 export function schemaOf(key: string): z.ZodMiniType | undefined {

@@ -13,16 +13,15 @@ export class Saver {
 
   /** Resolves to whether everything is stored. */
   async save(): Promise<boolean> {
-    const { phase, data } = this.state.getState();
-    if (phase !== 'ready') return true;
+    const { phase, data, isUnsaved } = this.state.getState();
+    if (phase !== 'ready') return !isUnsaved;
     try {
       await this.archive.save({ format: FORMAT, ...recordsOf(data) });
     } catch {
-      this.state.setState({ notice: { kind: 'saveFailed' }, isUnsaved: true });
+      this.state.setState({ isUnsaved: true });
       return false;
     }
-    if (this.state.getState().notice?.kind === 'saveFailed') this.state.setState({ notice: null });
-    this.state.setState({ isUnsaved: false });
+    if (this.state.getState().isUnsaved) this.state.setState({ isUnsaved: false });
     for (const resolve of this.waitingForSave.splice(0)) resolve();
     return true;
   }

@@ -2,10 +2,16 @@ import { historyAround } from '../rules/history/periods';
 import { openArchive } from '../storage/openArchive';
 import { type StateKeeper, newUserData, type Turn } from './StateKeeper';
 
+const NOTICEABLE_MS = 400;
+
 /** Reads what is stored and moves to the phase that it calls for. */
 export async function openData(keeper: StateKeeper, turn: Turn): Promise<void> {
   const fresh = newUserData(keeper.current.region, Date.now());
-  const stored = await openArchive(keeper.archive, fresh, keeper.moment).catch(
+  const startedAt = performance.now();
+  const onProgress = (openingProgress: number): void => {
+    if (performance.now() - startedAt > NOTICEABLE_MS) keeper.state.setState({ openingProgress });
+  };
+  const stored = await openArchive(keeper.archive, { fresh, now: keeper.moment }, onProgress).catch(
     () => 'unreadable' as const,
   );
   const enter = (phase: 'unreadable' | 'newer' | 'onboarding' | 'ready'): void => {

@@ -12,7 +12,7 @@ export function rebuildDigests(months: Months): Year {
   return mapValues(withDays, (month, name) => digestOf(name, month, totalsOfDays(month)));
 }
 
-export const rebuildRuns = (months: Months): Run[] =>
+export const rebuildRuns = (months: Record<string, Pick<Month, 'days'>>): Run[] =>
   Object.values(months)
     .flatMap(month => month.days)
     .filter(day => day.sessionsCompleted > 0)
