@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { GestureRoot } from './components/Overlays/GestureRoot';
+import { StatusStrip } from './components/Feedback/StatusStrip';
 import { Toasts } from './components/Feedback/Toasts';
 import { PhaseSwitch } from './components/Navigation/PhaseSwitch';
 import { Appearance } from './contexts/Appearance';
@@ -25,15 +26,17 @@ export function App({ services, store, onReopen }: Props): ReactElement {
         <GestureRoot>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <Appearance>
-              <ErrorBoundary
-                onError={error => services.crashReporter.report(error)}
-                fallbackRender={({ resetErrorBoundary }) => (
-                  <ProblemScreen problem="crashed" onAction={resetErrorBoundary} />
-                )}
-              >
-                <PhaseSwitch onReopen={onReopen} />
-              </ErrorBoundary>
-              <Toasts />
+              <StatusStrip>
+                <ErrorBoundary
+                  onError={error => services.crashReporter.report(error)}
+                  fallbackRender={({ resetErrorBoundary }) => (
+                    <ProblemScreen problem="crashed" onAction={resetErrorBoundary} />
+                  )}
+                >
+                  <PhaseSwitch onReopen={onReopen} />
+                </ErrorBoundary>
+                <Toasts />
+              </StatusStrip>
             </Appearance>
           </SafeAreaProvider>
         </GestureRoot>

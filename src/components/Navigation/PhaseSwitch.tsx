@@ -2,6 +2,8 @@ import { type ReactElement, useEffect } from 'react';
 import { usePlatformServices } from '../../contexts/ServicesContext';
 import { useActions, useAppState } from '../../contexts/StoreContext';
 import { ProblemScreen } from '../../screens/ProblemScreen';
+import { ProgressBar } from '../Graphics/ProgressBar';
+import { Type } from '../Text/Type';
 import { deferred, preloadDeferred } from './deferred';
 import { RootStack } from './RootStack';
 
@@ -10,6 +12,32 @@ const PRELOAD_AFTER_MS = 250;
 const OnboardingScreen = deferred(
   async () => (await import('../../screens/OnboardingScreen')).OnboardingScreen,
 );
+
+const UnsavedTabScreen = deferred(
+  async () => (await import('../../screens/UnsavedTabScreen')).UnsavedTabScreen,
+);
+
+/** The splash stays, unless opening takes long. */
+function Opening(): ReactElement | null {
+  const fraction = useAppState(state => state.openingProgress);
+  if (fraction === null) return null;
+  return (
+    <ProblemScreen problem="upgrading">
+      <ProgressBar fraction={fraction} />
+      <Type variant="strong" testID="opening-progress">
+        {Math.floor(fraction * 100)}%
+      </Type>
+    </ProblemScreen>
+  );
+}
+
+function Closed({ onReopen }: { onReopen(): void }): ReactElement {
+  return useAppState(state => state.isUnsaved) ? (
+    <UnsavedTabScreen onReopen={onReopen} />
+  ) : (
+    <ProblemScreen problem="closed" onAction={onReopen} />
+  );
+}
 
 export function PhaseSwitch({ onReopen }: { onReopen?(): void }): ReactElement | null {
   const { device } = usePlatformServices();
@@ -28,6 +56,6 @@ export function PhaseSwitch({ onReopen }: { onReopen?(): void }): ReactElement |
   if (phase === 'onboarding') return <OnboardingScreen />;
   if (phase === 'unreadable') return <ProblemScreen problem="unreadable" onAction={open} />;
   if (phase === 'newer') return <ProblemScreen problem="newer" />;
-  if (phase === 'closed' && onReopen) return <ProblemScreen problem="closed" onAction={onReopen} />;
-  return null;
+  if (phase === 'closed' && onReopen) return <Closed onReopen={onReopen} />;
+  return <Opening />;
 }

@@ -10,11 +10,13 @@ import { Type } from '../Text/Type';
 
 interface Props {
   backup: Backup;
+  /** There is no data yet for it to replace. */
+  isFirstUse: boolean;
   onConfirm(): unknown;
   onClose(): void;
 }
 
-export function RestoreQuestion({ backup, onConfirm, onClose }: Props): ReactElement {
+export function RestoreQuestion({ backup, isFirstUse, onConfirm, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const zone = useAppState(state => state.region.zone);
@@ -28,7 +30,11 @@ export function RestoreQuestion({ backup, onConfirm, onClose }: Props): ReactEle
     <Dialog
       title={t('backup.question.title')}
       message={holds}
-      confirm={{ label: t('backup.question.confirm'), kind: 'danger', onPress: onConfirm }}
+      confirm={{
+        label: t(isFirstUse ? 'backup.question.confirmFirst' : 'backup.question.confirm'),
+        kind: isFirstUse ? 'primary' : 'danger',
+        onPress: onConfirm,
+      }}
       onClose={onClose}
     >
       <Type variant="heading" testID="backup-contents">
@@ -39,9 +45,18 @@ export function RestoreQuestion({ backup, onConfirm, onClose }: Props): ReactEle
           }),
           t('common.xpAmount', { xp: formats.number(progress.totalXp) }),
           t('common.badgeCount', { count: unlockedBadges(awards).length }),
+          t('backup.question.bestStreak', {
+            count: progress.bestStreak,
+            days: formats.number(progress.bestStreak),
+          }),
         ].join('\n')}
       </Type>
-      <Type color="secondary">{t('backup.question.warning')}</Type>
+      {backup.differsFromFile && (
+        <Type color="gold" testID="backup-differs">
+          {t('backup.question.differs')}
+        </Type>
+      )}
+      {!isFirstUse && <Type color="secondary">{t('backup.question.warning')}</Type>}
     </Dialog>
   );
 }

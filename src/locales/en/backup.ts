@@ -5,6 +5,19 @@ export const backup = {
   restoreDetail: 'Replaces the data on this device.',
   exported: 'Backup exported',
   restored: 'Backup restored',
+  last: 'Last backup: {{date}}.',
+  noneYet: 'No backup yet.',
+  atRisk: {
+    title: 'This browser has not promised to keep your data',
+    advice:
+      'It may erase it when space runs low, or after some time unused. Install Ambledoro from the browser’s menu, and export a backup now and then.',
+  },
+  incomplete: {
+    title_one: 'Backup exported, with a damaged month',
+    title_other: 'Backup exported, with damaged months',
+    message:
+      "Some history couldn't be read: {{months}}. Its damaged text is in the file, and its totals and streak days still count.",
+  },
   exporting: {
     busy: 'Gathering your history…',
     failed: "Couldn't export",
@@ -29,6 +42,8 @@ export const backup = {
     newer:
       'The backup is from a newer version of Ambledoro. Update the app first. Nothing was changed.',
     damaged: 'The backup is damaged at {{place}}. Nothing was changed.',
+    impossible:
+      'The backup holds a value that Ambledoro cannot have made, at {{place}}. Nothing was changed.',
   },
   question: {
     title: 'Restore this backup?',
@@ -36,7 +51,12 @@ export const backup = {
     holdsPhoto: 'It was exported on {{date}}, with a photo, for {{name}}.',
     sessions_one: '{{sessions}} session',
     sessions_other: '{{sessions}} sessions',
+    bestStreak_one: 'Best streak: {{days}} day',
+    bestStreak_other: 'Best streak: {{days}} days',
+    differs:
+      "These figures were rebuilt from the history in the file. They differ from the file's own totals.",
     warning: 'It replaces everything on this device, a running session included.',
     confirm: 'Replace my data',
+    confirmFirst: 'Restore',
   },
 } as const;

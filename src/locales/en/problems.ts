@@ -10,6 +10,11 @@ export const notices = {
     text: "Some saved data couldn't be read",
     detail: 'It was set aside. Everything else is here.',
   },
+  unsavedInOtherTab: {
+    text: "The other tab couldn't save its last changes",
+    detail: 'To keep them, export a backup there and restore it here.',
+  },
+  update: { text: 'A new version is ready', action: 'Update', later: 'Update later' },
   healthUnavailable: {
     text: HEALTH_FALLBACK,
     detail: 'It needs Apple Health or an up-to-date Health Connect.',
@@ -42,5 +47,15 @@ export const problems = {
     message:
       'One tab keeps the time, so that nothing is counted twice. Your session carries on there.',
     action: 'Use this tab',
+  },
+  closedUnsaved: {
+    title: "This tab couldn't save its last changes",
+    message:
+      'Ambledoro is open in another tab, without them. To keep them, export a backup here and restore it there.',
+    action: 'Use this tab without them',
+  },
+  upgrading: {
+    title: 'Getting your history ready',
+    message: 'This happens once. Nothing is lost if you close the app.',
   },
 } as const;
