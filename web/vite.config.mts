@@ -19,7 +19,9 @@ const launchChunks = Object.entries({
 }).map(([name, test]) => ({ name, test, tags: ['$initial'] }));
 
 const installable = VitePWA({
-  injectRegister: 'script-defer',
+  // updates.ts registers the worker, and offers each new version.
+  registerType: 'prompt',
+  injectRegister: false,
   manifest: {
     name: 'Ambledoro',
     short_name: 'Ambledoro',

@@ -1,12 +1,12 @@
 import type { Device } from '../../src/services/Device';
+import { deviceZone } from './deviceZone';
 import { localeHabits } from './localeHabits';
 import { keepScreenAwake } from './wakeLock';
 
 export const device: Device = {
   region: () => ({
     ...localeHabits(navigator.language),
-    // A formatter keeps the zone that it was made in, so only a new one sees a change.
-    zone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    zone: deviceZone(),
   }),
   keepScreenAwake,
   openSystemSettings: null,
