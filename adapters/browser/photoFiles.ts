@@ -1,17 +1,17 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { PhotoFiles } from '../../src/services/Photos';
 import { newPhotoPath } from '../common/photoPath';
+import { openDatabase } from './database';
 
-const photos = createAsyncStorage('ambledoro-photos');
+const photos = openDatabase('ambledoro-photos');
 
 export const photoFiles: PhotoFiles = {
   async save(jpegBase64) {
     const path = newPhotoPath();
-    await photos.setItem(path, jpegBase64);
+    await photos.setMany({ [path]: jpegBase64 });
     return path;
   },
 
-  read: path => photos.getItem(path),
+  read: async path => (await photos.getMany([path]))[path] ?? null,
 
   async keepOnly(path) {
     const paths = await photos.getAllKeys();

@@ -1,5 +1,5 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { PadRadio } from '../../src/services/PadRadio';
+import { openDatabase } from './database';
 
 export { AnimationPlayer } from './AnimationPlayer';
 export { backupFiles } from './backupFiles';
@@ -15,4 +15,4 @@ export { health, sensor } from './steps';
 export { startTimer } from './timer';
 
 export const loadPadRadio = async (): Promise<PadRadio> => (await import('./padRadio')).padRadio;
-export const storage = createAsyncStorage('ambledoro');
+export const storage = openDatabase('ambledoro');
