@@ -1,23 +1,26 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHeader } from '../components/Navigation/BackHeader';
-import { Button } from '../components/Controls/Button';
-import { Dialog } from '../components/Overlays/Dialog';
+import { Button, ButtonRow } from '../components/Controls/Button';
 import { Screen, ScreenFrame } from '../components/Layout/Screen';
-import { Type } from '../components/Text/Type';
+import { BackHeader } from '../components/Navigation/BackHeader';
+import { deferred } from '../components/Navigation/deferred';
 import type { StackRoutes } from '../components/Navigation/routes';
-import { SessionResult } from '../components/Summary/SessionResult';
+import { Dialog } from '../components/Overlays/Dialog';
+import { OutingResult } from '../components/Summary/OutingResult';
+import { SessionHeading } from '../components/Summary/SessionHeading';
 import { ShareSessionButton } from '../components/Summary/ShareSessionButton';
-import { XpHeadline } from '../components/Summary/XpHeadline';
+import { XpBreakdown } from '../components/Summary/XpBreakdown';
 import { useActions } from '../contexts/StoreContext';
-import { clockText } from '../format/clockText';
 import { useFormats } from '../hooks/useFormats';
 import { useHistory } from '../hooks/useHistory';
 import { useRecords } from '../hooks/useRecords';
-import { findSession } from '../rules/history/lookup';
 import { historyAround } from '../rules/history/periods';
-import { isKept } from '../rules/session/finished';
+import { keptAmong, outingTotals } from '../rules/summary/outing';
+
+const EditDialog = deferred(
+  async () => (await import('../components/Mending/EditDialog')).EditDialog,
+);
 
 type Props = StackScreenProps<StackRoutes, 'SessionDetail'>;
 
@@ -25,49 +28,60 @@ export function SessionDetailScreen({ route, navigation }: Props): ReactElement 
   const { t } = useTranslation();
   const { deleteSession } = useActions();
   const formats = useFormats();
-  const [isAsking, setAsking] = useState(false);
+  const data = useRecords();
+  const [dialog, setDialog] = useState<'edit' | 'delete' | null>(null);
+  const close = (): void => setDialog(null);
   useHistory(historyAround(route.params.date));
-  const session = findSession(useRecords(), route.params);
-  if (!session || !isKept(session)) return <ScreenFrame />;
+  const sessions = keptAmong(data, [route.params]);
+  const [session] = sessions;
+  if (!session) return <ScreenFrame />;
 
   function remove(): void {
-    setAsking(false);
+    close();
     navigation.goBack();
     void deleteSession(route.params);
   }
 
-  const times = {
-    from: formats.time(session.startedAt, session.zone),
-    to: formats.time(session.endedAt, session.zone),
-    paused: clockText(session.pausedSec),
-  };
+  const totals = outingTotals(data, sessions);
   return (
     <Screen
       header={<BackHeader title={formats.date(session.date, 'day')} />}
+      lead={
+        <>
+          <SessionHeading session={session} xp={totals.xp.total} />
+          <OutingResult sessions={sessions} totals={totals} />
+        </>
+      }
       footer={
         <>
-          <Button
-            kind="danger"
-            icon="trash-can-outline"
-            label={t('stats.delete.label')}
-            testID="delete-session"
-            onPress={() => setAsking(true)}
-          />
-          <ShareSessionButton session={session} kind="primary" />
+          <ButtonRow>
+            <Button
+              kind="danger"
+              icon="trash-can-outline"
+              label={t('summary.delete.label')}
+              testID="delete-session"
+              onPress={() => setDialog('delete')}
+            />
+            <Button
+              kind="secondary"
+              icon="pencil-outline"
+              label={t('summary.edit')}
+              testID="edit-session"
+              onPress={() => setDialog('edit')}
+            />
+          </ButtonRow>
+          <ShareSessionButton sessions={sessions} kind="primary" />
         </>
       }
     >
-      <XpHeadline session={session} />
-      <SessionResult session={session} />
-      <Type variant="caption" centred>
-        {t(session.pausedSec > 0 ? 'stats.timesWithPause' : 'stats.times', times)}
-      </Type>
-      {isAsking && (
+      <XpBreakdown sessions={sessions} totals={totals} />
+      {dialog === 'edit' && <EditDialog session={session} onClose={close} />}
+      {dialog === 'delete' && (
         <Dialog
-          title={t('stats.delete.title')}
-          message={t('stats.delete.message')}
-          confirm={{ label: t('stats.delete.label'), kind: 'danger', onPress: remove }}
-          onClose={() => setAsking(false)}
+          title={t('summary.delete.title')}
+          message={t('summary.delete.message')}
+          confirm={{ label: t('summary.delete.label'), kind: 'danger', onPress: remove }}
+          onClose={close}
         />
       )}
     </Screen>

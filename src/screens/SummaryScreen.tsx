@@ -1,25 +1,26 @@
-import { type ReactElement, useEffect } from 'react';
-import { Card } from '../components/Layout/Card';
+import { type ReactElement, useDeferredValue, useEffect } from 'react';
 import { Screen, ScreenFrame } from '../components/Layout/Screen';
-import { LevelProgress } from '../components/Level/LevelProgress';
-import { DaysOffSwitch } from '../components/Streak/DaysOffSwitch';
-import { StreakMoment } from '../components/Streak/StreakMoment';
-import { BreakOffer } from '../components/Summary/BreakOffer';
-import { SessionResult } from '../components/Summary/SessionResult';
+import { DaysOffOffer } from '../components/Streak/DaysOffOffer';
+import { OutingResult } from '../components/Summary/OutingResult';
 import { SummaryActions } from '../components/Summary/SummaryActions';
-import { XpHeadline } from '../components/Summary/XpHeadline';
+import { SummaryDetails } from '../components/Summary/SummaryDetails';
+import { SummaryScene } from '../components/Summary/SummaryScene';
 import { useActions, useAppState } from '../contexts/StoreContext';
+import { blockOutcome, sessionOutcome } from '../format/labels';
+import { useFormats } from '../hooks/useFormats';
 import { useRecords } from '../hooks/useRecords';
 import { useStack } from '../hooks/useStack';
-import { xpGainedBy } from '../rules/experience/sessionXp';
-import { findSession } from '../rules/history/lookup';
+import { keptAmong, outingTotals } from '../rules/summary/outing';
 
 export function SummaryScreen(): ReactElement {
   const { closeSummary } = useActions();
   const stack = useStack();
+  const formats = useFormats();
   const data = useRecords();
   const summary = useAppState(state => state.data.timer.summary);
-  const session = summary?.sessions[0] ? findSession(data, summary.sessions[0]) : null;
+  const isHeadlineUp = useDeferredValue(true, false);
+  const sessions = keptAmong(data, summary?.sessions ?? []);
+  const last = sessions.at(-1);
 
   // The system's Back does what Done does.
   useEffect(
@@ -27,24 +28,34 @@ export function SummaryScreen(): ReactElement {
     [stack, closeSummary],
   );
 
-  // A session whose month was damaged has no Summary left to show.
+  // Its sessions may all have been deleted, or their month damaged.
+  const isEmptied = summary !== null && !last;
   useEffect(() => {
-    if (session === undefined) void closeSummary();
-  }, [session, closeSummary]);
+    if (isEmptied) void closeSummary();
+  }, [isEmptied, closeSummary]);
 
-  if (!summary || !session) return <ScreenFrame />;
+  if (!summary || !last) return <ScreenFrame />;
+  const totals = outingTotals(data, sessions);
+  const outcome = sessions.length > 1 ? blockOutcome(sessions) : sessionOutcome(last);
   return (
-    <Screen footer={<SummaryActions session={session} />}>
-      <XpHeadline session={session} countsUp />
-      <SessionResult session={session} />
-      <LevelProgress gained={xpGainedBy(data, session)} />
-      <StreakMoment ignites={summary.litStreak} />
-      {!data.settings.daysOffAnswered && (
-        <Card testID="days-off-offer">
-          <DaysOffSwitch isOffer />
-        </Card>
+    <Screen
+      picture={
+        <SummaryScene
+          outcome={`${outcome} · ${formats.time(last.endedAt, last.zone)}`}
+          xp={totals.xp.total}
+          walkedM={totals.distanceM}
+        />
+      }
+      lead={
+        <OutingResult sessions={sessions} totals={totals} asksIfForgotten={summary.asksIfForgotten}>
+          {isHeadlineUp && <DaysOffOffer />}
+        </OutingResult>
+      }
+      footer={<SummaryActions sessions={sessions} />}
+    >
+      {isHeadlineUp && (
+        <SummaryDetails sessions={sessions} totals={totals} litStreak={summary.litStreak} />
       )}
-      {data.settings.walkingPadMode && !session.isBreak && <BreakOffer />}
     </Screen>
   );
 }

@@ -65,7 +65,13 @@ export function Burst({ entrance, size, delayMs = 0, children }: Props): ReactEl
         <Animated.View testID="reward-burst" style={[styles.confetti, SCATTER, wait]}>
           <Svg width={SPREAD * size} height={SPREAD * size} viewBox="-50 -50 100 100">
             {CONFETTI.map(({ tint, path }) => (
-              <Path key={tint} d={path} stroke={colors[tint]} strokeWidth={2.4} strokeLinecap="round" />
+              <Path
+                key={tint}
+                d={path}
+                stroke={colors[tint]}
+                strokeWidth={2.4}
+                strokeLinecap="round"
+              />
             ))}
           </Svg>
         </Animated.View>

@@ -16,7 +16,11 @@ import { rewardText } from './rewardText';
 function RewardRow({ reward, onPress }: { reward: Reward; onPress(): void }): ReactElement {
   const { occasion, name } = rewardText(reward, useFormats());
   return (
-    <Tappable testID="reward-row" onPress={onPress} style={[useCardStyle(), layout.row, styles.row]}>
+    <Tappable
+      testID="reward-row"
+      onPress={onPress}
+      style={[useCardStyle(), layout.row, styles.row]}
+    >
       <View style={[layout.centre, styles.rowArt]}>
         <RewardArt reward={reward} size={40} />
       </View>

@@ -8,7 +8,10 @@ import { Type, type TypeProps } from '../Text/Type';
 import { tomatoCount } from './levelText';
 
 /** The user's title, and at the top level how many Golden Tomatoes they have. */
-export function LevelName({ variant, testID }: Pick<TypeProps, 'variant' | 'testID'>): ReactElement {
+export function LevelName({
+  variant,
+  testID,
+}: Pick<TypeProps, 'variant' | 'testID'>): ReactElement {
   const formats = useFormats();
   const { level, goldenTomatoes } = useLevelStanding();
   return (
@@ -25,4 +28,6 @@ export function LevelName({ variant, testID }: Pick<TypeProps, 'variant' | 'test
   );
 }
 
-const styles = StyleSheet.create({ name: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 } });
+const styles = StyleSheet.create({
+  name: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+});

@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStack } from '../../hooks/useStack';
 import type { SessionRef } from '../../model/session';
+import { refOf } from '../../rules/session/finished';
 import { Button, type ButtonKind } from '../Controls/Button';
 
 interface Props {
-  session: SessionRef;
+  sessions: SessionRef[];
   kind: ButtonKind;
 }
 
-export function ShareSessionButton({ session: { id, date }, kind }: Props): ReactElement {
+export function ShareSessionButton({ sessions, kind }: Props): ReactElement {
   const { t } = useTranslation();
   const stack = useStack();
   return (
@@ -18,7 +19,7 @@ export function ShareSessionButton({ session: { id, date }, kind }: Props): Reac
       icon="share-variant"
       label={t('common.share')}
       testID="summary-share"
-      onPress={() => stack.navigate('Share', { card: 'session', sessions: [{ id, date }] })}
+      onPress={() => stack.navigate('Share', { card: 'session', sessions: sessions.map(refOf) })}
     />
   );
 }

@@ -1,21 +1,31 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActions, useAppState } from '../../contexts/StoreContext';
+import { useSetting } from '../../hooks/useRecords';
 import type { Session } from '../../model/session';
 import { Button, ButtonRow } from '../Controls/Button';
 import { ShareSessionButton } from './ShareSessionButton';
 
-export function SummaryActions({ session }: { session: Session }): ReactElement {
+export function SummaryActions({ sessions }: { sessions: Session[] }): ReactElement {
   const { t } = useTranslation();
-  const { start, closeSummary } = useActions();
+  const { start, startBreak, closeSummary } = useActions();
   const lastPlan = useAppState(state => state.data.timer.lastPlan);
+  const offersBreak = useSetting('walkingPadMode') && !sessions.at(-1)?.isBreak;
   return (
     <>
       <ButtonRow>
-        <ShareSessionButton session={session} kind="secondary" />
+        <ShareSessionButton sessions={sessions} kind="secondary" />
+        {offersBreak && (
+          <Button
+            kind="secondaryBreak"
+            label={t('summary.takeBreak')}
+            accessibilityHint={t('summary.breakHint')}
+            testID="start-break"
+            onPress={startBreak}
+          />
+        )}
         <Button
           kind="secondary"
-          icon="restart"
           label={t('summary.startAnother')}
           testID="start-another"
           onPress={() => start(lastPlan)}

@@ -1,55 +1,82 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { clockText } from '../../format/clockText';
-import { useRecords } from '../../hooks/useRecords';
-import { goalXpOf } from '../../rules/experience/sessionXp';
-import { XP, xpLines } from '../../rules/experience/xp';
-import { completionSec } from '../../rules/session/plans';
+import { useFormats } from '../../hooks/useFormats';
 import type { Session } from '../../model/session';
+import { XP } from '../../rules/experience/xp';
+import { completionSec } from '../../rules/session/plans';
+import type { OutingTotals } from '../../rules/summary/outing';
 import { Card } from '../Layout/Card';
 import { layout } from '../Layout/layout';
 import { Type } from '../Text/Type';
 
 interface LineProps {
-  line: 'focus' | 'bonus' | 'steps' | 'goal';
+  name: string;
   detail?: string;
   xp: number;
+  testID: string;
 }
 
-function XpLine({ line, detail, xp }: LineProps): ReactElement {
-  const { t } = useTranslation();
+function XpLine({ name, detail, xp, testID }: LineProps): ReactElement {
   return (
     <View accessible style={layout.row}>
       <Type variant="strong" style={layout.fill}>
-        {t(`summary.lines.${line}`)} <Type variant="caption">{detail}</Type>
+        {name} <Type variant="caption">{detail}</Type>
       </Type>
-      <Type variant="strong" color={xp > 0 ? 'accent' : 'secondary'} testID={`xp-${line}`}>
-        +{xp}
+      <Type variant="strong" color={xp > 0 ? 'accent' : 'secondary'} testID={testID}>
+        +{useFormats().number(xp)}
       </Type>
     </View>
   );
 }
 
-export function XpBreakdown({ session }: { session: Session }): ReactElement {
+/** A break's minutes earn the same, but are not focus. */
+function minutesLine(sessions: Session[]): 'focus' | 'walking' | 'mixed' {
+  const breaks = sessions.filter(session => session.isBreak).length;
+  if (breaks === 0) return 'focus';
+  return breaks === sessions.length ? 'walking' : 'mixed';
+}
+
+interface Props {
+  sessions: Session[];
+  totals: OutingTotals;
+}
+
+export function XpBreakdown({ sessions, totals: { xp, completed } }: Props): ReactElement {
   const { t } = useTranslation();
-  const { minutes, focus, bonus, steps } = xpLines(session, session.steps);
-  const goal = goalXpOf(useRecords(), session);
-  const missedBonus = t('summary.bonusFrom', { time: clockText(completionSec(session)) });
+  const only = sessions.length === 1 ? sessions[0] : undefined;
+
+  function bonusDetail(): string {
+    if (!only) return t('summary.perSession', { sessions: completed, xp: XP.completionBonus });
+    return xp.bonus > 0 ? '' : t('summary.bonusFrom', { time: clockText(completionSec(only)) });
+  }
+
   return (
-    <Card>
+    <Card style={styles.card}>
       <XpLine
-        line="focus"
-        detail={t('summary.perMinute', { minutes, xp: XP.perMinute })}
-        xp={focus}
+        name={t(`summary.lines.${minutesLine(sessions)}`)}
+        detail={t('summary.perMinute', { minutes: xp.minutes, xp: XP.perMinute })}
+        xp={xp.focus}
+        testID="xp-focus"
       />
-      <XpLine line="bonus" detail={bonus > 0 ? '' : missedBonus} xp={bonus} />
       <XpLine
-        line="steps"
-        detail={t('summary.perSteps', { steps: XP.sessionStepsPerPoint })}
-        xp={steps}
+        name={t('summary.lines.bonus')}
+        detail={bonusDetail()}
+        xp={xp.bonus}
+        testID="xp-bonus"
       />
-      {goal > 0 && <XpLine line="goal" xp={goal} />}
+      <XpLine
+        name={t('summary.lines.steps')}
+        detail={t(only ? 'summary.perSteps' : 'summary.perStepsOfEach', {
+          steps: XP.sessionStepsPerPoint,
+        })}
+        xp={xp.steps}
+        testID="xp-steps"
+      />
+      {xp.goal > 0 && <XpLine name={t('summary.lines.goal')} xp={xp.goal} testID="xp-goal" />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingVertical: 13 } });

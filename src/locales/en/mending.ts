@@ -1,1 +1,40 @@
-export const mending = {};
+export const mending = {
+  add: 'Add a walk',
+  addConfirm: 'Add walk',
+  edit: 'Edit session',
+  start: 'Started at',
+  minutes: 'Minutes',
+  distance: 'Distance ({{unit}})',
+  optional: "Copy your pad's figures, or leave these empty.",
+  putBack: 'Put back what was measured',
+  putBackAdded: 'Put back the original length and estimate',
+  was: 'was {{xp}}',
+  withGoal: 'with {{xp}} for the goal',
+  notCompleted: 'Too short to count as completed.',
+  incomplete: 'Its XP shows here once every field can be read.',
+  leave: {
+    title: 'Leave without saving?',
+    message: 'What you typed will be lost.',
+    confirm: 'Leave',
+    stay: 'Keep editing',
+  },
+  errors: {
+    minutes: 'Type whole minutes, such as 30.',
+    length: 'A walk lasts {{min}} to {{max}} minutes.',
+    onlyDown: 'Minutes can only go down from {{most}}.',
+    putBackFirst: 'Minutes can only go down from {{most}}. For more, put the session back first.',
+    noMinutes: 'Keep at least 1 minute, or delete the session.',
+    distance: 'Type a distance, such as {{example}}.',
+    amOrPm: 'Add am or pm, since that could be either.',
+  },
+  problems: {
+    tooOld: 'A walk can be added for today or the {{days}} days before it.',
+    endsInFuture: 'It would end at {{time}}, which is still in the future.',
+    overlap: 'That overlaps your {{name}}, {{from}} to {{to}}.',
+    overlapOpen: 'That overlaps your {{name}}, under way since {{from}}.',
+    tooManySteps: 'That is too high. The limit for {{time}} of walking is {{most}} steps.',
+    tooFar: 'That is too far. The limit for {{time}} of walking is {{most}} steps.',
+    stride:
+      "Those steps and that distance don't go together. A stride must come to {{min}} to {{max}} cm.",
+  },
+} as const;

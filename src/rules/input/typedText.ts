@@ -1,5 +1,8 @@
 import { DateTime } from 'luxon';
+import type { Units } from '../../model/settings';
+import { METRES_PER } from '../steps/distance';
 
+const LENGTH = /^(?:([\d.,]+) ?h(?:ours?|rs?)? ?)?(?:(\d+) ?(?:m(?:in(?:ute)?s?)?\.?)?)?$/;
 const GROUPED = /^\d{1,3}([,.'’٬ ])\d{3}(\1\d{3})*$/;
 const TIME_FORMATS = ['H:mm', 'H:mm:ss', 'H', 'Hmm', 'h:mma', 'ha', 'hmma'];
 
@@ -27,6 +30,30 @@ export function parseDecimal(text: string): number | null {
   const typed = plain(text).replace(/ ?[,.٫] ?/, '.');
   return /^(\d+\.?\d*|\.\d+)$/.test(typed) ? Number(typed) : null;
 }
+
+/** "3,000" or "3000 steps". */
+export const parseSteps = (text: string): number | null =>
+  parseWholeNumber(plain(text).replace(/steps?$/i, ''));
+
+/** In metres. "2,5" is in the user's unit; "2.5 km", "1 mile" and "800 m" are in their own. */
+export function parseDistance(text: string, units: Units): number | null {
+  const [, figure = '', unit] = /^(.*?)(km|mi|m)?(?:les?)?$/.exec(plain(text).toLowerCase()) ?? [];
+  if (unit === 'm') return parseWholeNumber(figure);
+  const amount = parseDecimal(figure);
+  return amount && Math.round(amount * METRES_PER[unit === 'km' || unit === 'mi' ? unit : units]);
+}
+
+/** "90", "90 min", "1h30" and "1.5 h" are all 90. "1:30" could also be 90 seconds, so it is null. */
+export function parseMinutes(text: string): number | null {
+  const [, hours, minutes] = LENGTH.exec(plain(text).toLowerCase()) ?? [];
+  const hourCount = hours === undefined ? 0 : parseDecimal(hours);
+  if (hourCount === null || (hours ?? minutes) === undefined) return null;
+  return Math.round(hourCount * 60) + Number(minutes ?? 0);
+}
+
+/** On a 12-hour clock, "2" or "2:30" would be read as the night, and may well mean the afternoon. */
+export const mayMeanAfternoon = (text: string): boolean =>
+  /^[1-6]( ?[.:]? ?\d\d)?$/.test(plain(text));
 
 /** "9", "9:00", "09.00", "0900", "9h00" and "9 am" are all "09:00". Anything else is null. */
 export function parseTimeOfDay(text: string): string | null {

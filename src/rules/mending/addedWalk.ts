@@ -1,4 +1,3 @@
-import { LIMITS } from '../../model/limits';
 import type { Session } from '../../model/session';
 import type { Settings } from '../../model/settings';
 import { openSession } from '../session/clock';
@@ -29,7 +28,6 @@ export function addedWalk(id: string, entry: WalkEntry, settings: Settings, zone
     },
     { at, zone },
   );
-  const endedAt = at + Math.min(minutes, LIMITS.walkMin.max) * MINUTE_MS;
-  const walk = finish(open, endedAt, settings.stepSource);
+  const walk = finish(open, at + minutes * MINUTE_MS, settings.stepSource);
   return edited({ ...walk, state: 'ended', isAdded: true }, typed);
 }

@@ -1,4 +1,4 @@
-import { mapValues, pick, sum } from 'es-toolkit';
+import { isEqual, isNil, mapValues, omitBy, pick, sum } from 'es-toolkit';
 import type { Session, Slice } from '../../model/session';
 import { recount } from '../session/finished';
 import { labelOrNone } from '../session/labels';
@@ -10,8 +10,9 @@ export interface SessionEdit {
   /** Drops what was typed or cut before, and starts again from what was measured. */
   putsBack?: boolean;
   label?: string | null;
-  steps?: number;
-  distanceM?: number;
+  /** Null takes back a figure that was typed before. */
+  steps?: number | null;
+  distanceM?: number | null;
   /** Active minutes. They can only go down. */
   minutes?: number;
 }
@@ -59,12 +60,12 @@ export const isEdited = ({ typed, uncut }: Session): boolean =>
 
 /** The session as an edit would leave it. `problemWith` says whether it can be saved. */
 export function edited(session: Session, edit: SessionEdit): Session {
-  const { putsBack, label = session.label, steps, distanceM, minutes = Infinity } = edit;
-  const base = putsBack ? { ...session, ...session.uncut, typed: {}, uncut: null } : session;
-  const typed = {
-    ...base.typed,
-    ...(steps !== undefined && { steps }),
-    ...(distanceM !== undefined && { distanceM: Math.round(distanceM) }),
-  };
-  return recount({ ...cutTo(base, minutes), typed, label: labelOrNone(label) });
+  const base: Session = edit.putsBack
+    ? { ...session, ...session.uncut, typed: {}, uncut: null }
+    : session;
+  const { steps = base.typed.steps, distanceM = base.typed.distanceM, label = base.label } = edit;
+  const typed = omitBy({ steps, distanceM }, isNil) as Session['typed'];
+  const changed = { ...cutTo(base, edit.minutes ?? Infinity), typed };
+  const counted = isEqual(changed, session) ? session : recount(changed);
+  return { ...counted, label: session.isBreak ? null : labelOrNone(label) };
 }

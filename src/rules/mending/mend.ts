@@ -1,4 +1,5 @@
 import { compact, isEqual, unionBy, uniq } from 'es-toolkit';
+import { isWithin, LIMITS } from '../../model/limits';
 import type { AppData } from '../../model/records';
 import type { Session, SessionRef, Slice } from '../../model/session';
 import { holdJudgement } from '../awards/judgement';
@@ -60,7 +61,8 @@ function fileOverNewHours(data: AppData, session: Session, today: string): AppDa
   return holdJudgement({ ...filed, healthSync: { ...data.healthSync, rereads } }, session);
 }
 
-function fileMended(data: AppData, session: Session, now: Moment): Outcome {
+/** A session that has a problem, or is as it was, changes nothing. */
+export function fileMended(data: AppData, session: Session, now: Moment): Outcome {
   for (const month of historyNear(session.date).months) loadedMonth(data, month);
   const stored = storedSession(data, session);
   const surroundings = { months: data.months, open: data.timer.open, now };
@@ -73,7 +75,9 @@ function fileMended(data: AppData, session: Session, now: Moment): Outcome {
 }
 
 export const addWalk = (data: AppData, id: string, entry: WalkEntry, now: Moment): Outcome =>
-  fileMended(data, addedWalk(id, entry, data.settings, now.zone), now);
+  isWithin(entry.minutes, LIMITS.walkMin)
+    ? fileMended(data, addedWalk(id, entry, data.settings, now.zone), now)
+    : outcome(data);
 
 /** Saving an edit, even an empty one, answers "Did you stop earlier?". */
 export function editSession(

@@ -11,7 +11,7 @@ import { addDays, dateOf, type Moment, monthOf } from '../time/calendar';
 export type Problem =
   | { kind: 'tooOld' | 'endsInFuture' }
   /** The other session has no end while it is open. */
-  | { kind: 'overlap'; other: SessionBasics & { endedAt?: number } }
+  | { kind: 'overlap'; other: SessionBasics & Partial<Pick<Session, 'endedAt' | 'isAdded'>> }
   | { kind: 'tooManySteps'; most: number }
   | { kind: 'stride'; strideCm: number };
 
@@ -31,13 +31,15 @@ export const sessionsNear = (months: History['months'], date: string): Session[]
     session => session.id,
   );
 
+export const firstMendableDate = (today: string): string => addDays(today, -MENDABLE_DAYS);
+
 /** Only time that the session did not have before is checked. */
 function problemWithTime(session: Session, { months, open, now }: Surroundings): Problem | null {
   const near = sessionsNear(months, session.date);
   const stored = near.find(({ id }) => id === session.id);
   const [from, to] = [stored?.endedAt ?? session.startedAt, session.endedAt];
   if (to <= from) return null;
-  if (!stored && session.date < addDays(dateOf(now), -MENDABLE_DAYS)) return { kind: 'tooOld' };
+  if (!stored && session.date < firstMendableDate(dateOf(now))) return { kind: 'tooOld' };
   if (!stored && to > now.at) return { kind: 'endsInFuture' };
   const other =
     near.find(each => isKept(each) && each.startedAt < to && from < each.endedAt) ??

@@ -1,0 +1,44 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ButtonRow } from '../Controls/Button';
+import { Dialog, Popup } from '../Overlays/Dialog';
+import { Type } from '../Text/Type';
+
+interface Props {
+  title: string;
+  saveLabel: string;
+  hasChanges: boolean;
+  onSave(): void;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** The frame of Edit and Add a walk. A stray tap beside it, or Back, asks before it loses anything. */
+export function MendDialog(props: Props): ReactElement {
+  const { title, saveLabel, hasChanges, onSave, onClose, children } = props;
+  const { t } = useTranslation();
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <>
+      <Popup label={title} onClose={hasChanges ? () => setAsking(true) : onClose}>
+        <Type variant="title" role="heading">
+          {title}
+        </Type>
+        {children}
+        <ButtonRow>
+          <Button kind="secondary" label={t('common.cancel')} testID="cancel" onPress={onClose} />
+          <Button label={saveLabel} testID="confirm" onPress={onSave} />
+        </ButtonRow>
+      </Popup>
+      {isAsking && (
+        <Dialog
+          title={t('mending.leave.title')}
+          message={t('mending.leave.message')}
+          confirm={{ label: t('mending.leave.confirm'), kind: 'danger', onPress: onClose }}
+          cancelLabel={t('mending.leave.stay')}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
