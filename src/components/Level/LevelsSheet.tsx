@@ -3,67 +3,72 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppState } from '../../contexts/StoreContext';
-import { useLargeText } from '../../contexts/TextScaleContext';
-import { levelTitle } from '../../format/labels';
 import { useFormats } from '../../hooks/useFormats';
-import { minXpOf, TOP_LEVEL } from '../../rules/experience/levels';
-import { Emblem } from '../Art/Emblem';
+import { useLevelStanding } from '../../hooks/useLevelStanding';
+import { useStack } from '../../hooks/useStack';
+import { TOP_LEVEL } from '../../rules/experience/levels';
+import type { Achievement } from '../../rules/sharing/cardRequest';
 import { GoldenTomato } from '../Art/GoldenTomato';
+import { Tappable } from '../Controls/Tappable';
+import { Glow } from '../Graphics/Glow';
+import { ProgressBar } from '../Graphics/ProgressBar';
 import { useCardStyle } from '../Layout/Card';
-import { Icon } from '../Text/Icon';
 import { layout } from '../Layout/layout';
 import { Sheet } from '../Overlays/Sheet';
-import { Type, useFontSize } from '../Text/Type';
+import { Type } from '../Text/Type';
+import { LevelCell } from './LevelCell';
+import { LevelName } from './LevelName';
+import { xpToTarget } from './levelText';
 
-const EMBLEM = 60;
-
-function LevelCell({ level, reached }: { level: number; reached: number }): ReactElement {
+function GoldenHarvest({ onShare }: { onShare(): void }): ReactElement {
   const { t } = useTranslation();
-  const xp = useFormats().number(minXpOf(level));
-  const isReached = level <= reached;
-  const spoken = t(isReached ? 'level.reached' : 'level.ahead', {
-    level,
-    title: levelTitle(level),
-    xp,
-  });
-  const flexBasis = useLargeText() ? '100%' : '30%';
+  const standing = useLevelStanding();
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={spoken}
-      style={[useCardStyle(level === reached), styles.cell, { flexBasis }]}
+    <Tappable
+      testID="golden-harvest"
+      accessibilityHint={t('rewards.shareCard')}
+      onPress={onShare}
+      style={[useCardStyle(), layout.row, styles.harvest]}
     >
-      {level === TOP_LEVEL && isReached ? (
-        <GoldenTomato size={EMBLEM} />
-      ) : (
-        <Emblem level={level} size={EMBLEM} />
-      )}
-      <Type variant="strong" size={useFontSize('caption')} centred style={styles.title}>
-        {levelTitle(level)}
-      </Type>
-      <Type variant="caption" color={isReached ? 'accent' : 'secondary'}>
-        {t('common.xpAmount', { xp })}
-      </Type>
-      {isReached && (
-        <View style={styles.tick}>
-          <Icon name="check-circle" size={16} color="accent" />
-        </View>
-      )}
-    </View>
+      <Glow color="warmGlow" x={10} reach={80} />
+      <GoldenTomato size={84} />
+      <View style={styles.words}>
+        <LevelName variant="heading" />
+        <ProgressBar fraction={standing.fraction} />
+        <Type variant="caption">{xpToTarget(standing, useFormats())}</Type>
+      </View>
+    </Tappable>
   );
 }
 
 export function LevelsSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const { number } = useFormats();
-  const { level, totalXp } = useAppState(state => state.data.progress);
+  const stack = useStack();
+  const totalXp = useAppState(state => state.data.progress.totalXp);
+  const { level, goldenTomatoes } = useLevelStanding();
+
+  function share(achievement: Achievement): void {
+    onClose();
+    stack.navigate('Share', { card: 'milestone', achievement });
+  }
+  const latestTomato: Achievement =
+    goldenTomatoes > 1
+      ? { kind: 'goldenTomato', value: goldenTomatoes }
+      : { kind: 'level', value: TOP_LEVEL };
+
   return (
     <Sheet label={t('level.sheetTitle')} title={t('level.sheetTitle')} onClose={onClose}>
-      <Type color="secondary">{t('level.withXp', { level, xp: number(totalXp) })}</Type>
+      <Type color="secondary">{t('level.standing', { level, xp: number(totalXp) })}</Type>
+      {goldenTomatoes > 0 && <GoldenHarvest onShare={() => share(latestTomato)} />}
       <View style={layout.tiles}>
-        {range(1, TOP_LEVEL + 1).map(each => (
-          <LevelCell key={each} level={each} reached={level} />
+        {range(1, TOP_LEVEL + 1).map(value => (
+          <LevelCell
+            key={value}
+            level={value}
+            reached={level}
+            onShare={() => share({ kind: 'level', value })}
+          />
         ))}
       </View>
     </Sheet>
@@ -71,7 +76,6 @@ export function LevelsSheet({ onClose }: { onClose(): void }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: 10, paddingHorizontal: 4 },
-  title: { flexGrow: 1 },
-  tick: { position: 'absolute', top: 8, right: 8 },
+  harvest: { overflow: 'hidden', paddingVertical: 8, paddingLeft: 8 },
+  words: { flex: 1, gap: 6 },
 });

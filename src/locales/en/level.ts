@@ -15,6 +15,7 @@ export const level = {
   ],
   showAll: 'Shows all levels',
   sheetTitle: 'One tomato, ripening',
+  standing: 'Level {{level}} · {{xp}} XP. Tap a level you have reached to share it.',
   withXp: 'Level {{level}} · {{xp}} XP',
   toNext: '{{xp}} XP to level {{level}}',
   xpTo: '{{xp}} XP {{target}}',
@@ -22,7 +23,7 @@ export const level = {
   toTomato: 'to ×\u00a0{{nth}}',
   tomatoCount: '×\u00a0{{nth}}',
   toGo: '{{xp}} XP to go',
-  reached: 'Level {{level}}, {{title}}, reached at {{xp}} XP',
+  reached: 'Share level {{level}}, {{title}}, reached at {{xp}} XP',
   ahead: 'Level {{level}}, {{title}}, needs {{xp}} XP',
 } as const;
 
