@@ -1,131 +1,118 @@
-import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppState } from '../../contexts/StoreContext';
-import { useColors } from '../../contexts/ThemeContext';
 import { useFormats } from '../../hooks/useFormats';
 import { useRecords, useToday } from '../../hooks/useRecords';
-import { type CalendarDay, calendarWeeks, type DayMark } from '../../rules/streak/calendarMonth';
-import { countedRuns } from '../../rules/streak/runs';
-import { addMonths, dateOfDay, monthOf } from '../../rules/time/calendar';
-import { radius, type ThemeColor } from '../../theme';
+import { useGap } from '../../hooks/useStreak';
+import { calendarWeeks } from '../../rules/streak/calendarMonth';
+import type { MarkedDay } from '../../rules/streak/dayMarks';
+import { type DateRange, holdsDate } from '../../rules/streak/timeOff';
+import { addMonths, monthOf } from '../../rules/time/calendar';
+import { size, space, type ThemeColor } from '../../theme';
+import { Pager } from '../Controls/Pager';
 import { Card } from '../Layout/Card';
 import { layout } from '../Layout/layout';
-import { Pager } from '../Controls/Pager';
-import { Type, useFontSize } from '../Text/Type';
+import { pageMarks } from '../Layout/pageMarks';
+import { Type } from '../Text/Type';
+import { type Band, CalendarDay } from './CalendarDay';
+import { useArrowKeys } from './useArrowKeys';
 
-/** Seven numbers of this size still fit a row at 320 points. */
-const LARGEST_NUMBER = 21;
+const MOST_WEEKS = 6;
 
-const MARKS: Record<DayMark, { fill?: ThemeColor; ink: ThemeColor }> = {
-  streak: { fill: 'streak', ink: 'onStreak' },
-  counted: { fill: 'ember', ink: 'onEmber' },
-  off: { ink: 'secondary' },
-  missed: { ink: 'secondary' },
-  ahead: { ink: 'faint' },
-};
-
-interface CellProps {
-  day: CalendarDay;
-  startsRun: boolean;
-  endsRun: boolean;
+function bandAt(week: (MarkedDay | null)[], column: number, chosen?: DateRange): Band | null {
+  const colorOf = (day?: MarkedDay | null): ThemeColor | null => {
+    if (day && chosen && holdsDate(chosen, day.date)) return 'track';
+    return day?.band ? 'ember' : null;
+  };
+  const [before, color, after] = [-1, 0, 1].map(step => colorOf(week[column + step]));
+  return color ? { color, starts: before !== color, ends: after !== color } : null;
 }
 
-function DayCell({ day, startsRun, endsRun }: CellProps): ReactElement {
-  const { t } = useTranslation();
-  const colors = useColors();
-  const { fill, ink } = MARKS[day.mark];
-  const date = useFormats().date(day.date, 'dayAndMonth');
-  const name = day.isToday ? t('common.today') : date;
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={t(`streak.calendar.${day.mark}`, { date: name })}
-      style={[
-        styles.cell,
-        fill && { backgroundColor: colors[fill] },
-        startsRun && styles.runStart,
-        endsRun && styles.runEnd,
-      ]}
-    >
-      {day.mark === 'off' && <View style={[styles.dayOff, { borderColor: colors.outline }]} />}
-      <Type
-        variant="figure"
-        size={Math.min(useFontSize('caption') + 1, LARGEST_NUMBER)}
-        color={day.isToday && !fill ? 'text' : ink}
-        style={day.isToday && styles.today}
-      >
-        {Number(day.date.slice(-2))}
-      </Type>
-    </View>
-  );
+function placeIn(chosen: DateRange | undefined, date: string): 'end' | 'within' | null {
+  if (!chosen || !holdsDate(chosen, date)) return null;
+  return date === chosen.first || date === chosen.last ? 'end' : 'within';
 }
 
-export function StreakCalendar(): ReactElement {
-  const { t } = useTranslation();
+interface Props {
+  month: string;
+  onMonth(month: string): void;
+  /** The dates that can be paged to and pressed. */
+  range: DateRange;
+  onPressDay(day: MarkedDay): void;
+  chosen?: DateRange;
+  caption: string;
+  /** The arrows, the title and each day get this with a suffix. */
+  testID: string;
+  /** All that follows the calendar in its scroll. */
+  children?: ReactNode;
+}
+
+export function StreakCalendar(props: Props): ReactElement {
+  const { month, onMonth, range, onPressDay, chosen, caption, testID, children } = props;
   const formats = useFormats();
-  const [data, today] = [useRecords(), useToday()];
+  const [data, today, gap] = [useRecords(), useToday(), useGap()];
   const firstWeekday = useAppState(state => state.region.firstWeekday);
-  const [monthsBack, setMonthsBack] = useState(0);
-  const month = addMonths(monthOf(today), -monthsBack);
-  const [firstRun] = countedRuns(data);
   const weeks = calendarWeeks(data, month, today, firstWeekday);
+  const tabStop = [today, range.first].find(date => monthOf(date) === month) ?? `${month}-01`;
+  const keyProps = useArrowKeys(tabStop, date => {
+    if (holdsDate(range, date)) onMonth(monthOf(date));
+    return holdsDate(range, date);
+  });
+
   return (
-    <Card style={styles.card}>
-      <Pager
-        title={formats.date(month, 'month')}
-        unit="month"
-        hasPrevious={firstRun !== undefined && monthOf(dateOfDay(firstRun[0])) < month}
-        hasNext={monthsBack > 0}
-        onPage={by => setMonthsBack(monthsBack - by)}
-        testID="calendar"
-      />
-      <View aria-hidden style={styles.week}>
-        {formats.week.map(weekday => (
-          <Type key={weekday} variant="label" centred style={layout.fill}>
-            {formats.weekday(weekday, 'narrow')}
-          </Type>
-        ))}
-      </View>
-      {weeks.map((week, row) => (
-        <View key={row} style={styles.week}>
-          {week.map((day, column) =>
-            day ? (
-              <DayCell
-                key={column}
-                day={day}
-                startsRun={week[column - 1]?.mark !== day.mark}
-                endsRun={week[column + 1]?.mark !== day.mark}
-              />
-            ) : (
-              <View key={column} style={layout.fill} />
-            ),
-          )}
+    <>
+      <Card style={styles.card}>
+        <Pager
+          title={formats.date(month, 'month')}
+          unit="month"
+          hasPrevious={monthOf(range.first) < month}
+          hasNext={month < monthOf(range.last)}
+          onPage={by => onMonth(addMonths(month, by))}
+          testID={testID}
+        />
+        <View aria-hidden style={styles.week}>
+          {formats.week.map(weekday => (
+            <Type key={weekday} variant="label" centred style={layout.fill}>
+              {formats.weekday(weekday, 'narrow')}
+            </Type>
+          ))}
         </View>
-      ))}
-      {weeks.flat().some(day => day?.mark === 'off') && (
-        <Type variant="caption" centred>
-          {t('streak.calendar.legend')}
+        <View {...pageMarks.keepsColors}>
+          {weeks.map((week, row) => (
+            <View key={row} style={styles.week}>
+              {week.map((day, column) =>
+                day ? (
+                  <CalendarDay
+                    key={day.date}
+                    day={day}
+                    band={bandAt(week, column, chosen)}
+                    isAsked={gap?.dates.includes(day.date) ?? false}
+                    chosen={placeIn(chosen, day.date)}
+                    disabled={!holdsDate(range, day.date)}
+                    testID={`${testID}-${day.date}`}
+                    onPress={() => onPressDay(day)}
+                    {...keyProps(day.date)}
+                  />
+                ) : (
+                  <View key={column} style={layout.fill} />
+                ),
+              )}
+            </View>
+          ))}
+        </View>
+        <Type variant="caption" aria-live="polite" centred style={styles.caption}>
+          {caption}
         </Type>
-      )}
-    </Card>
+      </Card>
+      {children}
+      {/* The scroll is as long for every month, or paging at its end would move the arrows. */}
+      <View style={{ height: (MOST_WEEKS - weeks.length) * size.target, marginTop: -space.gap }} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 8, paddingHorizontal: 4, paddingTop: 4, paddingBottom: 14 },
-  week: { flexDirection: 'row', paddingHorizontal: 12 },
-  cell: { flex: 1, height: 36, alignItems: 'center', justifyContent: 'center' },
-  runStart: { borderTopLeftRadius: radius.card, borderBottomLeftRadius: radius.card },
-  runEnd: { borderTopRightRadius: radius.card, borderBottomRightRadius: radius.card },
-  dayOff: {
-    position: 'absolute',
-    width: 32,
-    height: 32,
-    borderRadius: 16,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-  },
-  today: { textDecorationLine: 'underline' },
+  card: { gap: 4, padding: 4, paddingBottom: 12 },
+  week: { flexDirection: 'row' },
+  caption: { paddingHorizontal: 8 },
 });

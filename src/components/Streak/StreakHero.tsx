@@ -1,32 +1,30 @@
+import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppState } from '../../contexts/StoreContext';
 import { useFormats } from '../../hooks/useFormats';
+import { useIsSideways } from '../../hooks/useIsSideways';
 import { useRecords, useToday } from '../../hooks/useRecords';
-import { isDayOff } from '../../rules/streak/daysOff';
+import { type Advice, adviceFor } from '../../rules/streak/prompts';
 import type { Streak } from '../../rules/streak/streak';
 import { tierOf } from '../../rules/streak/tiers';
-import { dayNumber, MINUTE_MS, windowOfDate } from '../../rules/time/calendar';
+import { MINUTE_MS, windowOfDate } from '../../rules/time/calendar';
+import { space } from '../../theme';
 import { Flame } from '../Art/Flame';
+import { layout } from '../Layout/layout';
 import { Type } from '../Text/Type';
+import { DayAtStakeNote } from './DayAtStakeNote';
 
-/** What to do about a day that is not counted yet. */
-function Advice({ streak }: { streak: Streak }): ReactElement {
+function AdviceLine({ advice }: { advice: Advice }): ReactElement {
   const { t } = useTranslation();
-  const formats = useFormats();
-  const isOff = isDayOff(useRecords().daysOff, dayNumber(useToday()));
-  const minutesLeft = useAppState(({ today, region, now }) =>
-    Math.ceil((windowOfDate(today, region.zone).to - now) / MINUTE_MS),
-  );
-  const whenAlive = isOff ? 'dayOff' : 'atRisk';
-  const whenOut = streak.best > 0 ? 'broken' : 'begin';
+  const { duration } = useFormats();
+  const zone = useAppState(state => state.region.zone);
+  const midnight = windowOfDate(useToday(), zone).to;
+  const minutesLeft = useAppState(({ now }) => Math.ceil((midnight - now) / MINUTE_MS));
   return (
-    <Type testID="streak-advice" centred style={styles.advice}>
-      {t(`streak.advice.${streak.days > 0 ? whenAlive : whenOut}`, {
-        left: formats.duration(minutesLeft * 60),
-        best: t('streak.dayCount', { count: streak.best, days: formats.number(streak.best) }),
-      })}
+    <Type testID="streak-advice" centred>
+      {t(`streak.advice.${advice}`, { left: duration(minutesLeft * 60) })}
     </Type>
   );
 }
@@ -34,26 +32,43 @@ function Advice({ streak }: { streak: Streak }): ReactElement {
 export function StreakHero({ streak }: { streak: Streak }): ReactElement {
   const { t } = useTranslation();
   const { number } = useFormats();
+  const advice = adviceFor(useRecords(), useToday());
+  const flameSize = Math.round(clamp(useWindowDimensions().height / 7.5, 56, 116));
   const { days, todayCounts, best } = streak;
   const tier = tierOf(days);
-  const unlitTitle = t(best > 0 ? 'streak.freshStart' : 'streak.lightIt');
+
+  const [title, standing] =
+    days > 0
+      ? [
+          t('streak.title', { days: number(days) }),
+          `${t(`streak.tiers.${tier}`)} · ${t(todayCounts ? 'streak.todayCounts' : 'streak.todayOpen')}`,
+        ]
+      : [
+          t('streak.none'),
+          t('streak.yourBest', { best: t('streak.dayCount', { count: best, days: number(best) }) }),
+        ];
   return (
     <View style={styles.hero}>
-      <Flame tier={tier} lit={todayCounts} size={116} testID="sheet-flame" />
-      <Type variant="display" role="heading" centred>
-        {days > 0 ? t('streak.title', { days: number(days) }) : unlitTitle}
-      </Type>
-      {days > 0 && (
-        <Type color="secondary" centred>
-          {t(`streak.tiers.${tier}`)} · {t(todayCounts ? 'streak.todayCounts' : 'streak.todayOpen')}
-        </Type>
-      )}
-      {!todayCounts && <Advice streak={streak} />}
+      <View style={[layout.centre, useIsSideways() && styles.sideBySide]}>
+        <Flame tier={tier} lit={todayCounts} size={flameSize} testID="sheet-flame" />
+        <View aria-live="polite" style={layout.shrink}>
+          <Type variant="display" role="heading" centred testID="streak-title">
+            {best > 0 ? title : t('streak.lightIt')}
+          </Type>
+          {best > 0 && (
+            <Type color="secondary" centred>
+              {standing}
+            </Type>
+          )}
+        </View>
+      </View>
+      {advice && <AdviceLine advice={advice} />}
+      <DayAtStakeNote centred />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center' },
-  advice: { marginTop: 8, marginBottom: 4 },
+  hero: { gap: 6 },
+  sideBySide: { flexDirection: 'row', gap: space.gap },
 });

@@ -1,49 +1,46 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useActions } from '../../contexts/StoreContext';
 import { useFormats } from '../../hooks/useFormats';
-import { useHasOpenSession } from '../../hooks/useLive';
+import { useTimerStatus } from '../../hooks/useLive';
+import { useRecords, useToday } from '../../hooks/useRecords';
 import { useStack } from '../../hooks/useStack';
-import { useStreak } from '../../hooks/useStreak';
-import { FIVE_MINUTE_PLAN } from '../../rules/session/plans';
-import { nextMilestone } from '../../rules/streak/tiers';
+import { useGap, useStreak } from '../../hooks/useStreak';
+import { calendarRange } from '../../rules/streak/calendarMonth';
+import type { MarkedDay } from '../../rules/streak/dayMarks';
+import { monthOf } from '../../rules/time/calendar';
 import { Button } from '../Controls/Button';
 import { Card } from '../Layout/Card';
-import { FigureRow } from '../Text/Figures';
-import { layout } from '../Layout/layout';
-import { ProgressBar } from '../Graphics/ProgressBar';
+import { deferred } from '../Navigation/deferred';
 import { Sheet } from '../Overlays/Sheet';
-import { Type } from '../Text/Type';
+import { FigureRow } from '../Text/Figures';
 import { ReturnButton } from '../Timer/SessionInProgress';
+import { DayDialog } from './DayDialog';
 import { DaysOffSwitch } from './DaysOffSwitch';
+import { GapQuestion } from './GapQuestion';
+import { NextMilestone } from './NextMilestone';
 import { StreakCalendar } from './StreakCalendar';
 import { StreakHero } from './StreakHero';
+import { TimeOffSheet } from './TimeOffSheet';
 
-function Milestone({ days }: { days: number }): ReactElement {
-  const { t } = useTranslation();
-  const milestone = nextMilestone(days);
-  return (
-    <Card accessible>
-      <View style={layout.spread}>
-        <Type variant="strong">
-          {t(milestone ? 'streak.nextMilestone' : 'streak.allMilestones')}
-        </Type>
-        {milestone !== null && (
-          <Type variant="caption">{t('streak.ofMilestone', { days, milestone })}</Type>
-        )}
-      </View>
-      <ProgressBar tone="flame" fraction={days / (milestone ?? days)} />
-    </Card>
-  );
-}
+const AddWalkDialog = deferred(
+  async () => (await import('../Mending/AddWalkDialog')).AddWalkDialog,
+);
+
+/** What is open above the sheet. */
+type Above = { kind: 'day'; day: MarkedDay } | { kind: 'walk'; date: string } | { kind: 'plan' };
 
 export function StreakSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const { number } = useFormats();
-  const { start } = useActions();
+  const { startShortSession } = useActions();
   const stack = useStack();
-  const streak = useStreak();
+  const [data, today, streak, gap] = [useRecords(), useToday(), useStreak(), useGap()];
+  const [pagedTo, setMonth] = useState<string>();
+  const [above, setAbove] = useState<Above | null>(null);
+  const month = pagedTo ?? monthOf(today);
+  const closeAbove = (): void => setAbove(null);
+  const addWalk = (date: string): void => setAbove({ kind: 'walk', date });
 
   const share = (
     <Button
@@ -54,41 +51,67 @@ export function StreakSheet({ onClose }: { onClose(): void }): ReactElement {
       onPress={() => stack.navigate('Share', { card: 'streak' })}
     />
   );
-  const walk = useHasOpenSession() ? (
+  const walk = useTimerStatus() ? (
     <ReturnButton testID="streak-return" />
   ) : (
     <Button
       icon="play"
-      label={t('streak.startQuick')}
+      label={t('streak.startShort')}
       testID="streak-start"
-      onPress={() => start(FIVE_MINUTE_PLAN)}
+      onPress={startShortSession}
     />
   );
+  const figures = [
+    { value: number(streak.best), label: t('streak.best'), testID: 'best-streak' },
+    { value: number(streak.daysCounted), label: t('streak.daysCounted'), testID: 'days-counted' },
+  ];
 
   return (
-    <Sheet
-      label={t('streak.sheet')}
-      glow={streak.todayCounts ? 'warmGlow' : undefined}
-      onClose={onClose}
-      footer={streak.todayCounts ? share : walk}
-    >
-      <StreakHero streak={streak} />
-      <Milestone days={streak.days} />
-      <StreakCalendar />
-      <FigureRow
-        figures={[
-          { value: number(streak.best), label: t('streak.best'), testID: 'best-streak' },
-          {
-            value: number(streak.daysCounted),
-            label: t('streak.daysCounted'),
-            testID: 'days-counted',
-          },
-        ]}
-      />
-      <Card>
-        <DaysOffSwitch />
-      </Card>
-      {!streak.todayCounts && streak.days > 0 && share}
-    </Sheet>
+    <>
+      <Sheet
+        label={t('streak.sheet')}
+        glow={streak.todayCounts ? 'warmGlow' : undefined}
+        onClose={onClose}
+        footer={streak.todayCounts ? share : walk}
+      >
+        <StreakHero streak={streak} />
+        {gap ? <GapQuestion gap={gap} onWalked={addWalk} /> : <NextMilestone days={streak.days} />}
+        <StreakCalendar
+          month={month}
+          onMonth={setMonth}
+          range={calendarRange(data, today)}
+          onPressDay={day => setAbove({ kind: 'day', day })}
+          caption={t('streak.calendar.hint')}
+          testID="calendar"
+        >
+          <Button
+            kind="secondary"
+            icon="calendar-plus"
+            label={t('streak.plan.title')}
+            testID="plan-time-off"
+            onPress={() => setAbove({ kind: 'plan' })}
+          />
+          <FigureRow figures={figures} />
+          <Card>
+            <DaysOffSwitch />
+          </Card>
+          {!streak.todayCounts && streak.days > 0 && share}
+        </StreakCalendar>
+      </Sheet>
+      {above?.kind === 'day' && (
+        <DayDialog day={above.day} onAddWalk={() => addWalk(above.day.date)} onClose={closeAbove} />
+      )}
+      {above?.kind === 'walk' && <AddWalkDialog date={above.date} onClose={closeAbove} />}
+      {above?.kind === 'plan' && (
+        <TimeOffSheet
+          from={month}
+          onSaved={({ first }) => {
+            setMonth(monthOf(first));
+            closeAbove();
+          }}
+          onClose={closeAbove}
+        />
+      )}
+    </>
   );
 }

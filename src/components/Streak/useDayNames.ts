@@ -4,8 +4,8 @@ import { useToday } from '../../hooks/useRecords';
 import { dayNumber, weekdayOfDay } from '../../rules/time/calendar';
 
 interface DayNames {
-  /** "Wednesday" while that can mean only one day, and "6 Jan" after that. */
-  weekdayOrDate(date: string): string;
+  /** "Wednesday", or "6 Jan" once the oldest date in the sentence is a week back. */
+  weekdayOrDate(date: string, oldest?: string): string;
   /** The same, but "yesterday" where it is. */
   relative(date: string): string;
 }
@@ -14,13 +14,14 @@ interface DayNames {
 export function useDayNames(): DayNames {
   const { t } = useTranslation();
   const formats = useFormats();
-  const today = dayNumber(useToday());
-  const weekdayOrDate = (date: string): string =>
-    today - dayNumber(date) < 7
+  const today = useToday();
+  const daysAgo = (date: string): number => dayNumber(today) - dayNumber(date);
+  const weekdayOrDate = (date: string, oldest = date): string =>
+    daysAgo(oldest) < 7
       ? formats.weekday(weekdayOfDay(dayNumber(date)), 'long')
       : formats.date(date, 'dayAndMonth');
   return {
     weekdayOrDate,
-    relative: date => (today - dayNumber(date) === 1 ? t('streak.yesterday') : weekdayOrDate(date)),
+    relative: date => (daysAgo(date) === 1 ? t('streak.yesterday') : weekdayOrDate(date)),
   };
 }

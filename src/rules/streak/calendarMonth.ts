@@ -1,18 +1,9 @@
 import { chunk } from 'es-toolkit';
 import type { Records } from '../../model/records';
-import { datesOfMonth, dayNumber, weekdayOfDay } from '../time/calendar';
-import { isDayOff } from './daysOff';
-import { countedRuns, isCounted } from './runs';
-import { streakOf } from './streak';
-
-export type DayMark = 'streak' | 'counted' | 'off' | 'missed' | 'ahead';
-
-export interface CalendarDay {
-  date: string;
-  /** "streak" is a day of the live streak, and "counted" a day of an earlier one. */
-  mark: DayMark;
-  isToday: boolean;
-}
+import { addDays, addMonths, dateOfDay, dayNumber, weekdayOfDay } from '../time/calendar';
+import { type MarkedDay, markedDays } from './dayMarks';
+import { countedRuns } from './runs';
+import { type DateRange, markableDates } from './timeOff';
 
 /** A month as weeks of seven cells. Cells outside the month are null. */
 export function calendarWeeks(
@@ -20,23 +11,17 @@ export function calendarWeeks(
   month: string,
   today: string,
   firstWeekday: number,
-): (CalendarDay | null)[][] {
-  const runs = countedRuns(data);
-  const { chain } = streakOf(data, today);
-  const markOf = (date: string): DayMark => {
-    const day = dayNumber(date);
-    if (isCounted(runs, day)) {
-      return chain && chain.first <= day && day <= chain.last ? 'streak' : 'counted';
-    }
-    if (isDayOff(data.daysOff, day)) return 'off';
-    return date < today ? 'missed' : 'ahead';
-  };
+): (MarkedDay | null)[][] {
+  const range = { first: `${month}-01`, last: addDays(`${addMonths(month, 1)}-01`, -1) };
   const blanks = (length: number): null[] => Array.from({ length }, () => null);
-  const days = datesOfMonth(month).map(date => ({
-    date,
-    mark: markOf(date),
-    isToday: date === today,
-  }));
-  const lead = (weekdayOfDay(dayNumber(`${month}-01`)) - firstWeekday + 7) % 7;
-  return chunk([...blanks(lead), ...days], 7).map(week => [...week, ...blanks(7 - week.length)]);
+  const lead = (weekdayOfDay(dayNumber(range.first)) - firstWeekday + 7) % 7;
+  const cells = [...blanks(lead), ...markedDays(data, range, today)];
+  return chunk(cells, 7).map(week => [...week, ...blanks(7 - week.length)]);
+}
+
+/** Every date that is counted or can be marked lies in this range. */
+export function calendarRange(data: Records, today: string): DateRange {
+  const { first, last } = markableDates(today);
+  const [firstCounted = Infinity] = countedRuns(data)[0] ?? [];
+  return { first: dateOfDay(Math.min(firstCounted, dayNumber(first))), last };
 }
