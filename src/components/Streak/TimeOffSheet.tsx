@@ -33,7 +33,7 @@ export function TimeOffSheet({ from, onSaved, onClose }: Props): ReactElement {
   const chosen = first && last ? { first, last } : undefined;
   const count = chosen ? datesBetween(chosen.first, chosen.last).length : 0;
   const marked = daysOff.timeOff.filter(date => chosen && holdsDate(chosen, date)).length;
-  const [firstName, lastName] = ends.map(date => formats.date(date, 'dayAndMonth'));
+  const [firstName = '', lastName = ''] = ends.map(date => formats.date(date, 'dayAndMonth'));
 
   function save(isOff: boolean): void {
     if (!chosen) return;
