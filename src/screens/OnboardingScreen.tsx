@@ -5,22 +5,49 @@ import { Emblem } from '../components/Art/Emblem';
 import { StillFlame } from '../components/Art/StillFlame';
 import { Tomato } from '../components/Art/Tomato';
 import { Button, RoundButton } from '../components/Controls/Button';
+import { Chip } from '../components/Controls/Chip';
 import { Card } from '../components/Layout/Card';
 import { layout } from '../components/Layout/layout';
 import { ProgressBar } from '../components/Graphics/ProgressBar';
 import { Screen } from '../components/Layout/Screen';
+import { deferred } from '../components/Navigation/deferred';
+import { OverlayHost } from '../components/Overlays/Overlay';
 import { Type } from '../components/Text/Type';
 import { NumberSettingField } from '../components/Settings/NumberSettingField';
 import { WalkingSettings } from '../components/Settings/WalkingSettings';
 import { WorkdayPicker } from '../components/Settings/WorkdayPicker';
 import { WorkHoursFields } from '../components/Settings/WorkHoursFields';
+import { DaysOffSwitch } from '../components/Streak/DaysOffSwitch';
 import { useActions } from '../contexts/StoreContext';
 import type { SettingsForm } from '../hooks/useSettingsForm';
 import { size, space } from '../theme';
 
+const RestoreBackup = deferred(
+  async () => (await import('../components/Settings/RestoreBackup')).RestoreBackup,
+);
+
 const STEPS = ['goal', 'work', 'walking'] as const;
 
-export function OnboardingScreen(): ReactElement {
+/** For someone who comes from another device. Its room is kept while its code loads. */
+function RestoreChip(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={[layout.centre, { minHeight: size.target }]}>
+      <RestoreBackup>
+        {chooseFile => (
+          <Chip
+            icon="backup-restore"
+            label={t('backup.restore')}
+            testID="backup-restore"
+            onPress={chooseFile}
+          />
+        )}
+      </RestoreBackup>
+    </View>
+  );
+}
+
+function Steps(): ReactElement {
   const { t } = useTranslation();
   const { finishOnboarding } = useActions();
   const [index, setIndex] = useState(0);
@@ -93,11 +120,21 @@ export function OnboardingScreen(): ReactElement {
           <>
             <WorkHoursFields ref={form} />
             <WorkdayPicker />
+            <DaysOffSwitch />
           </>
         )}
         {step === 'walking' && <WalkingSettings />}
       </Card>
+      {step === 'goal' && <RestoreChip />}
     </Screen>
+  );
+}
+
+export function OnboardingScreen(): ReactElement {
+  return (
+    <OverlayHost>
+      <Steps />
+    </OverlayHost>
   );
 }
 

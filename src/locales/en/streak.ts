@@ -77,13 +77,6 @@ export const streak = {
     unmarkDays_one: 'Remove 1 day of time off',
     unmarkDays_other: 'Remove {{count}} days of time off',
   },
-  moment: {
-    begins: 'A streak begins',
-    toMilestone_one: 'Today counts. One more day to {{milestone}}.',
-    toMilestone_other: 'Today counts. {{count}} more days to {{milestone}}.',
-    counted: 'Today counts.',
-    open: 'Complete a session today to add to it.',
-  },
   daysOff: {
     label: 'Days off',
     detail: "From now on, days you don't work won't break your streak.",

@@ -1,8 +1,8 @@
 import { difference, union } from 'es-toolkit';
 import type { DaysOff } from '../../model/daysOff';
-import { MENDABLE_DAYS } from '../../model/limits';
 import type { AppData } from '../../model/records';
 import { type Outcome, outcome } from '../events';
+import { firstMendableDate } from '../mending/problems';
 import { addDays, addMonths, datesBetween, dayNumber, monthOf } from '../time/calendar';
 
 /** Both ends are included. */
@@ -18,7 +18,7 @@ export const holdsDate = ({ first, last }: DateRange, date: string): boolean =>
 export function markableDates(today: string): DateRange {
   const month = monthOf(today);
   const yearDays = dayNumber(`${addMonths(month, 12)}-01`) - dayNumber(`${month}-01`);
-  return { first: addDays(today, -MENDABLE_DAYS), last: addDays(today, yearDays) };
+  return { first: firstMendableDate(today), last: addDays(today, yearDays) };
 }
 
 export const withDaysOff = (data: AppData, change: Partial<DaysOff>): AppData => ({
