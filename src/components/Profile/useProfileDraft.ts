@@ -6,6 +6,7 @@ import { useActions, useAppState } from '../../contexts/StoreContext';
 import { profileForm } from '../../forms/schemas';
 import { usePhoto } from '../../hooks/usePhoto';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useHoldsUpdateBack } from '../../hooks/useUpdateOffer';
 import { showToast } from '../Feedback/Toasts';
 
 export interface ProfileDraft {
@@ -34,6 +35,7 @@ export function useProfileDraft(): ProfileDraft {
   const [isSaving, setSaving] = useState(false);
   const hasEdits = formState.isDirty || newPhoto !== undefined;
   const isStored = !hasEdits && !isSaving && !isUnsaved;
+  useHoldsUpdateBack(hasEdits);
 
   const save: ProfileDraft['save'] = onTaken =>
     handleSubmit(async ({ displayName }) => {
