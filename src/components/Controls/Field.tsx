@@ -5,6 +5,7 @@ import { useColors } from '../../contexts/ThemeContext';
 import { fonts, radius, size } from '../../theme';
 import { Type, useFontSize } from '../Text/Type';
 import { Warning } from '../Feedback/Warning';
+import { noteTyping } from './typing';
 
 interface Props<Values extends FieldValues, Parsed> extends TextInputProps {
   control: Control<Values, unknown, Parsed>;
@@ -43,6 +44,7 @@ export function Field<Values extends FieldValues, Parsed>(
       <TextInput
         ref={element}
         value={field.value}
+        onChange={noteTyping}
         onChangeText={field.onChange}
         onFocus={() => setFocused(true)}
         onBlur={() => {
@@ -55,6 +57,7 @@ export function Field<Values extends FieldValues, Parsed>(
         allowFontScaling={false}
         autoCorrect={false}
         enterKeyHint="done"
+        placeholderTextColor={colors.faint}
         selectionColor={colors.accentDeep}
         style={[styles.input, look]}
         {...input}
