@@ -7,7 +7,8 @@ import { BackHeader } from '../components/Navigation/BackHeader';
 import { deferred } from '../components/Navigation/deferred';
 import type { StackRoutes } from '../components/Navigation/routes';
 import { Dialog } from '../components/Overlays/Dialog';
-import { OutingResult } from '../components/Summary/OutingResult';
+import { FewStepsOffer } from '../components/Summary/FewStepsOffer';
+import { OutingFigures } from '../components/Summary/OutingFigures';
 import { SessionHeading } from '../components/Summary/SessionHeading';
 import { ShareSessionButton } from '../components/Summary/ShareSessionButton';
 import { XpBreakdown } from '../components/Summary/XpBreakdown';
@@ -29,7 +30,7 @@ export function SessionDetailScreen({ route, navigation }: Props): ReactElement 
   const { deleteSession } = useActions();
   const formats = useFormats();
   const data = useRecords();
-  const [dialog, setDialog] = useState<'edit' | 'delete' | null>(null);
+  const [dialog, setDialog] = useState<'edit' | 'steps' | 'delete' | null>(null);
   const close = (): void => setDialog(null);
   useHistory(historyAround(route.params.date));
   const sessions = keptAmong(data, [route.params]);
@@ -49,7 +50,7 @@ export function SessionDetailScreen({ route, navigation }: Props): ReactElement 
       lead={
         <>
           <SessionHeading session={session} xp={totals.xp.total} />
-          <OutingResult sessions={sessions} totals={totals} />
+          <OutingFigures totals={totals} onEdit={() => setDialog('steps')} />
         </>
       }
       footer={
@@ -74,7 +75,9 @@ export function SessionDetailScreen({ route, navigation }: Props): ReactElement 
         </>
       }
     >
+      <FewStepsOffer sessions={sessions} onEdit={() => setDialog('steps')} />
       <XpBreakdown sessions={sessions} totals={totals} />
+      {dialog === 'steps' && <EditDialog session={session} focus="steps" onClose={close} />}
       {dialog === 'edit' && <EditDialog session={session} onClose={close} />}
       {dialog === 'delete' && (
         <Dialog

@@ -1,7 +1,11 @@
-import { type ReactElement, useDeferredValue, useEffect } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useState } from 'react';
 import { Screen, ScreenFrame } from '../components/Layout/Screen';
+import type { EditFocus } from '../components/Mending/EditDialog';
+import { deferred } from '../components/Navigation/deferred';
 import { DaysOffOffer } from '../components/Streak/DaysOffOffer';
-import { OutingResult } from '../components/Summary/OutingResult';
+import { FewStepsOffer } from '../components/Summary/FewStepsOffer';
+import { ForgottenQuestion } from '../components/Summary/ForgottenQuestion';
+import { OutingFigures } from '../components/Summary/OutingFigures';
 import { SummaryActions } from '../components/Summary/SummaryActions';
 import { SummaryDetails } from '../components/Summary/SummaryDetails';
 import { SummaryScene } from '../components/Summary/SummaryScene';
@@ -12,6 +16,8 @@ import { useRecords } from '../hooks/useRecords';
 import { useStack } from '../hooks/useStack';
 import { keptAmong, outingTotals } from '../rules/summary/outing';
 
+const EditOneOf = deferred(async () => (await import('../components/Mending/EditOneOf')).EditOneOf);
+
 export function SummaryScreen(): ReactElement {
   const { closeSummary } = useActions();
   const stack = useStack();
@@ -19,6 +25,7 @@ export function SummaryScreen(): ReactElement {
   const data = useRecords();
   const summary = useAppState(state => state.data.timer.summary);
   const isHeadlineUp = useDeferredValue(true, false);
+  const [editing, edit] = useState<EditFocus | null>(null);
   const sessions = keptAmong(data, summary?.sessions ?? []);
   const last = sessions.at(-1);
 
@@ -46,16 +53,18 @@ export function SummaryScreen(): ReactElement {
           walkedM={totals.distanceM}
         />
       }
-      lead={
-        <OutingResult sessions={sessions} totals={totals} asksIfForgotten={summary.asksIfForgotten}>
-          {isHeadlineUp && <DaysOffOffer />}
-        </OutingResult>
-      }
+      lead={<OutingFigures totals={totals} onEdit={() => edit('steps')} />}
       footer={<SummaryActions sessions={sessions} />}
     >
       {isHeadlineUp && (
-        <SummaryDetails sessions={sessions} totals={totals} litStreak={summary.litStreak} />
+        <>
+          {summary.asksIfForgotten && <ForgottenQuestion onEdit={() => edit('minutes')} />}
+          <DaysOffOffer />
+          <FewStepsOffer sessions={sessions} onEdit={() => edit('steps')} />
+          <SummaryDetails sessions={sessions} totals={totals} litStreak={summary.litStreak} />
+        </>
       )}
+      {editing && <EditOneOf sessions={sessions} focus={editing} onClose={() => edit(null)} />}
     </Screen>
   );
 }

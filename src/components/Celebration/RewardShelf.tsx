@@ -24,5 +24,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-evenly',
     rowGap: space.gap,
     minHeight: 96,
+    marginHorizontal: -8,
   },
 });

@@ -1,6 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow } from '../Controls/Button';
+import { StyleSheet, View } from 'react-native';
+import { Button, RoundButton } from '../Controls/Button';
+import { layout } from '../Layout/layout';
 import { Dialog, Popup } from '../Overlays/Dialog';
 import { Type } from '../Text/Type';
 
@@ -21,14 +23,14 @@ export function MendDialog(props: Props): ReactElement {
   return (
     <>
       <Popup label={title} onClose={hasChanges ? () => setAsking(true) : onClose}>
-        <Type variant="title" role="heading">
-          {title}
-        </Type>
+        <View style={[layout.row, styles.top]}>
+          <Type variant="title" role="heading" style={layout.fill}>
+            {title}
+          </Type>
+          <RoundButton icon="close" label={t('common.cancel')} testID="cancel" onPress={onClose} />
+        </View>
         {children}
-        <ButtonRow>
-          <Button kind="secondary" label={t('common.cancel')} testID="cancel" onPress={onClose} />
-          <Button label={saveLabel} testID="confirm" onPress={onSave} />
-        </ButtonRow>
+        <Button label={saveLabel} testID="confirm" onPress={onSave} />
       </Popup>
       {isAsking && (
         <Dialog
@@ -42,3 +44,5 @@ export function MendDialog(props: Props): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ top: { marginVertical: -8, marginRight: -12 } });

@@ -25,7 +25,7 @@ export function Headline({ outcome, xp, size, color }: Props): ReactElement {
         {outcome}
       </Type>
       <Type
-        variant="figure"
+        variant="display"
         size={sizeToFit(gain, ROOM, size)}
         color={color ?? 'accent'}
         testID="summary-xp"

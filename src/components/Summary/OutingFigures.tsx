@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '../../contexts/TextScaleContext';
 import { clockText } from '../../format/clockText';
 import { noteText } from '../../format/labels';
 import { useFormats } from '../../hooks/useFormats';
 import type { OutingTotals } from '../../rules/summary/outing';
 import { radius, size } from '../../theme';
 import { Tappable } from '../Controls/Tappable';
-import { layout } from '../Layout/layout';
 import { Icon } from '../Text/Icon';
 import { Type } from '../Text/Type';
 
@@ -21,9 +21,10 @@ export function OutingFigures({ totals, onEdit }: Props): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const note = noteText(totals.stepsNote);
+  const figure = [styles.figure, useLargeText() && styles.half];
   return (
-    <View style={layout.tiles}>
-      <View accessible style={styles.figure}>
+    <View style={styles.row}>
+      <View accessible style={figure}>
         <Type variant="figure" testID="summary-duration">
           {clockText(totals.activeSec)}
         </Type>
@@ -33,7 +34,7 @@ export function OutingFigures({ totals, onEdit }: Props): ReactElement {
         testID="edit-steps"
         accessibilityHint={t('mending.edit')}
         onPress={onEdit}
-        style={styles.figure}
+        style={figure}
       >
         <View style={styles.editable}>
           <Type variant="figure" testID="summary-steps">
@@ -46,7 +47,7 @@ export function OutingFigures({ totals, onEdit }: Props): ReactElement {
           {note && `, ${note}`}
         </Type>
       </Tappable>
-      <View accessible style={styles.figure}>
+      <View accessible style={figure}>
         <Type variant="figure" testID="summary-distance">
           {formats.distance(totals.distanceM)}
         </Type>
@@ -57,10 +58,11 @@ export function OutingFigures({ totals, onEdit }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8, marginHorizontal: -8, marginTop: -4 },
+  half: { flexBasis: '45%' },
   figure: {
     flexGrow: 1,
-    minWidth: 70,
-    maxWidth: '100%',
+    flexBasis: '30%',
     minHeight: size.target,
     alignItems: 'center',
     borderRadius: radius.pill,

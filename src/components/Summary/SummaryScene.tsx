@@ -5,15 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppState } from '../../contexts/StoreContext';
 import { useLargeText } from '../../contexts/TextScaleContext';
 import { useIsSideways } from '../../hooks/useIsSideways';
-import { journeyPlace } from '../../rules/journey/journey';
+import { lastStretches } from '../../rules/summary/stretches';
 import { landscapeColors, size, space } from '../../theme';
-import { Landscape } from '../Journey/Landscape';
 import { OnPicture } from '../Layout/OnPicture';
 import { deferred } from '../Navigation/deferred';
 import { useFontSize } from '../Text/Type';
 import { Headline } from './Headline';
 
-const WalkingTrail = deferred(async () => (await import('./WalkingTrail')).WalkingTrail);
+const JourneyWalk = deferred(async () => (await import('./JourneyWalk')).JourneyWalk);
 
 const LINE = 1.34;
 
@@ -48,24 +47,12 @@ interface Props {
 export function SummaryScene({ outcome, xp, walkedM }: Props): ReactElement {
   const { top, figure, ...frame } = useSceneShape();
   const isDrawn = useDeferredValue(true, false);
-  const level = useAppState(state => state.data.progress.level);
-  const { route, fraction } = journeyPlace(
-    useAppState(state => state.data.progress.totals.distanceM),
-  );
-  const [backgroundColor] = landscapeColors[route.id].sky;
+  const distanceM = useAppState(state => state.data.progress.totals.distanceM);
+  const { finish, present } = lastStretches(distanceM, walkedM);
+  const [backgroundColor] = landscapeColors[(finish ?? present).route].sky;
   return (
     <OnPicture style={[styles.scene, { backgroundColor, height: frame.height }]}>
-      {isDrawn && (
-        <>
-          <Landscape route={route.id} {...frame} />
-          <WalkingTrail
-            {...frame}
-            from={Math.max(0, fraction - walkedM / route.lengthM)}
-            to={fraction}
-            level={level}
-          />
-        </>
-      )}
+      {isDrawn && <JourneyWalk {...frame} distanceM={distanceM} walkedM={walkedM} />}
       <View style={[styles.words, { top }]}>
         <Headline outcome={outcome} xp={xp} size={figure} color="text" />
       </View>

@@ -1,13 +1,11 @@
 import { range } from 'es-toolkit';
-import { memo, type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
-import { type Stage, stageOf } from '../../art/landscape/stage';
+import type { Stage } from '../../art/landscape/stage';
 import { pointAt, trail, walker } from '../../art/landscape/trail';
-import { useStillMotion } from '../../hooks/useStillMotion';
-import { useIsScreenWatched } from '../Celebration/useIsWatched';
+import type { Stretch } from '../../rules/summary/stretches';
 import { Layers } from '../Journey/Landscape';
-import { layout } from '../Layout/layout';
 
 /** Lets the screen arrive first. */
 const WAIT_MS = 350;
@@ -15,10 +13,10 @@ const WALK_MS = 1800;
 const PACES = 6;
 const KEYFRAMES = 10;
 
-interface Stretch {
-  /** Fractions of the trail. */
-  from: number;
-  to: number;
+export const ARRIVES_AFTER_MS = WAIT_MS + WALK_MS;
+
+interface Props extends Pick<Stretch, 'from' | 'to'> {
+  stage: Stage;
   level: number;
 }
 
@@ -34,7 +32,7 @@ const pacing = (rest: number): CSSAnimationProperties => ({
 });
 
 /** Still pictures, moved by CSS animations, so that no frame of the walk needs JavaScript. */
-function Walk({ stage, from, to, level }: Stretch & { stage: Stage }): ReactElement {
+export function WalkingTrail({ stage, from, to, level }: Props): ReactElement {
   const [endX, endY] = pointAt(stage, to);
 
   function following(shift: (x: number, y: number) => number[]): CSSAnimationProperties {
@@ -77,37 +75,6 @@ function Walk({ stage, from, to, level }: Stretch & { stage: Stage }): ReactElem
     </>
   );
 }
-
-type Props = Stretch & Pick<Stage, 'width' | 'height' | 'textDepth'>;
-
-/** Lies over a landscape of the same frame. The tomato walks the stretch once, when it is watched. */
-export const WalkingTrail = memo(function WalkingTrail(props: Props): ReactElement {
-  const { width, height, textDepth, ...stretch } = props;
-  const stage = stageOf(width, height, textDepth);
-  const [hasWalked, setWalked] = useState(stretch.from === stretch.to);
-  const isThere = useStillMotion() || hasWalked;
-  const isWalking = useIsScreenWatched() && !isThere;
-
-  useEffect(() => {
-    if (!isWalking) return;
-    const timer = setTimeout(() => setWalked(true), WAIT_MS + WALK_MS);
-    return () => clearTimeout(timer);
-  }, [isWalking]);
-
-  const place = isThere ? stretch.to : stretch.from;
-  return (
-    <View aria-hidden style={[styles.layer, layout.untouchable]}>
-      {isWalking ? (
-        <Walk stage={stage} {...stretch} />
-      ) : (
-        <Layers
-          stage={stage}
-          layers={[...trail(stage, place), ...walker(stage, place, stretch.level, 0)]}
-        />
-      )}
-    </View>
-  );
-});
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0 },

@@ -43,7 +43,7 @@ export const rewards = {
   nextLevel: 'Next is {{title}}, at {{xp}} XP.',
   topLevel: 'Fully ripe. From here, every {{xp}} XP ripens one more.',
   nextTomato: 'The next one ripens at {{xp}} XP.',
-  nextRoute: 'You walked all {{length}} of it. Next up: {{next}}.',
+  nextRoute: 'You walked all {{length}} of it.\nNext up: {{next}}.',
   longestYet: 'That is your longest yet.',
   tiers: {
     spark: 'Your spark is glowing.',
