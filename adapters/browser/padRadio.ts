@@ -60,6 +60,8 @@ export const padRadio: PadRadio = {
     if (!server) return 'unreachable';
     signal.addEventListener('abort', () => server.disconnect());
     await server.connect();
+    // An attempt can still succeed after it was called off.
+    if (signal.aborted) server.disconnect();
     for (const channel of PAD_CHANNELS) {
       try {
         return await subscribe(server, channel, listener, signal);

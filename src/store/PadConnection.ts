@@ -60,9 +60,9 @@ export class PadConnection {
     ).catch(() => 'unreachable' as const);
     if (signal.aborted) return;
     if (typeof link === 'string') return this.fail(link);
+    void this.keeper.change(data => rememberPad(data, pick(pad, ['id', 'name'])));
     this.feed.follow(link, signal);
     this.followTimer();
-    await this.keeper.change(data => rememberPad(data, pick(pad, ['id', 'name'])));
   }
 
   release(): void {
@@ -82,9 +82,13 @@ export class PadConnection {
     return pad && this.radio.knows(pad) ? pad : null;
   }
 
+  private get isTimerOn(): boolean {
+    return this.keeper.current.data.timer.block !== null;
+  }
+
   /** The pad to keep trying for. */
   private get wantedPad(): RememberedPad | null {
-    return this.keeper.current.data.timer.block && this.knownPad;
+    return this.isTimerOn ? this.knownPad : null;
   }
 
   private followTimer(): void {
@@ -93,7 +97,7 @@ export class PadConnection {
     clearTimeout(this.unused);
     if (isBusy(status)) return;
     if (isLinked(status)) {
-      if (!wantedPad) this.unused = setTimeout(() => this.release(), UNUSED_MS);
+      if (!this.isTimerOn) this.unused = setTimeout(() => this.release(), UNUSED_MS);
     } else if (wantedPad) void this.connect(wantedPad);
     else this.release();
   }

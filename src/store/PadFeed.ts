@@ -25,7 +25,9 @@ export class PadFeed {
     // A connection that broke before a block says nothing about it.
     keeper.state.subscribe(
       ({ data }) => data.timer.block !== null,
-      () => this.heard?.isCutOff && (this.heard = null),
+      () => {
+        if (this.heard?.isCutOff) this.heard = null;
+      },
     );
   }
 

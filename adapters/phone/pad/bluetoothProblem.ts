@@ -28,7 +28,7 @@ const knownState = (): Promise<BleState> =>
     void BleManager.checkState().then(settle);
   });
 
-/** Ask before any use: on Android a search crashes without the permission, and hangs when off. */
+/** Ask before any use: on Android, a search with Bluetooth off never answers. */
 export async function bluetoothProblem(): Promise<PadProblem | null> {
   if (!(await hasBluetoothPermission())) return 'refused';
   if (!(await start())) return 'unavailable';

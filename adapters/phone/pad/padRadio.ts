@@ -1,4 +1,5 @@
 import { delay, noop } from 'es-toolkit';
+import type { EventSubscription } from 'react-native';
 import BleManager, { BleScanMode, type Peripheral } from 'react-native-ble-manager';
 import type { FoundDevice, PadRadio } from '../../../src/services/PadRadio';
 import { PAD_CHANNELS, type PadChannel, STATUS_REQUEST } from '../../common/padChannels';
@@ -54,8 +55,12 @@ export const padRadio: PadRadio = {
   async connect(id, { onBytes, onLost }, signal) {
     const problem = await bluetoothProblem();
     if (problem || signal.aborted) return problem ?? 'unreachable';
-    // This also calls off an attempt, which iOS would keep up for ever.
-    signal.addEventListener('abort', () => void BleManager.disconnect(id).catch(noop));
+    let subscriptions: EventSubscription[] = [];
+    signal.addEventListener('abort', () => {
+      for (const each of subscriptions) each.remove();
+      // This also calls off an attempt, which iOS would keep up for ever.
+      BleManager.disconnect(id).catch(noop);
+    });
     await BleManager.connect(id);
     const channel = await channelOf(id);
     if (!channel) return 'unsupported';
@@ -63,7 +68,7 @@ export const padRadio: PadRadio = {
     await BleManager.startNotification(id, uuid(service), uuid(frames));
     if (signal.aborted) return 'unreachable';
 
-    const subscriptions = [
+    subscriptions = [
       BleManager.onDidUpdateValueForCharacteristic(({ peripheral, value }) => {
         if (peripheral === id) onBytes(protocol, value);
       }),
@@ -71,7 +76,6 @@ export const padRadio: PadRadio = {
         if (peripheral === id) onLost();
       }),
     ];
-    signal.addEventListener('abort', () => subscriptions.forEach(each => each.remove()));
     if (!requests) return { requestStatus: null };
     return {
       requestStatus: () =>
