@@ -28,6 +28,9 @@ const RestoreBackup = deferred(
 
 const STEPS = ['goal', 'work', 'walking'] as const;
 
+/** Below this, the longer steps give their picture's room to their controls. */
+const ROOMY_HEIGHT = 740;
+
 /** For someone who comes from another device. Its room is kept while its code loads. */
 function RestoreChip(): ReactElement {
   const { t } = useTranslation();
@@ -52,7 +55,9 @@ function Steps(): ReactElement {
   const { finishOnboarding } = useActions();
   const [index, setIndex] = useState(0);
   const form = useRef<SettingsForm>(null);
-  const artSize = Math.min(128, Math.round(useWindowDimensions().height / 8));
+  const { height } = useWindowDimensions();
+  const artSize = Math.min(128, Math.round(height / 8));
+  const hasRoom = height >= ROOMY_HEIGHT;
   const step = STEPS[index] ?? 'goal';
   const isLast = index === STEPS.length - 1;
 
@@ -98,8 +103,8 @@ function Steps(): ReactElement {
     >
       <View style={[layout.centre, styles.welcome]}>
         {step === 'goal' && <Tomato size={artSize} />}
-        {step === 'work' && <StillFlame tier="blaze" lit size={artSize} />}
-        {step === 'walking' && <Emblem level={1} size={artSize} />}
+        {step === 'work' && hasRoom && <StillFlame tier="blaze" lit size={artSize} />}
+        {step === 'walking' && hasRoom && <Emblem level={1} size={artSize} />}
         <Type variant="display" role="heading" centred>
           {t(`onboarding.${step}.title`)}
         </Type>

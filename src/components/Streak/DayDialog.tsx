@@ -1,31 +1,47 @@
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useActions } from '../../contexts/StoreContext';
+import { totalsNote } from '../../format/labels';
 import { useFormats } from '../../hooks/useFormats';
 import { useHistory } from '../../hooks/useHistory';
 import { useRecords, useToday } from '../../hooks/useRecords';
 import { MENDABLE_DAYS } from '../../model/limits';
-import { keptSessions } from '../../rules/history/lookup';
+import { historyOfPeriod, totalsOfPeriod } from '../../rules/history/periods';
 import { isTimeOff } from '../../rules/streak/daysOff';
 import type { MarkedDay } from '../../rules/streak/dayMarks';
 import { holdsDate, markableDates } from '../../rules/streak/timeOff';
-import { dayNumber, monthOf } from '../../rules/time/calendar';
+import { dayNumber } from '../../rules/time/calendar';
 import { Button } from '../Controls/Button';
 import { HistoryPending } from '../Feedback/HistoryPending';
+import { Card } from '../Layout/Card';
 import { Dialog } from '../Overlays/Dialog';
-import { SessionRow } from '../Session/SessionRow';
 import { Type } from '../Text/Type';
 
-function DaySessions({ date }: { date: string }): ReactElement {
-  const load = useHistory({ months: [monthOf(date)] });
-  const sessions = keptSessions(useRecords(), date);
+function DayTotals({ date }: { date: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const { number } = useFormats();
+  const load = useHistory(historyOfPeriod({ unit: 'day', date }));
+  const totals = totalsOfPeriod(useRecords(), { unit: 'day', date });
   if (load.status !== 'ready') return <HistoryPending load={load} />;
+  if (totals.steps + totals.sessionsKept === 0) return null;
+
+  const endedEarly = totals.sessionsKept - totals.sessionsCompleted;
+  const sessions = [
+    t('streak.day.completed', { count: totals.sessionsCompleted }),
+    endedEarly > 0 && t('streak.day.endedEarly', { sessions: endedEarly }),
+  ];
+  const figures = [
+    t('common.stepCount', { count: totals.steps, steps: number(totals.steps) }),
+    totalsNote(totals),
+    t('common.xpAmount', { xp: number(totals.xp) }),
+  ];
   return (
-    <>
-      {sessions.map(session => (
-        <SessionRow key={session.id} session={session} testID="day-session" />
-      ))}
-    </>
+    <Card accessible testID="day-totals" style={styles.totals}>
+      <Type variant="strong">{compact(sessions).join(', ')}</Type>
+      <Type variant="caption">{compact(figures).join(' · ')}</Type>
+    </Card>
   );
 }
 
@@ -56,7 +72,7 @@ export function DayDialog({ day: { date, mark }, onAddWalk, onClose }: Props): R
       cancelLabel={t('common.close')}
       onClose={onClose}
     >
-      {date <= today && <DaySessions date={date} />}
+      {date <= today && <DayTotals date={date} />}
       {canChange ? (
         <Button
           kind="secondary"
@@ -80,3 +96,5 @@ export function DayDialog({ day: { date, mark }, onAddWalk, onClose }: Props): R
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({ totals: { gap: 2, paddingVertical: 12 } });

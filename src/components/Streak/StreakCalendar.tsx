@@ -40,7 +40,6 @@ interface Props {
   range: DateRange;
   onPressDay(day: MarkedDay): void;
   chosen?: DateRange;
-  caption: string;
   /** The arrows, the title and each day get this with a suffix. */
   testID: string;
   /** All that follows the calendar in its scroll. */
@@ -48,7 +47,7 @@ interface Props {
 }
 
 export function StreakCalendar(props: Props): ReactElement {
-  const { month, onMonth, range, onPressDay, chosen, caption, testID, children } = props;
+  const { month, onMonth, range, onPressDay, chosen, testID, children } = props;
   const formats = useFormats();
   const [data, today, gap] = [useRecords(), useToday(), useGap()];
   const firstWeekday = useAppState(state => state.region.firstWeekday);
@@ -100,9 +99,6 @@ export function StreakCalendar(props: Props): ReactElement {
             </View>
           ))}
         </View>
-        <Type variant="caption" aria-live="polite" centred style={styles.caption}>
-          {caption}
-        </Type>
       </Card>
       {children}
       {/* The scroll is as long for every month, or paging at its end would move the arrows. */}
@@ -112,7 +108,6 @@ export function StreakCalendar(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 4, padding: 4, paddingBottom: 12 },
+  card: { gap: 2, padding: 4, paddingBottom: 6 },
   week: { flexDirection: 'row' },
-  caption: { paddingHorizontal: 8 },
 });

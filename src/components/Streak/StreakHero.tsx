@@ -33,8 +33,8 @@ export function StreakHero({ streak }: { streak: Streak }): ReactElement {
   const { t } = useTranslation();
   const { number } = useFormats();
   const advice = adviceFor(useRecords(), useToday());
-  const flameSize = Math.round(clamp(useWindowDimensions().height / 7.5, 56, 116));
   const { days, todayCounts, best } = streak;
+  const flameSize = Math.round(clamp(useWindowDimensions().height / 7.5, 56, days > 0 ? 116 : 84));
   const tier = tierOf(days);
 
   const [title, standing] =

@@ -14,6 +14,7 @@ import { Card } from '../Layout/Card';
 import { deferred } from '../Navigation/deferred';
 import { Sheet } from '../Overlays/Sheet';
 import { FigureRow } from '../Text/Figures';
+import { Type } from '../Text/Type';
 import { ReturnButton } from '../Timer/SessionInProgress';
 import { DayDialog } from './DayDialog';
 import { DaysOffSwitch } from './DaysOffSwitch';
@@ -81,7 +82,6 @@ export function StreakSheet({ onClose }: { onClose(): void }): ReactElement {
           onMonth={setMonth}
           range={calendarRange(data, today)}
           onPressDay={day => setAbove({ kind: 'day', day })}
-          caption={t('streak.calendar.hint')}
           testID="calendar"
         >
           <Button
@@ -91,6 +91,9 @@ export function StreakSheet({ onClose }: { onClose(): void }): ReactElement {
             testID="plan-time-off"
             onPress={() => setAbove({ kind: 'plan' })}
           />
+          <Type variant="caption" centred>
+            {t('streak.calendar.hint')}
+          </Type>
           <FigureRow figures={figures} />
           <Card>
             <DaysOffSwitch />

@@ -71,12 +71,15 @@ export function TimeOffSheet({ from, onSaved, onClose }: Props): ReactElement {
         range={markable}
         chosen={chosen}
         onPressDay={({ date }) => setEnds(ends.length === 1 ? [...ends, date].sort() : [date])}
-        caption={t(`streak.plan.${CAPTIONS[ends.length] ?? 'picked'}`, {
-          first: firstName,
-          last: lastName,
-        })}
         testID="plan"
-      />
+      >
+        <Type variant="strong" aria-live="polite" centred testID="plan-choice">
+          {t(`streak.plan.${CAPTIONS[ends.length] ?? 'picked'}`, {
+            first: firstName,
+            last: lastName,
+          })}
+        </Type>
+      </StreakCalendar>
     </Sheet>
   );
 }

@@ -8,7 +8,7 @@ export const onboarding = {
   },
   work: {
     title: 'When do you work?',
-    message: 'Reminders to get moving come only inside these hours.',
+    message: 'Reminders come only in these hours.',
   },
   walking: {
     title: 'Set up your walk',

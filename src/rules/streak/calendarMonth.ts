@@ -1,6 +1,6 @@
 import { chunk } from 'es-toolkit';
 import type { Records } from '../../model/records';
-import { addDays, addMonths, dateOfDay, dayNumber, weekdayOfDay } from '../time/calendar';
+import { addDays, addMonths, dateOfDay, dayNumber, monthOf, weekdayOfDay } from '../time/calendar';
 import { type MarkedDay, markedDays } from './dayMarks';
 import { countedRuns } from './runs';
 import { type DateRange, markableDates } from './timeOff';
@@ -23,5 +23,6 @@ export function calendarWeeks(
 export function calendarRange(data: Records, today: string): DateRange {
   const { first, last } = markableDates(today);
   const [firstCounted = Infinity] = countedRuns(data)[0] ?? [];
-  return { first: dateOfDay(Math.min(firstCounted, dayNumber(first))), last };
+  const earliest = dateOfDay(Math.min(firstCounted, dayNumber(first)));
+  return { first: `${monthOf(earliest)}-01`, last };
 }
