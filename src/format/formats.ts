@@ -33,6 +33,8 @@ export interface Formats {
   hour(hour: number): string;
   date(date: string, style: keyof typeof DATE_STYLES): string;
   weekday(weekday: number, width: 'narrow' | 'short' | 'long'): string;
+  /** 0 is Sunday. */
+  firstWeekday: number;
   /** The seven weekdays, from the region's first. */
   week: number[];
 }
@@ -78,6 +80,7 @@ export function createFormats(region: Region, units: Units): Formats {
     date: (date, style) => calendarDay(date).toLocaleString(DATE_STYLES[style], { locale }),
     weekday: (weekday, width) =>
       calendarDay(addDays(A_SUNDAY, weekday)).toLocaleString({ weekday: width }, { locale }),
+    firstWeekday: region.firstWeekday,
     week: Array.from({ length: 7 }, (_, index) => (region.firstWeekday + index) % 7),
   };
 }

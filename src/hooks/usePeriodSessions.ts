@@ -1,9 +1,8 @@
 import { takeWhile } from 'es-toolkit';
 import { useState } from 'react';
-import { keptSessions } from '../rules/history/lookup';
-import { monthsOfYear, type Period, totalsOfMonth } from '../rules/history/periods';
-import { monthOf } from '../rules/time/calendar';
 import type { Session } from '../model/session';
+import { keptSessions } from '../rules/history/lookup';
+import { holdsDate, monthsOfPeriod, type Period, totalsOfMonth } from '../rules/history/periods';
 import { type HistoryLoad, useHistory } from './useHistory';
 import { useRecords } from './useRecords';
 
@@ -18,22 +17,20 @@ export function usePeriodSessions(period: Period): PeriodSessions {
   const data = useRecords();
   const [paging, setPaging] = useState({ period, pages: 1 });
   const pages = paging.period === period ? paging.pages : 1;
-  const { unit, date } = period;
-  const parts =
-    unit === 'year'
-      ? monthsOfYear(date)
-          .filter(month => totalsOfMonth(data, month).sessionsKept > 0)
-          .reverse()
-      : [unit === 'day' ? date : monthOf(date)];
-  const wanted = parts.slice(0, pages);
-  const load = useHistory({ months: wanted.map(monthOf) });
+  const months = monthsOfPeriod(period)
+    .filter(month => totalsOfMonth(data, month).sessionsKept > 0)
+    .reverse();
+  const wanted = period.unit === 'year' ? months.slice(0, pages) : months;
+  const load = useHistory({ months: wanted });
   return {
-    sessions: takeWhile(wanted, part => monthOf(part) in data.months).flatMap(part =>
-      keptSessions(data, part),
-    ),
+    sessions: takeWhile(wanted, month => month in data.months)
+      .flatMap(month => keptSessions(data, month))
+      .filter(session => holdsDate(period, session.date)),
     load,
     showMore() {
-      if (load.status === 'ready' && pages < parts.length) setPaging({ period, pages: pages + 1 });
+      if (load.status === 'ready' && wanted.length < months.length) {
+        setPaging({ period, pages: pages + 1 });
+      }
     },
   };
 }

@@ -20,16 +20,17 @@ import { usePeriodSessions } from '../hooks/usePeriodSessions';
 import { useRecords, useToday } from '../hooks/useRecords';
 import {
   historyOfPeriod,
-  lastDateOf,
+  holdsDate,
+  PERIOD_UNITS,
   type Period,
   type PeriodUnit,
-  shiftPeriod,
+  periodAround,
   stepBars,
   totalsOfPeriod,
 } from '../rules/history/periods';
+import { addDays } from '../rules/time/calendar';
+import { periodTitle } from '../format/periodText';
 import { size, space } from '../theme';
-
-const UNITS = ['day', 'month', 'year'] as const;
 
 function Overview({ period }: { period: Period }): ReactElement {
   const { t } = useTranslation();
@@ -56,13 +57,16 @@ export function StatsScreen(): ReactElement {
   const [unit, setUnit] = useState<PeriodUnit>('day');
   // Null follows today across midnight.
   const [pickedDate, setPickedDate] = useState<string | null>(null);
-  const period = useMemo(() => ({ unit, date: pickedDate ?? today }), [unit, pickedDate, today]);
+  const period = useMemo(
+    () => periodAround(unit, pickedDate ?? today, formats.firstWeekday),
+    [unit, pickedDate, today, formats],
+  );
   const { sessions, load, showMore } = usePeriodSessions(period);
   useFocusEffect(useCallback(() => void syncHealth(), [syncHealth]));
 
   function page(by: number): void {
-    const next = shiftPeriod(period, by);
-    setPickedDate(lastDateOf(next) === lastDateOf({ unit, date: today }) ? null : next.date);
+    const date = addDays(by < 0 ? period.first : period.last, by);
+    setPickedDate(holdsDate(periodAround(unit, date, formats.firstWeekday), today) ? null : date);
   }
 
   const header = (
@@ -70,7 +74,7 @@ export function StatsScreen(): ReactElement {
       <ScreenTitle title={t('common.tabs.stats')} />
       <Segments
         label={t('stats.period')}
-        options={UNITS}
+        options={PERIOD_UNITS}
         value={unit}
         labelOf={each => t(`stats.units.${each}`)}
         onChange={setUnit}
@@ -78,14 +82,14 @@ export function StatsScreen(): ReactElement {
       />
       <Pager
         title={
-          unit === 'day' && period.date === today
+          unit === 'day' && period.first === today
             ? t('common.today')
-            : formats.date(period.date, unit)
+            : periodTitle(period, formats)
         }
         unit={unit}
         hasPrevious
         // After a flight west, the latest session can be dated after today.
-        hasNext={[today, progress.lastStreakDate ?? today].some(date => lastDateOf(period) < date)}
+        hasNext={[today, progress.lastStreakDate ?? today].some(date => period.last < date)}
         onPage={page}
         testID="stats"
       />

@@ -7,7 +7,7 @@ import { useColors } from '../../contexts/ThemeContext';
 import type { Formats } from '../../format/formats';
 import { useFormats } from '../../hooks/useFormats';
 import type { Period } from '../../rules/history/periods';
-import { addDays, addMonths, monthOf, yearOf } from '../../rules/time/calendar';
+import { addDays, addMonths, yearOf } from '../../rules/time/calendar';
 import { Card } from '../Layout/Card';
 import { layout } from '../Layout/layout';
 import { Type } from '../Text/Type';
@@ -25,12 +25,12 @@ function axisTop(tallest: number): number {
   return magnitude * ([1, 2, 3, 4, 5, 6, 8].find(step => step * magnitude >= tallest) ?? 10);
 }
 
-const BARS_PER_TICK = { day: 6, month: 7, year: 3 };
+const BARS_PER_TICK = { day: 6, week: 2, month: 7, year: 3 };
 
-function barName({ unit, date }: Period, index: number, formats: Formats): string {
+function barName({ unit, first: date }: Period, index: number, formats: Formats): string {
   if (unit === 'day') return formats.hour(index);
-  return unit === 'month'
-    ? formats.date(addDays(`${monthOf(date)}-01`, index), 'dayAndMonth')
+  return unit !== 'year'
+    ? formats.date(addDays(date, index), 'dayAndMonth')
     : formats.date(addMonths(`${yearOf(date)}-01`, index), 'shortMonth');
 }
 

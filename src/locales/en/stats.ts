@@ -1,7 +1,12 @@
 export const stats = {
   period: 'Period',
-  units: { day: 'Day', month: 'Month', year: 'Year' },
-  chart: { day: 'Steps per hour', month: 'Steps per day', year: 'Steps per month' },
+  units: { day: 'Day', week: 'Week', month: 'Month', year: 'Year' },
+  chart: {
+    day: 'Steps per hour',
+    week: 'Steps per day',
+    month: 'Steps per day',
+    year: 'Steps per month',
+  },
   chartSummary: '{{title}}. The highest is {{steps}}, for {{name}}.',
   completed: 'Sessions done',
   empty: 'No activity in this period.',

@@ -1,51 +1,66 @@
 import { range, sumBy, uniq } from 'es-toolkit';
-import type { Totals } from '../../model/history';
+import type { MonthDigest, Totals } from '../../model/history';
 import type { HistoryRequest, Records } from '../../model/records';
 import {
   addDays,
   addMonths,
-  calendarDay,
-  datesOfMonth,
-  isoDate,
+  datesBetween,
+  dayNumber,
   monthOf,
+  weekdayOfDay,
   yearOf,
 } from '../time/calendar';
 import { walksOf } from './day';
 import { dayOf, monthAt } from './lookup';
 import { NO_TOTALS, sumTotals, totalsOfDays } from './totals';
 
-export type PeriodUnit = 'day' | 'month' | 'year';
+export const PERIOD_UNITS = ['day', 'week', 'month', 'year'] as const;
 
-/** The day, month or year that holds a date. */
+export type PeriodUnit = (typeof PERIOD_UNITS)[number];
+
+/** A calendar day, week, month or year, with its first and last date. */
 export interface Period {
   unit: PeriodUnit;
-  date: string;
+  first: string;
+  last: string;
 }
 
-export const shiftPeriod = ({ unit, date }: Period, by: number): Period => ({
-  unit,
-  date: isoDate(calendarDay(date).plus({ [unit]: by })),
+export const dayPeriod = (date: string): Period => ({ unit: 'day', first: date, last: date });
+
+export const monthPeriod = (month: string): Period => ({
+  unit: 'month',
+  first: `${month}-01`,
+  last: addDays(`${addMonths(month, 1)}-01`, -1),
 });
+
+/** The period that holds a date. `firstWeekday` is 0 where weeks start on Sunday. */
+export function periodAround(unit: PeriodUnit, date: string, firstWeekday: number): Period {
+  if (unit === 'day') return dayPeriod(date);
+  if (unit === 'month') return monthPeriod(monthOf(date));
+  if (unit === 'year') {
+    return { unit, first: `${yearOf(date)}-01-01`, last: `${yearOf(date)}-12-31` };
+  }
+  const daysIn = (weekdayOfDay(dayNumber(date)) - firstWeekday + 7) % 7;
+  return { unit, first: addDays(date, -daysIn), last: addDays(date, 6 - daysIn) };
+}
+
+export const holdsDate = ({ first, last }: Period, date: string): boolean =>
+  first <= date && date <= last;
 
 export const monthsOfYear = (date: string): string[] =>
   range(12).map(index => addMonths(`${yearOf(date)}-01`, index));
 
+export const monthsOfPeriod = ({ unit, first, last }: Period): string[] =>
+  unit === 'year' ? monthsOfYear(first) : uniq([monthOf(first), monthOf(last)]);
+
+/** Whole months are summed from their digests, so none of their sessions need be read. */
+export const isWholeMonths = ({ unit }: Period): boolean => unit === 'month' || unit === 'year';
+
+export const digestAt = (data: Records, dateOrMonth: string): MonthDigest | undefined =>
+  data.years[yearOf(dateOrMonth)]?.[monthOf(dateOrMonth)];
+
 export const totalsOfMonth = (data: Records, month: string): Totals =>
-  data.years[yearOf(month)]?.[month]?.totals ?? NO_TOTALS;
-
-export function totalsOfPeriod(data: Records, { unit, date }: Period): Totals {
-  if (unit === 'day') return totalsBetween(data, date, date);
-  const months = unit === 'month' ? [monthOf(date)] : monthsOfYear(date);
-  return sumTotals(months.map(month => totalsOfMonth(data, month)));
-}
-
-/** Steps per hour of a day, per day of a month, or per month of a year. */
-export function stepBars(data: Records, { unit, date }: Period): number[] {
-  if (unit === 'year') return monthsOfYear(date).map(month => totalsOfMonth(data, month).steps);
-  if (unit === 'month') return datesOfMonth(monthOf(date)).map(day => dayOf(data, day).steps);
-  const walks = walksOf(dayOf(data, date), monthAt(data, date).sessions);
-  return range(24).map(hour => sumBy(walks, walk => (walk.hour === hour ? walk.steps : 0)));
-}
+  digestAt(data, month)?.totals ?? NO_TOTALS;
 
 /** What `totalsBetween` reads: the two end months in full, and only totals for those between. */
 export const historyBetween = (first: string, last: string): HistoryRequest => ({
@@ -67,11 +82,28 @@ export function totalsBetween(data: Records, first: string, last: string): Total
 export const historyAround = (date: string): HistoryRequest =>
   historyBetween(date, addDays(date, 1));
 
-export const lastDateOf = ({ unit, date }: Period): string =>
-  isoDate(calendarDay(date).endOf(unit));
-
 /** What a period's totals and bars read. */
-export const historyOfPeriod = ({ unit, date }: Period): HistoryRequest => ({
-  months: unit === 'year' ? [] : [monthOf(date)],
-  years: [yearOf(date)],
-});
+export const historyOfPeriod = (period: Period): HistoryRequest =>
+  isWholeMonths(period)
+    ? { months: [], years: [yearOf(period.first)] }
+    : historyBetween(period.first, period.last);
+
+export const totalsOfPeriod = (data: Records, period: Period): Totals =>
+  isWholeMonths(period)
+    ? sumTotals(monthsOfPeriod(period).map(month => totalsOfMonth(data, month)))
+    : totalsBetween(data, period.first, period.last);
+
+const indexInMonth = (date: string): number => Number(date.slice(8)) - 1;
+
+/** The steps of each of a period's days. */
+export const dailySteps = (data: Records, { first, last }: Period): number[] =>
+  datesBetween(first, last).map(date => digestAt(data, date)?.stepsByDay[indexInMonth(date)] ?? 0);
+
+/** Steps per hour of a day, per day of a week or month, or per month of a year. */
+export function stepBars(data: Records, period: Period): number[] {
+  const { unit, first } = period;
+  if (unit === 'year') return monthsOfYear(first).map(month => totalsOfMonth(data, month).steps);
+  if (unit !== 'day') return dailySteps(data, period);
+  const walks = walksOf(dayOf(data, first), monthAt(data, first).sessions);
+  return range(24).map(hour => sumBy(walks, walk => (walk.hour === hour ? walk.steps : 0)));
+}
