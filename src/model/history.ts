@@ -64,6 +64,8 @@ const monthDigest = z.object({
   labels: z.array(labelFocus),
   /** From the 1st of the month. */
   stepsByDay: z.array(count),
+  /** Likewise. Null for a day with no record. */
+  goalByDay: z.array(z.nullable(goal)),
 });
 
 export const yearSchema = z.record(monthName, monthDigest);

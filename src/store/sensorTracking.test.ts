@@ -1,5 +1,5 @@
 import { openApp, PAD, STREET, TODAY, walkOf } from '../../test/standIns/testApp';
-import { stepBars } from '../rules/history/periods';
+import { dayPeriod, stepBars } from '../rules/history/periods';
 
 async function started(walks, options = {}) {
   const sensor = { access: 'ready', walks };
@@ -46,9 +46,7 @@ describe('the built-in tracker', () => {
       plan: STREET,
     });
     await app.pass(45);
-    expect(stepBars(app.data, { unit: 'day', date: TODAY }).slice(9, 13)).toEqual([
-      0, 1000, 350, 0,
-    ]);
+    expect(stepBars(app.data, dayPeriod(TODAY)).slice(9, 13)).toEqual([0, 1000, 350, 0]);
   });
 
   test.each([

@@ -12,8 +12,13 @@ export const focusByLabel = (sessions: Session[]): MonthDigest['labels'] =>
   );
 
 /** `totals` are given, since a damaged month's kept ones hold more than its record does. */
-export const digestOf = (name: string, { sessions, days }: Month, totals: Totals): MonthDigest => ({
-  totals,
-  labels: focusByLabel(sessions.filter(each => isKept(each) && monthOf(each.date) === name)),
-  stepsByDay: datesOfMonth(name).map(date => days.find(day => day.date === date)?.steps ?? 0),
-});
+export function digestOf(name: string, month: Month, totals: Totals): MonthDigest {
+  const own = month.sessions.filter(each => isKept(each) && monthOf(each.date) === name);
+  const days = datesOfMonth(name).map(date => month.days.find(day => day.date === date));
+  return {
+    totals,
+    labels: focusByLabel(own),
+    stepsByDay: days.map(day => day?.steps ?? 0),
+    goalByDay: days.map(day => day?.goal ?? null),
+  };
+}
