@@ -25,7 +25,7 @@ export interface Formats {
   units: Units;
   distanceUnit: string;
   speedUnit: string;
-  /** "45 min", "2 h 5 min" or "10 h". */
+  /** "45 min", "12 h 5 min" or "472 h", rounded down. */
   duration(seconds: number): string;
   time(at: number, zone?: string): string;
   /** A stored "HH:mm" on the user's 12- or 24-hour clock. */
@@ -72,7 +72,7 @@ export function createFormats(region: Region, units: Units): Formats {
       const hours = t('common.hours', { hours: number(parts.hours) });
       const minutes = t('common.minutes', { minutes: number(parts.minutes) });
       if (parts.hours === 0) return minutes;
-      return parts.minutes === 0 || parts.hours >= 10 ? hours : `${hours} ${minutes}`;
+      return parts.minutes === 0 || parts.hours >= 100 ? hours : `${hours} ${minutes}`;
     },
     time: (at, zone = region.zone) => clock(wallClock({ at, zone })),
     timeOfDay: time => clock(calendarDay(`${A_SUNDAY}T${time}`)),
