@@ -1,12 +1,74 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Glow } from '../components/Graphics/Glow';
+import { layout } from '../components/Layout/layout';
 import { ScreenFrame } from '../components/Layout/Screen';
-import { PadLayout } from '../components/Session/PadLayout';
+import { Scroller } from '../components/Layout/Scroller';
+import { StillWhileCovered } from '../components/Navigation/StillWhileCovered';
+import { BreakLayout } from '../components/Session/BreakLayout';
+import { PadCaptions, PadLayout } from '../components/Session/PadLayout';
 import { RingLayout } from '../components/Session/RingLayout';
-import { useHasOpenSession } from '../hooks/useLive';
+import { SessionTitle } from '../components/Session/SessionCaptions';
+import { SessionControls } from '../components/Session/SessionControls';
+import { SessionExtras } from '../components/Session/SessionExtras';
+import { SessionHeader } from '../components/Session/SessionHeader';
+import { isBetweenRounds } from '../components/Session/status';
+import { useRoom } from '../components/Session/useRoom';
+import { useTimerStatus } from '../hooks/useLive';
 import { useSetting } from '../hooks/useRecords';
+import { space } from '../theme';
+
+function PresentStage(): ReactElement | null {
+  const status = useTimerStatus();
+  const isPadMode = useSetting('walkingPadMode');
+  const room = useRoom(isPadMode);
+  if (!status) return null;
+
+  const SessionLayout = isPadMode ? PadLayout : RingLayout;
+  const Layout = isBetweenRounds(status) ? BreakLayout : SessionLayout;
+  return (
+    <>
+      {status.stage.kind !== 'round' && (
+        <Glow color="breakGlow" y={36} reach={room.isWide ? 60 : 48} />
+      )}
+      <View style={[styles.frame, { maxWidth: room.frameWidth }, room.isWide && styles.beside]}>
+        <View style={layout.fill}>
+          <SessionHeader>
+            <SessionTitle status={status} />
+            {Layout === PadLayout && room.isWide && <PadCaptions status={status} />}
+          </SessionHeader>
+          <Scroller
+            style={layout.fill}
+            contentContainerStyle={[styles.body, room.isShort && styles.packed]}
+          >
+            <Layout status={status} room={room} />
+            <SessionExtras status={status} room={room} />
+          </Scroller>
+        </View>
+        <SessionControls status={status} room={room} />
+      </View>
+    </>
+  );
+}
 
 export function ActiveSessionScreen(): ReactElement {
-  const Layout = useSetting('walkingPadMode') ? PadLayout : RingLayout;
-  // The screen outlives its session for as long as it takes to slide away.
-  return useHasOpenSession() ? <Layout /> : <ScreenFrame />;
+  return (
+    <StillWhileCovered>
+      <ScreenFrame>
+        <PresentStage />
+      </ScreenFrame>
+    </StillWhileCovered>
+  );
 }
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, width: '100%', alignSelf: 'center' },
+  beside: { flexDirection: 'row' },
+  body: {
+    flexGrow: 1,
+    justifyContent: 'space-evenly',
+    gap: space.tight,
+    paddingHorizontal: space.gutter,
+  },
+  packed: { gap: 2 },
+});

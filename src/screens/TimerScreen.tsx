@@ -1,50 +1,71 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../components/Controls/Button';
+import { layout } from '../components/Layout/layout';
 import { Screen } from '../components/Layout/Screen';
-import { SessionChooser } from '../components/Timer/SessionChooser';
+import { PadChip } from '../components/Pad/PadChip';
+import { mainControl, startControl } from '../components/Session/timerControls';
+import { FloatButton } from '../components/Timer/FloatButton';
+import { JourneyPicture } from '../components/Timer/JourneyPicture';
+import { LabelChip } from '../components/Timer/LabelChip';
+import { PlanCard } from '../components/Timer/PlanCard';
 import { ReturnButton, SessionInProgress } from '../components/Timer/SessionInProgress';
-import { StepsToday } from '../components/Timer/StepsToday';
 import { TimerHeader } from '../components/Timer/TimerHeader';
 import { TodaySessions } from '../components/Timer/TodaySessions';
+import { TypeTiles } from '../components/Timer/TypeTiles';
+import { useTimerFit } from '../components/Timer/useTimerFit';
 import { useActions } from '../contexts/StoreContext';
-import { useTextScale } from '../contexts/TextScaleContext';
-import { useHasOpenSession } from '../hooks/useLive';
-import { usePinsFooter } from '../hooks/usePinsFooter';
+import { useTimerStatus } from '../hooks/useLive';
 import { usePlanChoice } from '../hooks/usePlanChoice';
-
-/** In a shorter window, Start would sit below the fold. */
-const FULL_HEIGHT = 700;
+import { useSpaceKey } from '../hooks/useSpaceKey';
+import { space } from '../theme';
 
 export function TimerScreen(): ReactElement {
-  const { t } = useTranslation();
-  const { start } = useActions();
-  const choice = usePlanChoice();
-  const isRunning = useHasOpenSession();
-  const { top, bottom } = useSafeAreaInsets();
-  const isShort = (useWindowDimensions().height - top - bottom) / useTextScale() < FULL_HEIGHT;
-  const pinsButton = usePinsFooter() && isShort;
+  const [actions, status, choice] = [useActions(), useTimerStatus(), usePlanChoice()];
+  const { isSideways, compact, width, pictureHeight } = useTimerFit();
+  const main = status ? mainControl(status, actions) : startControl(choice.plan, actions);
+  useSpaceKey(main.onPress);
 
-  const button = isRunning ? (
-    <ReturnButton testID="return-to-session" />
-  ) : (
-    <Button
-      icon="play"
-      label={t('timer.start')}
-      testID="start-session"
-      onPress={() => start(choice.plan)}
-    />
+  const group = compact ? styles.packedGroup : styles.group;
+  const chips = (
+    <View style={styles.chips}>
+      <LabelChip testID="label-open" />
+      <PadChip />
+      <View style={layout.grow} />
+      {status && <FloatButton testID="timer-float" />}
+    </View>
   );
-
   return (
-    <Screen inTabs footer={pinsButton && button}>
-      <TimerHeader />
-      <StepsToday compact={isShort} />
-      {isRunning ? <SessionInProgress /> : <SessionChooser {...choice} />}
-      {!pinsButton && button}
-      <TodaySessions isRunning={isRunning} />
+    <Screen
+      inTabs
+      lead={
+        <View style={group}>
+          <TimerHeader />
+          <JourneyPicture width={width} height={pictureHeight} />
+          {isSideways && chips}
+        </View>
+      }
+      footer={status ? <ReturnButton testID="return-to-session" /> : <Button {...main} />}
+    >
+      <View style={group}>
+        {status ? (
+          <SessionInProgress status={status} width={width} />
+        ) : (
+          <>
+            <TypeTiles {...choice} compact={compact} />
+            <PlanCard {...choice} compact={compact} />
+          </>
+        )}
+        {!isSideways && chips}
+      </View>
+      <TodaySessions isRunning={status !== null} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  group: { gap: space.tight },
+  packedGroup: { gap: 7, marginTop: -5 },
+  // A chip's target is taller than its pill, and may lie in the gap around the row.
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginVertical: -5 },
+});

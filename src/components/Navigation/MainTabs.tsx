@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { TimerScreen } from '../../screens/TimerScreen';
 import { deferred } from './deferred';
 import type { TabRoutes } from './routes';
+import { StillWhileCovered } from './StillWhileCovered';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -17,7 +18,11 @@ const ProfileScreen = deferred(
 
 export function MainTabs(): ReactElement {
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+    <Tabs.Navigator
+      screenLayout={screen => <StillWhileCovered>{screen.children}</StillWhileCovered>}
+      screenOptions={{ headerShown: false }}
+      tabBar={props => <TabBar {...props} />}
+    >
       <Tabs.Screen name="timer" component={TimerScreen} />
       <Tabs.Screen name="stats" component={StatsScreen} />
       <Tabs.Screen name="badges" component={BadgesScreen} />

@@ -4,22 +4,29 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { type ReactElement, useEffect, useMemo, useRef } from 'react';
-import { useAppState } from '../../contexts/StoreContext';
+import { compact } from 'es-toolkit';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useAppStore } from '../../contexts/StoreContext';
 import { useColors } from '../../contexts/ThemeContext';
 import { useStillMotion } from '../../hooks/useStillMotion';
-import { ActiveSessionScreen } from '../../screens/ActiveSessionScreen';
-import { SummaryScreen } from '../../screens/SummaryScreen';
-import type { AppState } from '../../store/state';
+import { RewardBanner } from '../Celebration/RewardBanner';
 import { BrowserBack } from './BrowserBack';
 import { deferred } from './deferred';
 import { layout } from '../Layout/layout';
 import { OverlayHost } from '../Overlays/Overlay';
+import { TimerOverlays } from '../Timer/TimerOverlays';
+import { FollowTimer, timerRoute } from './FollowTimer';
 import { MainTabs } from './MainTabs';
 import type { StackRoutes } from './routes';
 
 const Stack = createStackNavigator<StackRoutes>();
 
+const ActiveSessionScreen = deferred(
+  async () => (await import('../../screens/ActiveSessionScreen')).ActiveSessionScreen,
+);
+const SummaryScreen = deferred(
+  async () => (await import('../../screens/SummaryScreen')).SummaryScreen,
+);
 const ShareScreen = deferred(async () => (await import('../../screens/ShareScreen')).ShareScreen);
 const SessionDetailScreen = deferred(
   async () => (await import('../../screens/SessionDetailScreen')).SessionDetailScreen,
@@ -28,27 +35,14 @@ const SettingsScreen = deferred(
   async () => (await import('../../screens/SettingsScreen')).SettingsScreen,
 );
 
-/** These two screens follow the timer, since a session can end with no tap, or across a restart. */
-function sessionRoute({ data: { timer } }: AppState): 'ActiveSession' | 'Summary' | null {
-  if (timer.open) return 'ActiveSession';
-  return timer.summary ? 'Summary' : null;
-}
-
 export function RootStack(): ReactElement {
   const colors = useColors();
   const still = useStillMotion();
   const navigation = useNavigationContainerRef<StackRoutes>();
-  const route = useAppState(sessionRoute);
-  const stack = useMemo(
-    () => ({ routes: [{ name: 'Tabs', key: 'tabs' }, ...(route ? [{ name: route }] : [])] }),
-    [route],
-  );
-  const shown = useRef(stack);
-
-  useEffect(() => {
-    if (shown.current !== stack) navigation.resetRoot(stack);
-    shown.current = stack;
-  }, [navigation, stack]);
+  const { state } = useAppStore();
+  const [initialState] = useState(() => ({
+    routes: compact(['Tabs', timerRoute(state.getState())]).map(name => ({ name })),
+  }));
 
   const theme = useMemo(() => {
     const { isDark, accent, background, text, border } = colors;
@@ -60,10 +54,11 @@ export function RootStack(): ReactElement {
     <NavigationContainer
       ref={navigation}
       theme={theme}
-      initialState={stack}
+      initialState={initialState}
       // The browser tab's title shows the countdown.
       documentTitle={{ enabled: false }}
     >
+      <FollowTimer navigation={navigation} />
       <OverlayHost>
         <Stack.Navigator
           screenLayout={screen => (
@@ -91,6 +86,8 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="Share" component={ShareScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
         </Stack.Navigator>
+        <RewardBanner />
+        <TimerOverlays />
       </OverlayHost>
     </NavigationContainer>
   );

@@ -5,15 +5,17 @@ import { noteText } from '../../format/labels';
 import { useFormats } from '../../hooks/useFormats';
 import { useLive } from '../../hooks/useLive';
 import type { LiveFigures } from '../../rules/session/live';
+import { METRES_PER } from '../../rules/steps/distance';
 import type { Figure } from '../Text/Figures';
 
 const VALUES = {
   steps: (live, formats) => formats.number(live.steps),
   distance: (live, formats) => formats.distance(live.distanceM),
   pace: (live, formats) => formats.number(live.stepsPerMin),
-  speed: (live, formats) => formats.distance(live.metresPerHour, 1),
+  speed: (live, formats, padKmh) =>
+    formats.distance(padKmh === null ? live.metresPerHour : padKmh * METRES_PER.km, 1),
   xp: (live, formats) => formats.number(live.xp),
-} satisfies Record<string, (live: LiveFigures, formats: Formats) => string>;
+} satisfies Record<string, (live: LiveFigures, formats: Formats, padKmh: number | null) => string>;
 
 interface Props<Extra> {
   kind: keyof typeof VALUES;
@@ -25,7 +27,7 @@ interface Props<Extra> {
 export function LiveFigure<Extra>({ kind, as: Shape, extra }: Props<Extra>): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
-  const value = useLive(live => VALUES[kind](live, formats)) ?? '';
+  const value = useLive((live, { pad }) => VALUES[kind](live, formats, pad.kmh)) ?? '';
   const stepsNote = useLive(live => live.stepsNote);
   const labels = {
     steps: t('common.steps'),

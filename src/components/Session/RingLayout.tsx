@@ -1,46 +1,57 @@
 import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { space } from '../../theme';
-import { FigureTile } from '../Text/Figures';
+import { StyleSheet, View } from 'react-native';
+import { size, space } from '../../theme';
 import { layout } from '../Layout/layout';
-import { Screen } from '../Layout/Screen';
+import { FigureTile } from '../Text/Figures';
+import { RunningStrip } from './BlockStrip';
 import { LiveFigure } from './LiveFigure';
-import { EndTime } from './SessionCaptions';
+import { ComingUp } from './SessionCaptions';
 import { SessionClock } from './SessionClock';
-import { SessionControls } from './SessionControls';
-import { SessionHeader } from './SessionHeader';
-import { SessionHints } from './SessionHints';
 import { SessionRing } from './SessionProgress';
+import type { LayoutProps, Room } from './useRoom';
 import { XpSoFar } from './XpSoFar';
 
 /** The height of everything but the ring. */
-const SURROUNDINGS = 400;
+const SURROUNDINGS = { usual: 450, short: 400, wide: 124 };
 
-export function RingLayout(): ReactElement {
-  const { width, height } = useWindowDimensions();
-  const diameter = clamp(Math.min(width - 64, height - SURROUNDINGS), 180, 314);
+function ringDiameter({ width, height, isWide, isShort }: Room): number {
+  const upright = isShort ? 'short' : 'usual';
+  const widest = isWide ? width * 0.42 : width - 28;
+  return clamp(Math.min(widest, height - SURROUNDINGS[isWide ? 'wide' : upright]), 160, 314);
+}
+
+export function RingLayout({ status, room }: LayoutProps): ReactElement {
+  const diameter = ringDiameter(room);
   return (
-    <Screen header={<SessionHeader />} footer={<SessionControls />}>
-      <View style={styles.hero}>
-        <View style={[layout.centre, styles.ring, { width: diameter, height: diameter }]}>
-          <SessionRing diameter={diameter} />
-          <SessionClock width={diameter * 0.7} />
-          <EndTime size={Math.max(13, diameter * 0.05)} />
-        </View>
+    <View style={room.isWide ? styles.beside : [layout.column, styles.stacked]}>
+      <View style={[layout.centre, styles.ring, { width: diameter, height: diameter }]}>
+        <SessionRing status={status} diameter={diameter} />
+        <SessionClock status={status} width={diameter * 0.7} />
+        <ComingUp status={status} size={Math.max(13, diameter * 0.05)} />
+      </View>
+      <View style={[layout.stack, room.isWide && styles.side]}>
+        {status.rounds > 1 && <RunningStrip status={status} width={room.width} />}
         <XpSoFar />
+        <View style={layout.tiles}>
+          {(['steps', 'distance', 'pace'] as const).map(kind => (
+            <LiveFigure key={kind} kind={kind} as={FigureTile} extra={{}} />
+          ))}
+        </View>
       </View>
-      <View style={layout.tiles}>
-        {(['steps', 'distance', 'pace'] as const).map(kind => (
-          <LiveFigure key={kind} kind={kind} as={FigureTile} extra={{}} />
-        ))}
-      </View>
-      <SessionHints />
-    </Screen>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, justifyContent: 'space-evenly', gap: space.gap, marginTop: -space.gutter },
+  stacked: { flexGrow: 1, justifyContent: 'space-around', gap: space.tight },
+  beside: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.gutter,
+  },
+  side: { flexGrow: 1, flexBasis: 220, maxWidth: size.column },
   ring: { alignSelf: 'center', gap: 6 },
 });

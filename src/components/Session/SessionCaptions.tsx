@@ -1,31 +1,29 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useAppState } from '../../contexts/StoreContext';
-import { sessionName } from '../../format/labels';
 import { useFormats } from '../../hooks/useFormats';
 import { Type, type TypeProps } from '../Text/Type';
+import { stageTitle, whatComesNext } from './stageText';
+import type { StatusProps } from './status';
 
-export function SessionTitle(): ReactElement {
-  const { t } = useTranslation();
-  const plannedMin = useAppState(state => state.data.timer.open?.plannedMin);
-  const name = useAppState(({ data: { timer } }) => timer.open && sessionName(timer.open));
+export function SessionTitle({ status }: StatusProps): ReactElement {
   return (
-    <Type variant="label" role="heading" centred>
-      {plannedMin ? `${name} · ${t('common.minutes', { minutes: plannedMin })}` : name}
+    <Type
+      variant="label"
+      role="heading"
+      aria-live="polite"
+      color={status.stage.kind === 'round' ? 'secondary' : 'break'}
+      testID="session-title"
+      centred
+    >
+      {stageTitle(status)}
     </Type>
   );
 }
 
-export function EndTime(props: TypeProps): ReactElement {
-  const { t } = useTranslation();
-  const { time } = useFormats();
-  const end = useAppState(state => state.timerStatus?.endsAt ?? null);
-  const isOpenEnded = useAppState(state => state.data.timer.open?.plannedMin === null);
+export function ComingUp({ status, ...text }: StatusProps & TypeProps): ReactElement {
+  const pausedLook = status.state === 'paused' && ({ color: 'gold' } as const);
   return (
-    <Type color="secondary" centred {...props} {...(end === null && { color: 'gold' })}>
-      {end === null
-        ? t('session.paused')
-        : t(isOpenEnded ? 'session.stopsAt' : 'session.endsAt', { time: time(end) })}
+    <Type color="secondary" testID="coming-up" centred {...text} {...pausedLook}>
+      {whatComesNext(status, useFormats())}
     </Type>
   );
 }

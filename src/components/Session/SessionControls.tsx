@@ -1,72 +1,85 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useActions } from '../../contexts/StoreContext';
-import { useIsPaused, useLive } from '../../hooks/useLive';
+import { useLive } from '../../hooks/useLive';
 import { useSpaceKey } from '../../hooks/useSpaceKey';
-import { size } from '../../theme';
+import { size, space } from '../../theme';
 import { RoundButton, type RoundButtonProps } from '../Controls/Button';
+import { layout } from '../Layout/layout';
 import { Type, useFontSize } from '../Text/Type';
 import { DiscardQuestion, EndEarlyQuestion } from './SessionQuestions';
+import { isInSession } from './status';
+import { addFiveControl, mainControl } from './timerControls';
+import { CONTROLS_WIDTH, type LayoutProps } from './useRoom';
 
-const MAIN_DIAMETER = 84;
+const MAIN_DIAMETER = { usual: 84, short: 68 };
 /** Three captions of this size still fit side by side at 320 points. */
-const LARGEST_CAPTION = 20;
+const LARGEST_CAPTION = 18;
 
 function Control(props: RoundButtonProps): ReactElement {
   const captionSize = Math.min(useFontSize('caption'), LARGEST_CAPTION);
   return (
     <View style={styles.control}>
       <RoundButton diameter={size.control} {...props} />
-      <Type aria-hidden variant="caption" size={captionSize}>
+      <Type aria-hidden variant="caption" size={captionSize} centred>
         {props.label}
       </Type>
     </View>
   );
 }
 
-export function SessionControls({ vertical }: { vertical?: boolean }): ReactElement {
+export function SessionControls({ status, room }: LayoutProps): ReactElement {
   const { t } = useTranslation();
   const actions = useActions();
-  const isPaused = useIsPaused();
-  const hasBonus = useLive(live => live.secToBonus === 0);
-  const [question, setQuestion] = useState<'end' | 'discard' | null>(null);
-  const toggle = isPaused ? actions.resume : actions.pause;
-  const keepGoing = (): void => setQuestion(null);
-  useSpaceKey(toggle);
+  const isInView = useIsFocused();
+  const losesBonus = useLive(live => live.secToBonus > 0);
+  const [asked, setAsked] = useState<{ Question: typeof DiscardQuestion; index: number }>();
+  const ask = (Question: typeof DiscardQuestion) => () =>
+    setAsked({ Question, index: status.index });
+  const main = mainControl(status, actions);
+  useSpaceKey(main.onPress);
 
+  // A question lapses with the session that it was about.
+  const isAsking = isInView && isInSession(status) && asked?.index === status.index;
+  const below = [layout.column, styles.below, room.isShort && styles.packed];
   return (
-    <View style={vertical ? styles.column : styles.row}>
-      <Control
-        kind="danger"
-        icon="trash-can-outline"
-        label={t('session.discard')}
-        testID="discard-session"
-        onPress={() => setQuestion('discard')}
-      />
-      <Control
-        kind="primary"
-        icon={isPaused ? 'play' : 'pause'}
-        label={t(isPaused ? 'session.resume' : 'session.pause')}
-        testID="pause-resume"
-        diameter={MAIN_DIAMETER}
-        onPress={toggle}
-      />
+    <View style={room.isWide ? styles.beside : below}>
+      {isInSession(status) ? (
+        <Control
+          key="discard"
+          kind="danger"
+          icon="trash-can-outline"
+          label={t('session.discard')}
+          testID="discard-session"
+          onPress={ask(DiscardQuestion)}
+        />
+      ) : (
+        <Control {...addFiveControl(status, actions)} />
+      )}
+      <Control {...main} diameter={MAIN_DIAMETER[room.isShort ? 'short' : 'usual']} />
       <Control
         kind="secondary"
         icon="flag-checkered"
         label={t('session.end')}
         testID="end-session"
-        onPress={hasBonus ? actions.end : () => setQuestion('end')}
+        onPress={losesBonus ? ask(EndEarlyQuestion) : actions.end}
       />
-      {question === 'end' && <EndEarlyQuestion onClose={keepGoing} />}
-      {question === 'discard' && <DiscardQuestion onClose={keepGoing} />}
+      {isAsking && <asked.Question onClose={() => setAsked(undefined)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-evenly' },
-  column: { justifyContent: 'center', gap: 8 },
-  control: { alignItems: 'center', gap: 6, minWidth: MAIN_DIAMETER },
+  below: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-evenly',
+    paddingTop: space.tight,
+    paddingBottom: space.inset,
+  },
+  packed: { paddingTop: 4, paddingBottom: 8 },
+  beside: { width: CONTROLS_WIDTH, justifyContent: 'center', gap: 8, paddingRight: space.gap },
+  control: { alignItems: 'center', gap: 6, minWidth: MAIN_DIAMETER.usual },
 });

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useStack } from '../../hooks/useStack';
 import { size, space } from '../../theme';
 import { RoundButton } from '../Controls/Button';
-import { SessionTitle } from './SessionCaptions';
+import { FloatButton } from '../Timer/FloatButton';
 
-export function SessionHeader({ children }: { children?: ReactNode }): ReactElement {
+export function SessionHeader({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { goBack } = useStack();
   return (
@@ -17,21 +17,16 @@ export function SessionHeader({ children }: { children?: ReactNode }): ReactElem
         testID="hide-session"
         onPress={goBack}
       />
-      <View style={styles.middle}>
-        <SessionTitle />
-        {children}
+      <View style={styles.middle}>{children}</View>
+      <View style={styles.corner}>
+        <FloatButton testID="float-timer" />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: 6,
-    paddingRight: size.target + 6,
-  },
+  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6 },
   middle: {
     flex: 1,
     flexDirection: 'row',
@@ -40,4 +35,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: space.inset,
   },
+  corner: { minWidth: size.target },
 });

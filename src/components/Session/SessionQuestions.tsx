@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useActions } from '../../contexts/StoreContext';
+import { useActions, useAppState } from '../../contexts/StoreContext';
 import { clockText } from '../../format/clockText';
 import { useLive } from '../../hooks/useLive';
 import { XP } from '../../rules/experience/xp';
 import { Dialog } from '../Overlays/Dialog';
+import { DayAtStakeNote } from '../Streak/DayAtStakeNote';
 import { Type } from '../Text/Type';
 
 interface Props {
@@ -22,6 +23,18 @@ function BonusAtStake(): ReactElement {
   );
 }
 
+/** What else either answer brings about. */
+function Consequences(): ReactElement {
+  const { t } = useTranslation();
+  const isBlock = useAppState(({ timerStatus }) => (timerStatus?.rounds ?? 1) > 1);
+  return (
+    <>
+      {isBlock && <Type color="secondary">{t('session.endsBlock')}</Type>}
+      <DayAtStakeNote />
+    </>
+  );
+}
+
 export function EndEarlyQuestion({ onClose }: Props): ReactElement {
   const { t } = useTranslation();
   return (
@@ -32,6 +45,7 @@ export function EndEarlyQuestion({ onClose }: Props): ReactElement {
       onClose={onClose}
     >
       <BonusAtStake />
+      <Consequences />
     </Dialog>
   );
 }
@@ -45,6 +59,8 @@ export function DiscardQuestion({ onClose }: Props): ReactElement {
       confirm={{ label: t('session.discard'), kind: 'danger', onPress: useActions().discard }}
       cancelLabel={t('session.keepGoing')}
       onClose={onClose}
-    />
+    >
+      <Consequences />
+    </Dialog>
   );
 }

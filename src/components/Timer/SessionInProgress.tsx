@@ -1,17 +1,31 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useActions } from '../../contexts/StoreContext';
+import { useFormats } from '../../hooks/useFormats';
 import { useStack } from '../../hooks/useStack';
 import { Button } from '../Controls/Button';
 import { Card } from '../Layout/Card';
-import { layout } from '../Layout/layout';
-import { EndTime, SessionTitle } from '../Session/SessionCaptions';
+import { RunningStrip } from '../Session/BlockStrip';
+import { MiniTimer } from '../Session/MiniTimer';
+import { SessionClock } from '../Session/SessionClock';
+import { stageName, whatComesNext } from '../Session/stageText';
+import type { StatusProps } from '../Session/status';
+import { mainControl } from '../Session/timerControls';
+import { Type } from '../Text/Type';
 
-/** Takes the chooser's place while a session runs behind the tabs. */
-export function SessionInProgress(): ReactElement {
+/** Takes the planner's place while the timer runs behind the tabs. */
+export function SessionInProgress({
+  status,
+  width,
+}: StatusProps & { width: number }): ReactElement {
+  const control = mainControl(status, useActions());
   return (
-    <Card style={layout.centre}>
-      <SessionTitle />
-      <EndTime variant="title" color="accent" />
+    <Card>
+      <MiniTimer control={{ ...control, kind: 'secondary', testID: 'timer-control' }}>
+        <SessionClock status={status} width={width / 2} testID="time-left" />
+        <Type variant="caption">{`${stageName(status)} · ${whatComesNext(status, useFormats())}`}</Type>
+      </MiniTimer>
+      <RunningStrip status={status} width={width} />
     </Card>
   );
 }

@@ -1,0 +1,37 @@
+import { clamp } from 'es-toolkit';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsSideways } from '../../hooks/useIsSideways';
+import { size, space } from '../../theme';
+
+/** In a shorter window, the planner is packed tighter to stay in view. */
+const FULL_HEIGHT = 730;
+/** The height of all that shares the picture's column, the tab bar included. */
+const SURROUNDINGS = { usual: 610, compact: 496, sideways: 196 };
+const PICTURE_HEIGHT = { min: 116, max: 212 };
+
+export interface TimerFit {
+  isSideways: boolean;
+  compact: boolean;
+  /** The width of a column. */
+  width: number;
+  pictureHeight: number;
+}
+
+/** The landscape takes the height that the rest of the Timer leaves. */
+export function useTimerFit(): TimerFit {
+  const window = useWindowDimensions();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const isSideways = useIsSideways();
+  const height = window.height - top - bottom;
+  const compact = height < FULL_HEIGHT;
+  const upright = compact ? 'compact' : 'usual';
+  const spare = height - SURROUNDINGS[isSideways ? 'sideways' : upright];
+  const column = (window.width - left - right) / (isSideways ? 2 : 1);
+  return {
+    isSideways,
+    compact,
+    width: Math.min(column, size.column) - 2 * space.gutter,
+    pictureHeight: clamp(spare, PICTURE_HEIGHT.min, PICTURE_HEIGHT.max),
+  };
+}
