@@ -27,9 +27,11 @@ function PresentStage(): ReactElement | null {
   const SessionLayout = isPadMode ? PadLayout : RingLayout;
   const Layout = isBetweenRounds(status) ? BreakLayout : SessionLayout;
   return (
-    <>
+    <View style={styles.stage}>
       {status.stage.kind !== 'round' && (
-        <Glow color="breakGlow" y={36} reach={room.isWide ? 60 : 48} />
+        <View style={[styles.glow, room.isWide && styles.wideGlow]}>
+          <Glow color="breakGlow" />
+        </View>
       )}
       <View style={[styles.frame, { maxWidth: room.frameWidth }, room.isWide && styles.beside]}>
         <View style={layout.fill}>
@@ -47,7 +49,7 @@ function PresentStage(): ReactElement | null {
         </View>
         <SessionControls status={status} room={room} />
       </View>
-    </>
+    </View>
   );
 }
 
@@ -62,7 +64,10 @@ export function ActiveSessionScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  stage: { flex: 1, overflow: 'hidden' },
   frame: { flex: 1, width: '100%', alignSelf: 'center' },
+  glow: { position: 'absolute', top: '-12%', bottom: '30%', left: '-35%', right: '-35%' },
+  wideGlow: { top: '-30%', bottom: '-10%', left: '-10%', right: '10%' },
   beside: { flexDirection: 'row' },
   body: {
     flexGrow: 1,

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../components/Controls/Button';
-import { layout } from '../components/Layout/layout';
 import { Screen } from '../components/Layout/Screen';
 import { PadChip } from '../components/Pad/PadChip';
 import { mainControl, startControl } from '../components/Session/timerControls';
@@ -22,7 +21,7 @@ import { space } from '../theme';
 
 export function TimerScreen(): ReactElement {
   const [actions, status, choice] = [useActions(), useTimerStatus(), usePlanChoice()];
-  const { isSideways, compact, width, pictureHeight } = useTimerFit();
+  const { isSideways, compact, width, pictureHeight } = useTimerFit(status === null);
   const main = status ? mainControl(status, actions) : startControl(choice.plan, actions);
   useSpaceKey(main.onPress);
 
@@ -31,7 +30,6 @@ export function TimerScreen(): ReactElement {
     <View style={styles.chips}>
       <LabelChip testID="label-open" />
       <PadChip />
-      <View style={layout.grow} />
       {status && <FloatButton testID="timer-float" />}
     </View>
   );

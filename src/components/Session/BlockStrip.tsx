@@ -7,11 +7,8 @@ import { type Stage, stageMs } from '../../rules/session/stages';
 import type { ThemeColor } from '../../theme';
 import type { StatusProps } from './status';
 
-const ROUND = { fill: 'accent', track: 'coolGlow' } as const;
-const BREAK = { fill: 'breakFill', track: 'breakTrack' } as const;
-
-const lookOf = ({ kind }: Stage): Record<'fill' | 'track', ThemeColor> =>
-  kind === 'round' ? ROUND : BREAK;
+/** An opacity in hex. Unlike a solid track, it shows over a break's glow too. */
+const UNFILLED = '38';
 
 function Fill({ color, fraction = 1 }: { color: ThemeColor; fraction?: number }): ReactElement {
   const backgroundColor = useColors()[color];
@@ -34,8 +31,8 @@ function Strip({ stages, height = 8, fillOf }: StripProps): ReactElement {
   return (
     <View aria-hidden testID="block-strip" style={[styles.strip, { height }]}>
       {stages.map((stage, index) => {
-        const { fill, track } = lookOf(stage);
-        const look = { flexGrow: stageMs(stage), backgroundColor: colors[track] };
+        const fill = stage.kind === 'round' ? 'accent' : 'break';
+        const look = { flexGrow: stageMs(stage), backgroundColor: colors[fill] + UNFILLED };
         return (
           <View key={index} style={[styles.stage, look, { borderRadius: height / 2 }]}>
             {fillOf(fill, index)}

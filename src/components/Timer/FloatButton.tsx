@@ -32,5 +32,10 @@ export function FloatButton({ testID }: { testID: string }): ReactElement | null
 }
 
 const styles = StyleSheet.create({
-  button: { minWidth: size.target, minHeight: size.target, borderRadius: radius.pill },
+  button: {
+    minWidth: size.target,
+    minHeight: size.target,
+    marginLeft: 'auto',
+    borderRadius: radius.pill,
+  },
 });

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { useActions } from '../../contexts/StoreContext';
 import { useSetting } from '../../hooks/useRecords';
 import { ChoiceCard } from '../Controls/ChoiceCard';
-import { Card } from '../Layout/Card';
 import { Sheet } from '../Overlays/Sheet';
 import { SettingSwitch } from '../Settings/SettingSwitch';
 import { Type } from '../Text/Type';
@@ -42,22 +41,24 @@ export function OptionsSheet({ onClose }: { onClose(): void }): ReactElement {
       <Type variant="label" role="heading">
         {t('timer.options.betweenRounds')}
       </Type>
-      <Card style={[styles.rows, styles.card]}>
+      <View style={styles.rows}>
         <BlockStepper setting="shortBreakMin" testID="short-break" />
         <BlockStepper setting="longBreakMin" testID="long-break" />
+        <Type variant="caption" style={styles.note}>
+          {t('timer.options.longBreakNote')}
+        </Type>
         <SettingSwitch
           setting="autoStartsRounds"
           label={t('timer.options.autoStart')}
           detail={t('timer.options.autoStartDetail')}
           testID="auto-start-switch"
         />
-      </Card>
-      <Type variant="caption">{t('timer.options.longBreakNote')}</Type>
+      </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   rows: { gap: 8 },
-  card: { paddingVertical: 10, paddingHorizontal: 14 },
+  note: { marginTop: -6, marginBottom: 4 },
 });

@@ -22,7 +22,7 @@ export function SessionInProgress({
   return (
     <Card>
       <MiniTimer control={{ ...control, kind: 'secondary', testID: 'timer-control' }}>
-        <SessionClock status={status} width={width / 2} testID="time-left" />
+        <SessionClock status={status} width={width * 0.58} testID="time-left" />
         <Type variant="caption">{`${stageName(status)} · ${whatComesNext(status, useFormats())}`}</Type>
       </MiniTimer>
       <RunningStrip status={status} width={width} />

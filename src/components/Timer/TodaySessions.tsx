@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../hooks/useFormats';
 import { useRecords, useToday } from '../../hooks/useRecords';
 import { useStreak } from '../../hooks/useStreak';
 import { keptSessions } from '../../rules/history/lookup';
 import { streakIfCounted } from '../../rules/streak/streak';
+import { space } from '../../theme';
 import { EmptyState } from '../Feedback/EmptyState';
 import { Type } from '../Text/Type';
 import { SessionRow } from '../Session/SessionRow';
@@ -22,7 +23,11 @@ export function TodaySessions({ isRunning }: { isRunning: boolean }): ReactEleme
 
   if (sessions.length === 0) {
     if (isRunning) return null;
-    return <EmptyState title={t('timer.noSessions')} message={nudge ?? t('timer.startOne')} />;
+    return (
+      <View style={styles.empty}>
+        <EmptyState title={t('timer.noSessions')} message={nudge ?? t('timer.startOne')} />
+      </View>
+    );
   }
   return (
     <>
@@ -41,4 +46,7 @@ export function TodaySessions({ isRunning }: { isRunning: boolean }): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ heading: { marginTop: 8 } });
+const styles = StyleSheet.create({
+  heading: { marginTop: 4 },
+  empty: { flexGrow: 1, marginVertical: -space.gap },
+});

@@ -8,7 +8,9 @@ import { size, space } from '../../theme';
 const FULL_HEIGHT = 730;
 /** The height of all that shares the picture's column, the tab bar included. */
 const SURROUNDINGS = { usual: 610, compact: 496, sideways: 196 };
-const PICTURE_HEIGHT = { min: 116, max: 212 };
+/** How much lower a running timer's card is than the planner. */
+const FREED_BY_PLANNER = 80;
+const PICTURE_HEIGHT = { min: 116, max: 240 };
 
 export interface TimerFit {
   isSideways: boolean;
@@ -19,14 +21,15 @@ export interface TimerFit {
 }
 
 /** The landscape takes the height that the rest of the Timer leaves. */
-export function useTimerFit(): TimerFit {
+export function useTimerFit(showsPlanner: boolean): TimerFit {
   const window = useWindowDimensions();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isSideways = useIsSideways();
   const height = window.height - top - bottom;
   const compact = height < FULL_HEIGHT;
   const upright = compact ? 'compact' : 'usual';
-  const spare = height - SURROUNDINGS[isSideways ? 'sideways' : upright];
+  const freed = showsPlanner || isSideways ? 0 : FREED_BY_PLANNER;
+  const spare = height + freed - SURROUNDINGS[isSideways ? 'sideways' : upright];
   const column = (window.width - left - right) / (isSideways ? 2 : 1);
   return {
     isSideways,

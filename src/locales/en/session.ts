@@ -44,8 +44,8 @@ export const session = {
   },
   desk: {
     beltSpeed: 'Belt speed',
-    noSensor: { label: 'Belt speed', detail: 'Estimate steps from the speed you set' },
-    withSensor: { label: 'Phone on desk', detail: 'Use belt speed while it lies still' },
-    asking: { label: 'Phone on the desk?', detail: 'It feels no steps. Tap to estimate them.' },
+    noSensor: { label: 'Belt speed', detail: 'Set it for a closer estimate' },
+    withSensor: { label: 'Phone on desk', detail: 'Estimate from belt speed' },
+    asking: { label: 'Phone on the desk?', detail: 'Tap to estimate your steps' },
   },
 } as const;
