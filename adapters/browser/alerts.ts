@@ -1,51 +1,30 @@
-import { clamp, noop, once } from 'es-toolkit';
-import { createStore } from 'zustand/vanilla';
-import chimeUrl from '../../assets/sounds/chime.wav';
+import { asyncNoop } from 'es-toolkit';
 import { endAlertText, tabTitleText } from '../../src/format/notificationText';
 import { i18n } from '../../src/locales/i18n';
-import type { SessionAlert, SessionAlerts } from '../../src/services/SessionAlerts';
+import type { SessionAlerts } from '../../src/services/SessionAlerts';
+import { soundOf } from '../common/endSounds';
 import { createNotifier } from './notifier';
-import { startTicker } from './ticker';
+import { playSound, soundIsBlocked, unlockSounds } from './sounds';
 
 const notifier = createNotifier('session-end');
-const loadChime = once(() => new Audio(chimeUrl));
-let current: SessionAlert | null = null;
-let stopTicker = noop;
 
-function showInTitle(alert: SessionAlert | null): void {
-  stopTicker();
-  current = alert;
-  document.title = alert ? tabTitleText(alert) : i18n.t('common.appName');
-  if (!alert || alert.endsAt === null) return;
-
-  const shownAt = Date.now();
-  const leftMs = alert.endsAt - shownAt;
-  stopTicker = startTicker(() => {
-    const activeMs = alert.activeMs + clamp(Date.now() - shownAt, 0, leftMs);
-    const title = tabTitleText({ ...alert, activeMs });
-    if (document.title !== title) document.title = title;
-  });
-}
-
+/** A page can hand nothing to the system, so each end rings from the app's own tick. */
 export const alerts: SessionAlerts = {
-  soundIsBlocked: createStore(() => false),
-  async show(alert) {
-    showInTitle(alert);
-    // Browsers put off loading sound in a hidden tab, so it is fetched while the user is here.
-    loadChime();
-    await notifier.dismiss();
+  async schedule(endings) {
+    if (endings.length > 0) unlockSounds();
   },
 
-  async clear() {
-    showInTitle(null);
-    await notifier.dismiss();
+  async ring(ending) {
+    playSound(soundOf(ending));
+    await (document.hasFocus() ? notifier.dismiss() : notifier.show(endAlertText(ending)));
   },
 
-  async ring() {
-    const finished = current;
-    showInTitle(null);
-    // Autoplay is refused on a page that was reloaded and not touched since.
-    loadChime().play().catch(noop);
-    if (finished && !document.hasFocus()) await notifier.show(endAlertText(finished));
+  dismiss: notifier.dismiss,
+  show: asyncNoop,
+
+  showClock(status, now) {
+    document.title = status ? tabTitleText(status, now) : i18n.t('common.appName');
   },
+
+  soundIsBlocked,
 };

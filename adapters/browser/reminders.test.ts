@@ -2,7 +2,8 @@
 import { installNotifications } from '../../test/standIns/pageNotifications';
 import {
   dayAndTime,
-  duringSession,
+  atRiskOnMonday,
+  runningUntil,
   instantOf,
   reminderSettingsAt,
 } from '../../test/standIns/reminderSettings';
@@ -30,18 +31,24 @@ test('from 09:00 to 11:00 two arrive, and none after 16:00', () => {
 });
 
 test('a new schedule replaces the old one', async () => {
-  await schedule(duringSession('09:00', '10:30'));
+  await schedule(runningUntil('10:30'));
   runUntil('11:00');
   expect(arrivals()).toEqual(['Mon 4 11:00']);
 });
 
 test('a tab left open for weeks goes on reminding, and warns of the streak only once', async () => {
-  await schedule({ workDays: [1], workEnd: '10:30', streakAtRisk: 4 });
+  await schedule({ workDays: [1], workEnd: '10:30', ...atRiskOnMonday(4) });
   runUntil('2027-01-25T12:00');
   expect(shown.map(({ title }) => title)).toEqual([
     'Keep your 4-day streak going',
     ...Array(3).fill('Time for a walk?'),
   ]);
+});
+
+test('a tab left open is silent through time off', async () => {
+  await schedule({ workEnd: '10:30', timeOff: ['2027-01-05', '2027-01-06'] });
+  runUntil('2027-01-07T12:00');
+  expect(arrivals()).toEqual(['Mon 4 10:00', 'Thu 7 10:00']);
 });
 
 test('after a sleep the missed ones are dropped, and the next is on time', () => {

@@ -10,29 +10,19 @@ const LONGEST_WAIT_MS = MINUTE_MS;
 const notifier = createNotifier('reminder');
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-function awaitNext(queue: Reminder[], settings: ReminderSettings): void {
+function remindWhenDue(later: Iterator<Reminder, undefined>, next = later.next().value): void {
   clearTimeout(timer);
-  const [next] = queue;
+  const now = Date.now();
+  for (; next && next.at <= now; next = later.next().value) {
+    if (now < next.staleAt) void notifier.show(reminderText(next));
+  }
   if (!next) return;
-  const waitMs = Math.min(next.at - Date.now(), LONGEST_WAIT_MS);
-  timer = setTimeout(() => remindIfDue(queue, settings), waitMs);
-}
-
-function remindIfDue(queue: Reminder[], settings: ReminderSettings): void {
-  const now = { ...settings.now, at: Date.now() };
-  const due = queue.find(({ at, staleAt }) => at <= now.at && now.at < staleAt);
-  if (due) void notifier.show(reminderText(due));
-
-  const rest = queue.filter(({ at }) => at > now.at);
-  awaitNext(
-    rest.length > 0 ? rest : upcomingReminders({ ...settings, now, streakAtRisk: null }),
-    settings,
-  );
+  timer = setTimeout(() => remindWhenDue(later, next), Math.min(next.at - now, LONGEST_WAIT_MS));
 }
 
 /** A page cannot schedule with the system, so these last only while its tab is open. */
 export const reminders: ReminderScheduler = {
-  scheduleWindow: async settings => awaitNext(upcomingReminders(settings), settings),
+  scheduleWindow: async settings => remindWhenDue(upcomingReminders(settings)),
   async cancelAll() {
     clearTimeout(timer);
     await notifier.dismiss();

@@ -52,6 +52,17 @@ test('the lock is taken again when the tab returns, while it is wanted', async (
   expect(heldLocks()).toBe(0);
 });
 
+test.each(['click', 'keydown'])('a refused lock is asked for again at the next %s', async tap => {
+  navigator.wakeLock = { request: () => Promise.reject(new DOMException('', 'NotAllowedError')) };
+  await keepScreenAwake(true);
+  navigator.wakeLock = { request };
+  expect(heldLocks()).toBe(0);
+
+  document.body.dispatchEvent(new Event(tap));
+  await new Promise(resolve => setTimeout(resolve));
+  expect(heldLocks()).toBe(1);
+});
+
 test('a browser with no wake lock does not reject', async () => {
   delete navigator.wakeLock;
   await expect(keepScreenAwake(true)).resolves.toBeUndefined();

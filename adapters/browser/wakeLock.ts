@@ -1,5 +1,5 @@
-import { noop } from 'es-toolkit';
 import { oneAtATime } from '../../src/async/oneAtATime';
+import { atNextTap } from './nextTap';
 
 let isWanted = false;
 let lock: WakeLockSentinel | undefined;
@@ -11,11 +11,11 @@ async function takeOrRelease(): Promise<void> {
 }
 
 /**
- * Changes take turns, so that a release cannot overtake the request before it. A hidden tab, a
- * battery saver or an older browser refuses the lock, and the screen then dims as usual.
+ * Changes take turns, so that a release cannot overtake the request before it. Safari may refuse
+ * the lock outside a tap. So does a hidden tab, a battery saver or an older browser.
  */
 function queueChange(): Promise<void> {
-  return inTurn(takeOrRelease).catch(noop);
+  return inTurn(takeOrRelease).catch(() => atNextTap(queueChange));
 }
 
 export function keepScreenAwake(awake: boolean): Promise<void> {

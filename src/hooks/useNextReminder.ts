@@ -1,17 +1,18 @@
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/shallow';
 import { useAppState } from '../contexts/StoreContext';
+import { reminderTimes } from '../rules/reminders/reminderTimes';
 import { upcomingReminders } from '../rules/reminders/upcomingReminders';
-import { instantOf } from '../rules/time/calendar';
-import { useToday } from './useRecords';
+import { MINUTE_MS } from '../rules/time/calendar';
 
 /** When the next reminder comes, or null if none will. */
 export function useNextReminder(): number | null {
-  const settings = useAppState(state => state.data.settings);
+  const times = useAppState(useShallow(state => reminderTimes(state.data, state.timerStatus)));
+  // Reminders fall on the minute, so the seconds change nothing.
+  const at = useAppState(({ now }) => now - (now % MINUTE_MS));
   const zone = useAppState(state => state.region.zone);
-  const today = useToday();
-  const upcoming = useMemo(() => {
-    const now = { at: instantOf(today, '00:00', zone), zone };
-    return upcomingReminders({ ...settings, now, quiet: null, streakAtRisk: null });
-  }, [settings, today, zone]);
-  return useAppState(({ now }) => upcoming.find(({ at }) => at > now)?.at ?? null);
+  return useMemo(() => {
+    const [next] = upcomingReminders({ ...times, now: { at, zone } });
+    return next?.at ?? null;
+  }, [times, at, zone]);
 }

@@ -1,17 +1,14 @@
-import type { Moment, TimeWindow } from '../rules/time/calendar';
-import type { Settings } from '../model/settings';
+import type { ReminderTimes } from '../rules/reminders/reminderTimes';
+import type { StreakAtRisk } from '../rules/reminders/streakAtRisk';
+import type { Moment } from '../rules/time/calendar';
 
 export type NotificationPermission = 'granted' | 'denied' | 'unasked';
 
-export interface ReminderSettings extends Pick<
-  Settings,
-  'remindersOn' | 'workStart' | 'workEnd' | 'workDays' | 'reminderIntervalMin'
-> {
+export interface ReminderSettings extends ReminderTimes {
   now: Moment;
-  /** From now to the end of the running session. No reminder falls inside it. */
-  quiet: TimeWindow | null;
-  /** The live streak's length while today is not counted, otherwise null. */
-  streakAtRisk: number | null;
+  /** A block of several rounds is under way, and its alerts need room. */
+  inBlock?: boolean;
+  streakAtRisk?: StreakAtRisk;
 }
 
 /** Calls take effect in the order they are made, even when the caller does not wait. */

@@ -1,33 +1,27 @@
 import type { StoreApi } from 'zustand/vanilla';
-import type { SessionType } from '../model/session';
+import type { Ending, TimerStatus } from '../rules/session/stages';
 
-export interface SessionAlert {
-  type: SessionType;
-  /** Null for End of day, which counts up to its cap. */
-  plannedMin: number | null;
-  /** Active time at the moment of the call. */
-  activeMs: number;
-  /** When it runs out or reaches the cap. Null while paused. */
-  endsAt: number | null;
-}
+/** The actions that a notification's buttons stand for. */
+export type AlertButton = 'pause' | 'resume' | 'addFive' | 'nextRound' | 'end';
 
-/** "check" asks the app to look at the clock: the end alert was delivered or tapped. */
-export type AlertCommand = 'pause' | 'resume' | 'end' | 'check';
+/** "check" asks the app to look at the clock and the sensor: a notification has woken it. */
+export type AlertCommand = AlertButton | 'check';
 
 /**
- * A session's presence outside the app: the end alert and the live countdown. Calls take effect
- * in the order they are made, even when the caller does not wait.
+ * The timer's presence outside the app. Calls take effect in the order they are made, even when
+ * the caller does not wait. A status of null is an idle timer.
  */
 export interface SessionAlerts {
-  /** Schedules or moves the end alert, or cancels it while paused, and shows the countdown. */
-  show(alert: SessionAlert): Promise<void>;
-  /** Removes the countdown and the end alert, whether pending or delivered. */
-  clear(): Promise<void>;
-  /**
-   * The session reached zero just now. Removes the countdown, and makes sure that the user is told
-   * once: by a chime and a haptic with the app open, and by the end alert otherwise.
-   */
-  ring(): Promise<void>;
+  /** Sets an alert for each of these ends, in place of all that were set before. */
+  schedule(endings: Ending[]): Promise<void>;
+  /** An end has come. Tells the user, unless its alert has done so already. */
+  ring(ending: Ending): Promise<void>;
+  /** Removes the alerts that have been delivered. */
+  dismiss(): Promise<void>;
+  /** The countdown that the system draws, and with it the service that keeps steps counting. */
+  show(status: TimerStatus | null): Promise<void>;
+  /** The countdown that the app has to draw itself, as in a tab's title. Called at each tick. */
+  showClock(status: TimerStatus | null, now: number): void;
   /** A browser plays nothing until the page has been tapped. */
   soundIsBlocked: StoreApi<boolean>;
 }

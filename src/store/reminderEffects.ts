@@ -1,38 +1,32 @@
-import { pick } from 'es-toolkit';
-import { dayOf } from '../rules/history/lookup';
-import type { StateKeeper } from './StateKeeper';
+import { reminderTimes } from '../rules/reminders/reminderTimes';
+import { streakAtRisk } from '../rules/reminders/streakAtRisk';
+import { isUndecided, renewalCauses } from './notificationRenewal';
 import { BY_VALUE } from './state';
-
-const REMINDER_SETTINGS = [
-  'remindersOn',
-  'workStart',
-  'workEnd',
-  'workDays',
-  'reminderIntervalMin',
-] as const;
+import type { StateKeeper } from './StateKeeper';
 
 /** Schedules the reminders again whenever anything that they depend on changes. */
 export function followReminders(keeper: StateKeeper): void {
   const { reminders } = keeper.services;
+
+  async function renew(): Promise<void> {
+    const { phase, data, timerStatus } = keeper.current;
+    if (isUndecided(keeper.current)) return;
+    if (phase !== 'ready') return reminders.cancelAll();
+    await reminders.scheduleWindow({
+      ...reminderTimes(data, timerStatus),
+      now: keeper.moment,
+      inBlock: (timerStatus?.rounds ?? 1) > 1,
+      streakAtRisk: streakAtRisk(data, timerStatus?.endings ?? [], keeper.moment),
+    });
+  }
+
   keeper.state.subscribe(
     state => {
-      const { data, today } = state;
-      const isAtRisk = data.progress.streakDays > 0 && dayOf(data, today).sessionsCompleted === 0;
-      return {
-        ...pick(state, ['phase', 'today', 'foregroundCount', 'notifications']),
-        zone: state.region.zone,
-        settings: pick(data.settings, REMINDER_SETTINGS),
-        quietUntil: state.timerStatus?.endings.at(-1)?.at ?? null,
-        streakAtRisk: isAtRisk ? data.progress.streakDays : null,
-      };
+      const { data, timerStatus, today } = state;
+      const streak = [today, data.daysOff.log, data.pastRuns, data.progress.recentRuns];
+      return [reminderTimes(data, timerStatus), timerStatus?.rounds, streak, renewalCauses(state)];
     },
-    ({ phase, settings, quietUntil, streakAtRisk }) => {
-      if (phase === 'onboarding' || phase === 'closed') void reminders.cancelAll();
-      if (phase !== 'ready') return;
-      const now = keeper.moment;
-      const quiet = quietUntil === null ? null : { from: now.at, to: quietUntil };
-      void reminders.scheduleWindow({ ...settings, now, quiet, streakAtRisk });
-    },
+    renew,
     BY_VALUE,
   );
 }

@@ -1,9 +1,10 @@
 import { remove } from 'es-toolkit';
-import { upcomingReminders, type Reminder } from '../../src/rules/reminders/upcomingReminders';
+import type { Reminder } from '../../src/rules/reminders/upcomingReminders';
 import type {
   NotificationPermission,
   ReminderScheduler,
 } from '../../src/services/ReminderScheduler';
+import { twoWeeksOfReminders } from './reminderSettings';
 
 export interface RecordedReminders extends ReminderScheduler {
   /** Asking turns "unasked" into "granted". Set "denied" for a user who refuses. */
@@ -27,7 +28,7 @@ export function createRecordedReminders(): RecordedReminders {
       return seen;
     },
     async scheduleWindow(settings) {
-      recorder.scheduled = upcomingReminders(settings);
+      recorder.scheduled = twoWeeksOfReminders(settings);
     },
     async cancelAll() {
       recorder.scheduled = [];

@@ -1,4 +1,6 @@
 import { DateTime } from 'luxon';
+import { type Reminder, upcomingReminders } from '../../src/rules/reminders/upcomingReminders';
+import { DAY_MS } from '../../src/rules/time/calendar';
 import type { ReminderSettings } from '../../src/services/ReminderScheduler';
 
 const zone = 'Europe/Oslo';
@@ -21,13 +23,22 @@ export const reminderSettingsAt = (
   workDays: [1, 2, 3, 4, 5],
   reminderIntervalMin: 60,
   now: { at: instantOf(time), zone },
-  quiet: null,
-  streakAtRisk: null,
+  timeOff: [],
+  quietUntil: null,
   ...changes,
 });
 
-export const duringSession = (from: string, to: string) => ({
-  quiet: { from: instantOf(from), to: instantOf(to) },
-});
+export const runningUntil = (time: string) => ({ quietUntil: instantOf(time) });
+
+export const atRiskOnMonday = (days: number) => ({ streakAtRisk: { date: '2027-01-04', days } });
+
+export function twoWeeksOfReminders(settings: ReminderSettings): Reminder[] {
+  const reminders = [];
+  for (const reminder of upcomingReminders(settings)) {
+    if (reminder.at > settings.now.at + 14 * DAY_MS) break;
+    reminders.push(reminder);
+  }
+  return reminders;
+}
 
 export const HALF_HOURLY_ALL_WEEK = { reminderIntervalMin: 30, workDays: [0, 1, 2, 3, 4, 5, 6] };

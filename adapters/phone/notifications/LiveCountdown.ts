@@ -1,9 +1,9 @@
-import type { SessionAlert } from '../../../src/services/SessionAlerts';
+import type { TimerStatus } from '../../../src/rules/session/stages';
 
-/** The open session on the lock screen. */
+/** The present round or break on the lock screen. */
 export interface LiveCountdown {
   /** Called once, as the bundle loads. */
   register(): void;
-  show(alert: SessionAlert): Promise<void>;
+  show(status: TimerStatus): Promise<void>;
   hide(): Promise<void>;
 }

@@ -6,28 +6,22 @@ import {
   soundedTitles,
 } from '../../../test/phone/notifyingPhone';
 import { instantOf } from '../../../test/standIns/reminderSettings';
-import { paused, runningEndOfDay, runningPad } from '../../../test/standIns/sessionAlerts';
+import { OPEN_ENDED, timerNow } from '../../../test/standIns/sessionAlerts';
 import { alerts, listenForCommands } from '.';
 import { AlarmType } from './notifee';
 
-const reactions = {
-  pause: () => alerts.show(paused(runningPad(10))),
-  resume: () => alerts.show(runningPad(10)),
-  end: alerts.clear,
-  check: alerts.ring,
-};
-listenForCommands(command => reactions[command]());
+listenForCommands(() => alerts.show(timerNow()));
 
 const countdown = () => fakeNotifee.shown.get('session-countdown');
 
 beforeEach(() => {
   fakeStepCounter.isGranted = true;
 });
-afterEach(() => alerts.clear());
+afterEach(() => Promise.all([alerts.show(null), alerts.schedule([])]));
 
 describe('the countdown', () => {
   test('ticks down to the end in silence, and lapses there', async () => {
-    await alerts.show(runningPad(10));
+    await alerts.show(timerNow({ minutesIn: 10 }));
     expect(countdown().android).toMatchObject({
       showChronometer: true,
       chronometerDirection: 'down',
@@ -39,86 +33,92 @@ describe('the countdown', () => {
   });
 
   test('ticks up from the active time for End of day', async () => {
-    await alerts.show(runningEndOfDay(10));
+    await alerts.show(timerNow({ ...OPEN_ENDED, minutesIn: 10 }));
     expect(countdown().android).toMatchObject({
       chronometerDirection: 'up',
       timestamp: instantOf('08:50'),
     });
   });
 
-  test('pauses, resumes and ends with no screen mounted', async () => {
-    await alerts.show(runningPad());
-    fakeAppState.set('background');
-
-    await fakeNotifee.pressButton('Pause');
-    expect(countdown()).toMatchObject({
-      body: 'Paused at 15:00',
-      android: { showChronometer: false },
-    });
-    await fakeNotifee.pressButton('Resume');
-    expect(fakeNotifee.pending.get('session-end').firesAt).toBe(instantOf('09:15'));
-    await fakeNotifee.pressButton('End');
-    expect(countdown()).toBeUndefined();
-    expect(fakeNotifee.pending.size).toBe(0);
+  test.each([
+    [{}, 'Pad session | 25 minutes, one step at a time. | Pause, +5 min, End'],
+    [{ plannedMin: 45 }, 'Pad session | 45 minutes, one step at a time. | Pause, End'],
+    [OPEN_ENDED, 'End of day session | Walk for as long as you like. | Pause, End'],
+    [{ minutesIn: 10, isPaused: true }, 'Pad session | Paused at 15:00 | Resume, End'],
+    [
+      { kind: 'walkingBreak' },
+      'Walking break | 5 minutes, one step at a time. | Pause, +5 min, End',
+    ],
+    [{ rounds: 4, round: 2 }, 'Round 2 of 4 | Then a break of 5 minutes. | Pause, +5 min, End'],
+    [{ rounds: 4, kind: 'rest' }, 'Break | Round 2 of 4 is next. | Next round, +5 min, End'],
+    [
+      { rounds: 4, kind: 'walkingBreak' },
+      'Walking break | Round 2 of 4 is next. | Pause, Next round, End',
+    ],
+    [
+      { rounds: 4, kind: 'rest', minutesIn: 5 },
+      'Break’s over | Round 2 of 4 is ready when you are. | Next round, End',
+    ],
+  ])('of %j reads "%s"', async (timer, expected) => {
+    await alerts.show(timerNow(timer));
+    const { title, body, android } = countdown();
+    const buttons = android.actions.map(action => action.title).join(', ');
+    expect(`${title} | ${body} | ${buttons}`).toBe(expected);
   });
 });
 
 describe('the foreground service', () => {
-  test('holds the step counter until the end alert fires', async () => {
-    await alerts.show(runningPad());
-    fakeAppState.set('background');
+  test('holds the step counter until the countdown goes', async () => {
+    await alerts.show(timerNow());
     await passMinutes(24);
     expect([fakeNotifee.isServiceRunning, fakeStepCounter.isListening]).toEqual([true, true]);
     expect(await Promise.race([fakeNotifee.serviceTask, 'running'])).toBe('running');
 
-    await passMinutes(1);
+    await alerts.show(null);
     expect([fakeNotifee.isServiceRunning, fakeStepCounter.isListening]).toEqual([false, false]);
+    expect(countdown()).toBeUndefined();
     await expect(fakeNotifee.serviceTask).resolves.toBeUndefined();
   });
 
   test('waits for the activity permission, while the countdown does not', async () => {
     fakeStepCounter.isGranted = false;
-    await alerts.show(runningPad());
+    await alerts.show(timerNow());
     expect(countdown().title).toBe('Pad session');
     expect(fakeNotifee.isServiceRunning).toBe(false);
 
     fakeStepCounter.isGranted = true;
-    await alerts.show(runningPad());
+    await alerts.show(timerNow());
     expect(fakeNotifee).toMatchObject({ isServiceRunning: true, hasCrashed: false });
   });
 
   test('refused in the background, leaves a countdown whose buttons can start it', async () => {
     fakeAppState.set('background');
-    await reactions.pause();
+    await alerts.show(timerNow({ isPaused: true }));
     expect(fakeNotifee.isServiceRunning).toBe(false);
     await fakeNotifee.pressButton('Resume');
     expect(fakeNotifee.isServiceRunning).toBe(true);
   });
 });
 
-test('the end alert is an alarm clock that vibrates', async () => {
-  await alerts.show(runningPad());
-  const { trigger, notification } = fakeNotifee.pending.get('session-end');
-  expect(trigger.alarmManager).toEqual({ type: AlarmType.SET_ALARM_CLOCK });
-  expect(fakeNotifee.channels.get(notification.android.channelId).vibration).toBe(true);
+test('each end alert is an alarm clock that vibrates', async () => {
+  await alerts.schedule(timerNow({ rounds: 2 }).endings);
+  const alarms = [...fakeNotifee.pending.values()].map(({ trigger, notification }) => [
+    trigger.alarmManager.type,
+    fakeNotifee.channels.get(notification.android.channelId).vibration,
+  ]);
+  expect(alarms).toEqual(Array(2).fill([AlarmType.SET_ALARM_CLOCK, true]));
 });
 
-describe('where exact alarms are not allowed', () => {
-  beforeEach(async () => {
-    fakeNotifee.allowsExactAlarms = false;
-    await alerts.show(runningPad());
-    fakeAppState.set('background');
-  });
+test('only the alert after which a round waits offers Next round', async () => {
+  await alerts.schedule(timerNow({ rounds: 2 }).endings);
+  const buttons = [...fakeNotifee.pending.values()].map(each => each.notification.android.actions);
+  expect(buttons).toMatchObject([undefined, [{ title: 'Next round' }]]);
+});
 
-  test('an inexact one brings the alert', async () => {
-    await passMinutes(25);
-    expect(soundedTitles()).toHaveLength(1);
-  });
-
-  test('an app that is awake at zero does not wait for it', async () => {
-    jest.setSystemTime(instantOf('09:25'));
-    await alerts.ring();
-    expect(soundedTitles()).toHaveLength(1);
-    expect(fakeNotifee.pending.size).toBe(0);
-  });
+test('where exact alarms are not allowed, an inexact one brings the alert', async () => {
+  fakeNotifee.allowsExactAlarms = false;
+  await alerts.schedule(timerNow().endings);
+  fakeAppState.set('background');
+  await passMinutes(25);
+  expect(soundedTitles()).toHaveLength(1);
 });

@@ -6,7 +6,7 @@ import {
   passMinutes,
   soundedTitles,
 } from '../../../test/phone/notifyingPhone';
-import { paused, runningEndOfDay, runningPad } from '../../../test/standIns/sessionAlerts';
+import { OPEN_ENDED, timerNow } from '../../../test/standIns/sessionAlerts';
 import { alerts, listenForCommands } from '.';
 
 const onCommand = jest.fn(async () => {});
@@ -20,19 +20,29 @@ const told = () => ({
   haptics: fakeHaptics.felt.length,
 });
 
+let endings;
+
+const start = (timer?) => alerts.schedule((endings = timerNow(timer).endings));
+
+/** As the store does at an end. */
+async function ring() {
+  const [ending, ...later] = endings;
+  await Promise.all([alerts.ring(ending), alerts.schedule((endings = later))]);
+}
+
 async function runOut(minutes = 25) {
   await passMinutes(minutes);
-  await alerts.ring();
+  await ring();
 }
 
 afterEach(async () => {
-  await alerts.clear();
+  await alerts.schedule([]);
   onCommand.mockClear();
 });
 
 describe('with the app closed', () => {
   beforeEach(async () => {
-    await alerts.show(runningPad());
+    await start();
     fakeAppState.set('background');
   });
 
@@ -40,36 +50,52 @@ describe('with the app closed', () => {
     await passMinutes(24.99);
     expect(soundedTitles()).toEqual([]);
     await passMinutes(0.01);
-    expect(fakeNotifee.sounded).toMatchObject([
-      { title: 'Pad session complete', body: expect.stringContaining('25 minutes') },
-    ]);
+    expect(soundedTitles()).toHaveLength(1);
+  });
+
+  test.each([
+    [{}, 'Pad session complete', '25 minutes, nicely done. See what you earned.'],
+    [
+      OPEN_ENDED,
+      'That’s 4 hours. Time to rest.',
+      'Your End of day session has ended, and all of it counts.',
+    ],
+    [{ kind: 'walkingBreak' }, 'Break’s over', '5 minutes, nicely walked. See what you earned.'],
+    [{ rounds: 6, round: 4 }, 'Round 4 of 6 complete', 'Rest for 15 minutes.'],
+    [
+      { rounds: 2, walksIn: 'breaks' },
+      'Round 1 of 2 complete',
+      'Time for a walking break: 5 minutes.',
+    ],
+    [{ rounds: 4, kind: 'rest' }, 'Break’s over', 'Round 2 of 4 is ready when you are.'],
+  ])('the alert of %j says "%s"', async (timer, title, body) => {
+    await start(timer);
+    await passMinutes(240);
+    expect(fakeNotifee.sounded[0]).toMatchObject({ title, body });
   });
 
   test('Pause cancels it and Resume moves it', async () => {
-    await alerts.show(paused(runningPad(10)));
+    await start({ isPaused: true });
     await passMinutes(60);
-    await alerts.show(runningPad(10));
+    await start({ minutesIn: 10 });
     await passMinutes(14);
     expect(soundedTitles()).toEqual([]);
     await passMinutes(1);
     expect(told()).toEqual(BY_ALERT);
   });
 
-  test('the 4-hour cap has its own wording', async () => {
-    await alerts.show(runningEndOfDay());
-    await passMinutes(240);
-    expect(soundedTitles()).toEqual(['That’s 4 hours. Time to rest.']);
-  });
-
-  test('ringing leaves an alert that has sounded', async () => {
+  test('ringing leaves an alert that has sounded, until it is dismissed', async () => {
     await runOut();
-    expect(told()).toEqual(BY_ALERT);
-    expect([...fakeNotifee.shown.keys()]).toEqual(['session-end']);
+    expect([told(), fakeNotifee.shown.size]).toEqual([BY_ALERT, 1]);
+    await alerts.dismiss();
+    expect(fakeNotifee.shown.size).toBe(0);
   });
 
-  test('ringing leaves an alert that is about to sound', async () => {
-    await alerts.ring();
-    await passMinutes(25);
+  test('an app that is awake at zero does not wait for a late alarm', async () => {
+    jest.setSystemTime(endings[0].at);
+    await ring();
+    expect(told()).toEqual(BY_ALERT);
+    await passMinutes(10);
     expect(told()).toEqual(BY_ALERT);
   });
 
@@ -78,40 +104,44 @@ describe('with the app closed', () => {
     onCommand.mockClear();
     await fakeNotifee.press('session-end');
     expect(onCommand.mock.calls).toEqual([['check']]);
-    await alerts.ring();
+    await ring();
     expect(told()).toEqual(BY_ALERT);
   });
 
-  test("an alert left in the tray does not silence the next session's", async () => {
+  test("a block's alert takes the place of the one before it", async () => {
+    await start({ rounds: 2 });
     await runOut();
-    await alerts.show(runningPad());
-    await runOut();
+    await runOut(5);
     expect(soundedTitles()).toHaveLength(2);
-  });
-
-  test('clearing removes a delivered alert', async () => {
-    await runOut();
-    await alerts.clear();
-    expect(fakeNotifee.shown.size).toBe(0);
+    expect([...fakeNotifee.shown.values()]).toMatchObject([{ title: 'Break’s over' }]);
   });
 });
 
 describe('with the app open', () => {
   test.each(['granted', 'denied', 'unasked'])(
-    'zero chimes once with notifications %s',
+    'zero chimes once with notifications %s, and the ringer off',
     async permission => {
       fakeNotifee.permission = permission;
-      await alerts.show(runningPad());
+      fakeAudio.isRingerOff = true;
+      await start();
       await runOut();
       expect(told()).toEqual(BY_CHIME);
-      expect(fakeAudio.mode.interruptionMode).toBe('mixWithOthers');
       expect(fakeNotifee.shown.size).toBe(0);
     },
   );
 
+  test('a round and a break have their own sounds', async () => {
+    await start({ rounds: 2 });
+    await runOut();
+    expect(fakeAudio.lastFile).toBe('chime.wav');
+    await runOut(5);
+    expect(fakeAudio.lastFile).toBe('break_over.wav');
+    expect(told()).toEqual({ alerts: 0, chimes: 2, haptics: 2 });
+  });
+
   test('an alert that the system has yet to fire gives way to the chime', async () => {
-    await alerts.show(runningPad());
-    await alerts.ring();
+    await start();
+    await ring();
     await passMinutes(30);
     expect(told()).toEqual(BY_CHIME);
   });
@@ -120,31 +150,54 @@ describe('with the app open', () => {
     ['background', BY_ALERT],
     ['inactive', BY_CHIME],
   ])('going %s in the last second still tells the user once', async (state, expected) => {
-    await alerts.show(runningPad());
+    await start();
     await passMinutes(24.99);
     fakeAppState.set(state);
     await runOut(0.01);
     expect(told()).toEqual(expected);
   });
 
-  test('the haptic comes even when sound cannot', async () => {
+  test('so does a renewal in the last second', async () => {
+    await start();
+    await passMinutes(24.99);
+    await alerts.schedule(endings);
+    await runOut(0.01);
+    expect(told()).toEqual(BY_CHIME);
+  });
+
+  test('+5 min in the last second leaves nothing of the old end', async () => {
+    await start();
+    await passMinutes(24.99);
+    await start({ minutesIn: 20 });
+    fakeAppState.set('background');
+    await passMinutes(4);
+    expect(soundedTitles()).toEqual([]);
+  });
+
+  test('during a call the haptic comes, and the call stays off the loudspeaker', async () => {
     fakeAudio.isInCall = true;
-    await alerts.show(runningPad());
+    await start();
     await runOut();
-    expect(told()).toEqual({ ...BY_CHIME, chimes: 0 });
+    expect([told().haptics, fakeAudio.isSpeakerphoneOn]).toEqual([1, false]);
   });
 });
 
 test('calls take effect in order even when nobody waits, and raise no command', async () => {
-  void alerts.show(runningPad());
-  await alerts.clear();
+  void start();
+  await alerts.schedule([]);
   await passMinutes(30);
   expect(fakeNotifee.shown.size).toBe(0);
   expect(onCommand).not.toHaveBeenCalled();
 });
 
 test('an end that passes while it is being scheduled alerts at once', async () => {
-  await alerts.show(runningPad(25));
-  await alerts.ring();
+  await start({ minutesIn: 25 });
+  await ring();
   expect(told()).toEqual(BY_ALERT);
+});
+
+test('the alert that version 1.0.0 set for a running session is replaced', async () => {
+  fakeNotifee.pending.set('session-end', {});
+  await start();
+  expect(fakeNotifee.pending.size).toBe(1);
 });

@@ -1,13 +1,15 @@
 import { noop } from 'es-toolkit';
 import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
-import { oneAtATime } from '../../../src/async/oneAtATime';
+import type { Ending } from '../../../src/rules/session/stages';
 import { SECOND_MS } from '../../../src/rules/time/calendar';
-import type { SessionAlert, SessionAlerts } from '../../../src/services/SessionAlerts';
+import type { SessionAlerts } from '../../../src/services/SessionAlerts';
+import { soundOf } from '../../common/endSounds';
 import { chimeAndBuzz } from './chime';
 import { countdown } from './countdown';
-import { cancelEndAlert, dismissEndAlert, postEndAlert, withdrawEndAlert } from './endAlert';
-import { allowsExactAlarms, permissionState } from './permission';
+import { cancelEndAlerts, dismissEndAlerts, postEndAlert, withdrawEndAlert } from './endAlert';
+import { permissionState } from './permission';
+import { alertQueue as inOrder } from './queues';
 
 /**
  * At zero the system's alert and the app's chime would race, and both would sound. So an open app
@@ -15,77 +17,67 @@ import { allowsExactAlarms, permissionState } from './permission';
  */
 const TAKE_OVER_MS = 2 * SECOND_MS;
 
-interface AwaitedEnd {
-  alert: SessionAlert;
-  at: number;
-  isTakenOver: boolean;
-}
-
-const inOrder = oneAtATime();
-let awaited: AwaitedEnd | null = null;
+let scheduled: Ending[] = [];
+let takenOver: Ending | undefined;
 let stopWatching = noop;
 
 /** "inactive" counts: the app still runs and sounds behind the iOS Control Centre. */
 const isAppOpen = (): boolean => AppState.currentState !== 'background';
 
-async function takeOver(end: AwaitedEnd): Promise<void> {
-  if (end === awaited && isAppOpen()) end.isTakenOver ||= await withdrawEndAlert();
+const isScheduled = (ending: Ending): boolean => scheduled.some(({ at }) => at === ending.at);
+
+async function takeOver(ending: Ending): Promise<void> {
+  if (isAppOpen() && (await withdrawEndAlert(ending))) takenOver = ending;
 }
 
 async function handBack(): Promise<void> {
-  if (!awaited?.isTakenOver || isAppOpen()) return;
-  awaited.isTakenOver = false;
-  await postEndAlert(awaited.alert, awaited.at);
+  const ending = takenOver;
+  if (!ending || isAppOpen()) return;
+  takenOver = undefined;
+  await postEndAlert(ending);
 }
 
-function awaitEnd(end: AwaitedEnd | null): void {
-  stopWatching();
-  stopWatching = noop;
-  awaited = end;
-  if (!end) return;
-
+function watchFor(ending: Ending): () => void {
   const timer = setTimeout(
-    () => void inOrder(() => takeOver(end)),
-    end.at - TAKE_OVER_MS - Date.now(),
+    () => void inOrder(() => takeOver(ending)),
+    ending.at - TAKE_OVER_MS - Date.now(),
   );
   const appState = AppState.addEventListener('change', () => void inOrder(handBack));
-  stopWatching = () => {
+  return () => {
     clearTimeout(timer);
     appState.remove();
   };
 }
 
-async function disarm(): Promise<void> {
-  awaitEnd(null);
-  await cancelEndAlert();
+async function schedule(endings: Ending[]): Promise<void> {
+  // One this close may have been taken over or have fired, and would then sound twice.
+  const toPost = endings.filter(each => !isScheduled(each) || each.at - Date.now() > TAKE_OVER_MS);
+  scheduled = endings;
+  if (takenOver && !isScheduled(takenOver)) takenOver = undefined;
+  stopWatching();
+  stopWatching = endings[0] ? watchFor(endings[0]) : noop;
+
+  await cancelEndAlerts({ except: endings });
+  for (const ending of toPost) await postEndAlert(ending);
 }
 
-async function arm(alert: SessionAlert): Promise<void> {
-  if (alert.endsAt === null) return disarm();
-  awaitEnd({ alert, at: alert.endsAt, isTakenOver: false });
-  // An earlier session's alert, left in the tray, would silence this one on Android.
-  await dismissEndAlert();
-  await postEndAlert(alert, alert.endsAt);
-}
-
-async function tellOnce(): Promise<void> {
-  const end = awaited;
-  awaitEnd(null);
-  if (isAppOpen()) {
-    const isUntold =
-      end?.isTakenOver || (await withdrawEndAlert()) || (await permissionState()) !== 'granted';
-    if (isUntold) await chimeAndBuzz();
-  } else if (end) {
-    // An inexact alarm can be minutes late, so an app that is awake brings it forward.
-    const isUntold =
-      end.isTakenOver || (!(await allowsExactAlarms()) && (await withdrawEndAlert()));
-    if (isUntold) await postEndAlert(end.alert, end.at);
+async function tellOnce(ending: Ending): Promise<void> {
+  const isUntold = takenOver?.at === ending.at || (await withdrawEndAlert(ending));
+  takenOver = undefined;
+  if (!isAppOpen()) {
+    // An alarm can be late or lost, so an app that is awake does not wait for it.
+    if (isUntold) await postEndAlert(ending);
+  } else if (isUntold || (await permissionState()) !== 'granted') {
+    await chimeAndBuzz(soundOf(ending));
   }
+  await dismissEndAlerts({ except: [ending] });
 }
 
 export const alerts: SessionAlerts = {
+  schedule: endings => inOrder(() => schedule(endings)),
+  ring: ending => inOrder(() => tellOnce(ending)),
+  dismiss: () => inOrder(() => dismissEndAlerts({ except: [] })),
+  show: status => inOrder(() => (status ? countdown.show(status) : countdown.hide())),
+  showClock: noop,
   soundIsBlocked: createStore(() => false),
-  show: alert => inOrder(() => arm(alert).finally(() => countdown.show(alert))),
-  clear: () => inOrder(() => disarm().finally(countdown.hide)),
-  ring: () => inOrder(() => tellOnce().finally(countdown.hide)),
 };

@@ -1,18 +1,18 @@
-import { once } from 'es-toolkit';
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { memoize } from 'es-toolkit';
+import { createAudioPlayer } from 'expo-audio';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
-import chimeFile from '../../../assets/sounds/chime.wav';
+import { END_SOUNDS, type EndSound } from '../../common/endSounds';
+import { prepareAudio } from './prepareAudio';
 
-const player = once(() => createAudioPlayer(chimeFile));
+const playerOf = memoize((sound: EndSound) => createAudioPlayer(END_SOUNDS[sound]));
 
-async function playChime(): Promise<void> {
-  // Like any timer that the user has set, it sounds with the ringer off.
-  await setAudioModeAsync({ interruptionMode: 'mixWithOthers', playsInSilentMode: true });
-  await player().seekTo(0);
-  player().play();
+async function play(sound: EndSound): Promise<void> {
+  await prepareAudio();
+  await playerOf(sound).seekTo(0);
+  playerOf(sound).play();
 }
 
 /** Either may fail, as sound does during a call, and the other still tells the user. */
-export async function chimeAndBuzz(): Promise<void> {
-  await Promise.allSettled([playChime(), notificationAsync(NotificationFeedbackType.Success)]);
+export async function chimeAndBuzz(sound: EndSound): Promise<void> {
+  await Promise.allSettled([play(sound), notificationAsync(NotificationFeedbackType.Success)]);
 }

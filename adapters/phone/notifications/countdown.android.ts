@@ -11,17 +11,17 @@ let untilHidden: Promise<void> | undefined;
 let endServiceTask = noop;
 
 /**
- * The countdown doubles as the foreground service that keeps steps counting. The service runs on
- * through a pause, so that Resume on the lock screen need not start one from the background.
+ * The countdown doubles as the foreground service that keeps steps counting. It runs on through
+ * pauses and breaks, since Android may refuse to start it again with the phone locked.
  */
 export const countdown: LiveCountdown = {
   register: () => notifee.registerForegroundService(async () => untilHidden),
 
-  async show(alert) {
+  async show(status) {
     untilHidden ??= new Promise(resolve => (endServiceTask = resolve));
     holdCounter();
     const post = (asForegroundService: boolean): Promise<void> =>
-      postNow('countdown', countdownNotification(alert, { asForegroundService }));
+      postNow('countdown', countdownNotification(status, { asForegroundService }));
     // A health service started without this permission crashes the app. With it, Android 12 and
     // later may still refuse a start from the background.
     await ((await hasActivityPermission()) ? post(true).catch(() => post(false)) : post(false));

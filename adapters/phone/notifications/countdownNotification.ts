@@ -1,41 +1,50 @@
+import { compact } from 'es-toolkit';
 import { countdownText } from '../../../src/format/notificationText';
-import { i18n } from '../../../src/locales/i18n';
-import type { SessionAlert } from '../../../src/services/SessionAlerts';
-import type { AndroidAction, Notification, NotificationAndroid } from './notifee';
+import { lengthened } from '../../../src/rules/session/plans';
+import { stageClock, type TimerStatus } from '../../../src/rules/session/stages';
+import type { AlertButton } from '../../../src/services/SessionAlerts';
+import { androidButton } from './buttons';
+import type { Notification, NotificationAndroid } from './notifee';
 
 export const COUNTDOWN_ID = 'session-countdown';
-export const BUTTON_COMMANDS = ['pause', 'resume', 'end'] as const;
 
-const button = (command: (typeof BUTTON_COMMANDS)[number]): AndroidAction => ({
-  title: i18n.t(`notifications.buttons.${command}`),
-  pressAction: { id: command },
-});
+/** Android shows three at most, and End is always one of them. */
+function buttonsOf({ stage, state, rounds }: TimerStatus): AlertButton[] {
+  const { kind, round, minutes } = stage;
+  const offered = compact<AlertButton | false>([
+    kind !== 'rest' && state === 'running' && 'pause',
+    state === 'paused' && 'resume',
+    kind !== 'round' && round < rounds && 'nextRound',
+    state === 'running' && minutes !== null && lengthened(minutes) > minutes && 'addFive',
+  ]);
+  return [...offered.slice(0, 2), 'end'];
+}
 
 /** The system draws the ticking clock, so it stays right while the app sleeps. */
-function chronometer({ plannedMin, activeMs, endsAt }: SessionAlert): NotificationAndroid {
+function chronometer(status: TimerStatus, now: number): NotificationAndroid {
+  const { stage, endsAt } = status;
   if (endsAt === null) return {};
-  const now = Date.now();
-  const countsUp = plannedMin === null;
+  const countsUp = stage.minutes === null;
   return {
     showChronometer: true,
     chronometerDirection: countsUp ? 'up' : 'down',
-    timestamp: countsUp ? now - activeMs : endsAt,
+    timestamp: countsUp ? now - stageClock(status, now).elapsedMs : endsAt,
     timeoutAfter: Math.max(1, endsAt - now),
   };
 }
 
 export const countdownNotification = (
-  alert: SessionAlert,
+  status: TimerStatus,
   options: Pick<NotificationAndroid, 'asForegroundService'>,
 ): Notification => ({
   id: COUNTDOWN_ID,
-  ...countdownText(alert),
+  ...countdownText(status, Date.now()),
   android: {
     ...options,
-    ...chronometer(alert),
+    ...chronometer(status, Date.now()),
     ongoing: true,
     autoCancel: false,
     onlyAlertOnce: true,
-    actions: [button(alert.endsAt === null ? 'resume' : 'pause'), button('end')],
+    actions: buttonsOf(status).map(androidButton),
   },
 });

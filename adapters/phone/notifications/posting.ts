@@ -12,15 +12,23 @@ import {
 } from './notifee';
 import { allowsExactAlarms, permissionState } from './permission';
 
-/** Android fixes a channel's sound and importance when it is created: a change needs a new id. */
+const END_OF_STAGE = { importance: AndroidImportance.HIGH, vibrationPattern: [100, 400, 200, 400] };
+
+/**
+ * Android fixes a channel's sound and importance when it is created: a change needs a new id. Both
+ * native projects pack the files in assets/sounds, which Android names without their ending.
+ */
 const CHANNELS = {
-  sessionEnd: {
-    importance: AndroidImportance.HIGH,
-    sound: 'default',
-    vibrationPattern: [100, 400, 200, 400],
+  roundEnd: { android: { ...END_OF_STAGE, sound: 'chime' }, ios: { sound: 'chime.wav' } },
+  breakEnd: { android: { ...END_OF_STAGE, sound: 'break_over' }, ios: { sound: 'break_over.wav' } },
+  countdown: {
+    android: { importance: AndroidImportance.DEFAULT, vibration: false, badge: false },
+    ios: {},
   },
-  countdown: { importance: AndroidImportance.DEFAULT, vibration: false, badge: false },
-  reminders: { importance: AndroidImportance.DEFAULT, sound: 'default' },
+  reminders: {
+    android: { importance: AndroidImportance.DEFAULT, sound: 'default' },
+    ios: { sound: 'default' },
+  },
 };
 
 type Channel = keyof typeof CHANNELS;
@@ -34,10 +42,10 @@ interface Timing {
 
 async function inChannel(channelId: Channel, notification: Notification): Promise<Notification> {
   const name = i18n.t(`notifications.channels.${channelId}`);
-  await notifee.createChannel({ id: channelId, name, ...CHANNELS[channelId] });
+  await notifee.createChannel({ id: channelId, name, ...CHANNELS[channelId].android });
   return {
     ...notification,
-    ios: { sound: 'default', ...notification.ios },
+    ios: { ...CHANNELS[channelId].ios, ...notification.ios },
     android: {
       channelId,
       smallIcon: 'ic_notification',
@@ -48,6 +56,9 @@ async function inChannel(channelId: Channel, notification: Notification): Promis
     },
   };
 }
+
+export const shownIds = async (): Promise<string[]> =>
+  (await notifee.getDisplayedNotifications()).flatMap(({ id }) => id ?? []);
 
 export async function postNow(channel: Channel, notification: Notification): Promise<void> {
   await notifee.displayNotification(await inChannel(channel, notification));

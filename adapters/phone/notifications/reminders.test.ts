@@ -7,13 +7,15 @@ import {
 } from '../../../test/phone/notifyingPhone';
 import {
   HALF_HOURLY_ALL_WEEK,
-  duringSession,
+  atRiskOnMonday,
+  runningUntil,
   instantOf,
   reminderSettingsAt,
 } from '../../../test/standIns/reminderSettings';
-import { runningPad } from '../../../test/standIns/sessionAlerts';
-import { alerts, reminders } from '.';
+import { timerNow } from '../../../test/standIns/sessionAlerts';
+import { alerts, listenForCommands, reminders } from '.';
 
+const END_ALERT = `session-end-${instantOf('09:25')}`;
 const WALK = 'Time for a walk?';
 const schedule = (changes?) => reminders.scheduleWindow(reminderSettingsAt('09:00', changes));
 
@@ -31,13 +33,13 @@ test('two reminders arrive between 09:00 and 11:00, and none after 16:00', async
 
 test('none arrives inside a running session', async () => {
   await schedule();
-  await schedule(duringSession('09:00', '10:30'));
+  await schedule(runningUntil('10:30'));
   await passMinutes(119);
   expect(soundedTitles()).toEqual([]);
 });
 
 test('a pause brings the skipped one back, and touches no other', async () => {
-  await schedule(duringSession('09:00', '10:30'));
+  await schedule(runningUntil('10:30'));
   fakeNotifee.triggersCreated = 0;
   await schedule();
   expect(fakeNotifee.triggersCreated).toBe(1);
@@ -47,24 +49,42 @@ test('a pause brings the skipped one back, and touches no other', async () => {
 
 test("a streak at risk takes the place of the day's last reminder", async () => {
   await schedule();
-  await schedule({ streakAtRisk: 6 });
+  await schedule(atRiskOnMonday(6));
   await passMinutes(480);
   expect(soundedTitles()).toEqual([...Array(6).fill(WALK), 'Keep your 6-day streak going']);
 });
 
 test("30-minute reminders on all seven days leave the end alert room within iOS's 64", async () => {
   await schedule();
-  await schedule({ ...HALF_HOURLY_ALL_WEEK, streakAtRisk: 3 });
-  await alerts.show(runningPad());
+  await schedule({ ...HALF_HOURLY_ALL_WEEK, ...atRiskOnMonday(3) });
+  await alerts.schedule(timerNow().endings);
   expect(fakeNotifee.pending.size).toBe(Platform.select({ ios: 56, android: 107 }));
-  expect(fakeNotifee.pending.get('session-end').firesAt).toBe(instantOf('09:25'));
+  expect(fakeNotifee.pending.get(END_ALERT).firesAt).toBe(instantOf('09:25'));
+});
+
+test('after a flight they keep to the new clock, though most fall on the same instants', async () => {
+  await schedule();
+  fakeNotifee.flyEast(1);
+  await schedule({ now: { at: instantOf('09:00'), zone: 'Europe/Helsinki' } });
+  const today = [...fakeNotifee.pending.values()]
+    .map(({ firesAt }) => firesAt)
+    .filter(at => at < instantOf('23:00'));
+  expect(today.sort()).toEqual([10, 11, 12, 13, 14, 15].map(hour => instantOf(`${hour}:00`)));
+});
+
+test('one that is delivered late, as after a reboot, leaves the tray at once', async () => {
+  listenForCommands(async () => {});
+  fakeAppState.set('active');
+  await schedule({ timeOff: ['2027-01-11'] });
+  await passMinutes(121);
+  expect([...fakeNotifee.shown.keys()]).toEqual([expect.stringContaining(`${instantOf('11:00')}`)]);
 });
 
 test('the end alert does not wait for a rebuild', async () => {
   const rebuilt = schedule(HALF_HOURLY_ALL_WEEK);
-  await alerts.show(runningPad());
+  await alerts.schedule(timerNow().endings);
   await rebuilt;
-  expect([...fakeNotifee.pending.keys()].slice(0, 3)).toContain('session-end');
+  expect([...fakeNotifee.pending.keys()].slice(0, 3)).toContain(END_ALERT);
 });
 
 test.each([
@@ -72,9 +92,9 @@ test.each([
   ['turning reminders off', () => schedule({ remindersOn: false })],
 ])('%s leaves only the end alert', async (_, stop) => {
   await schedule();
-  await alerts.show(runningPad());
+  await alerts.schedule(timerNow().endings);
   await stop();
-  expect([...fakeNotifee.pending.keys()]).toEqual(['session-end']);
+  expect([...fakeNotifee.pending.keys()]).toEqual([END_ALERT]);
 });
 
 test('a rebuild leaves a delivered reminder in the tray, and cancelAll removes it', async () => {
@@ -101,7 +121,7 @@ test('a rebuild that the phone suspended posts nothing stale on waking', async (
 });
 
 test('an alarm that a force stop wiped is set again', async () => {
-  const id = `reminder-${instantOf('09:47')}-weekly-plain`;
+  const id = `reminder-${instantOf('09:47')}-Europe/Oslo-weekly-plain`;
   fakeNotifee.pending.set(id, { notification: { id }, firesAt: Infinity });
   await schedule({ reminderIntervalMin: 47 });
   expect(fakeNotifee.pending.get(id).firesAt).toBe(instantOf('09:47'));

@@ -1,13 +1,13 @@
 import { difference, intersection } from 'es-toolkit';
-import { oneAtATime } from '../../../src/async/oneAtATime';
 import { reminderText } from '../../../src/format/notificationText';
 import type { PlannedReminder } from '../../../src/rules/reminders/reminderPlans';
 import { LIMITS } from '../../../src/model/limits';
 import { MINUTE_MS } from '../../../src/rules/time/calendar';
 import type { ReminderScheduler, ReminderSettings } from '../../../src/services/ReminderScheduler';
-import { AlarmType, AndroidCategory, RepeatFrequency, notifee } from './notifee';
+import { AlarmType, AndroidCategory, RepeatFrequency, notifee, type Notification } from './notifee';
 import { permissionState, requestPermission } from './permission';
-import { postAt } from './posting';
+import { postAt, shownIds } from './posting';
+import { reminderQueue as inOrder } from './queues';
 import { reminderPlan } from './reminderPlan';
 
 const ID_PREFIX = 'reminder-';
@@ -15,57 +15,66 @@ const ID_PREFIX = 'reminder-';
 /** Gone before the next one arrives, so that they never pile up. */
 const SHOWN_FOR_MS = LIMITS.reminderIntervalMin.min * MINUTE_MS;
 
-const inOrder = oneAtATime();
 let newestSettings: ReminderSettings | null = null;
 
 /** A force stop wipes Android's alarms but not Notifee's list, so that list alone is no proof. */
 let postedSinceLaunch: string[] = [];
 
-/** The id holds all that sets a reminder apart, so an unchanged id needs no work. */
-const idOf = ({ at, repeatsWeekly, streakDays }: PlannedReminder): string =>
-  `${ID_PREFIX}${at}-${repeatsWeekly ? 'weekly' : 'once'}-${streakDays ?? 'plain'}`;
+/**
+ * The id holds all that sets a reminder apart, so an unchanged id needs no work. The zone is part
+ * of that, since iOS keeps the time on the clock and not the instant.
+ */
+const idOf = ({ at, kind, streakDays }: PlannedReminder, zone: string): string =>
+  `${ID_PREFIX}${at}-${zone}-${kind}-${streakDays ?? 'plain'}`;
 
-const remindersAmong = (ids: string[]): string[] => ids.filter(id => id.startsWith(ID_PREFIX));
+export const isReminder = (id: string): boolean => id.startsWith(ID_PREFIX);
 
-const postReminder = (reminder: PlannedReminder): Promise<void> =>
-  postAt(
+function postReminder(id: string, reminder: PlannedReminder): Promise<void> {
+  const { at, kind, staleAt } = reminder;
+  return postAt(
     'reminders',
     {
-      id: idOf(reminder),
-      ...reminderText(reminder),
+      id,
+      ...reminderText(reminder, kind === 'last'),
+      data: kind === 'weekly' ? {} : { staleAt: String(staleAt) },
       android: { category: AndroidCategory.REMINDER, timeoutAfter: SHOWN_FOR_MS },
     },
     {
-      at: reminder.at,
+      at,
       exactAlarm: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE,
-      repeatFrequency: reminder.repeatsWeekly ? RepeatFrequency.WEEKLY : undefined,
+      repeatFrequency: kind === 'weekly' ? RepeatFrequency.WEEKLY : undefined,
     },
   );
+}
+
+/** After a reboot Android delivers the one-offs that it missed, at whatever hour. */
+export async function dismissIfStale({ id, data }: Notification = {}): Promise<void> {
+  if (id && Date.now() >= Number(data?.staleAt)) await notifee.cancelDisplayedNotification(id);
+}
 
 async function rebuild(settings: ReminderSettings): Promise<void> {
   const isSuperseded = (): boolean => settings !== newestSettings;
-  const pending = remindersAmong(await notifee.getTriggerNotificationIds());
+  const pending = (await notifee.getTriggerNotificationIds()).filter(isReminder);
   if (isSuperseded()) return;
 
-  const plan = reminderPlan(settings);
-  const unwanted = difference(pending, plan.map(idOf));
+  const plan = new Map(reminderPlan(settings).map(each => [idOf(each, settings.now.zone), each]));
+  const unwanted = difference(pending, [...plan.keys()]);
   // Cancelling comes first, so that old and new together never pass the system's limit.
   await notifee.cancelTriggerNotifications(unwanted);
   postedSinceLaunch = intersection(postedSinceLaunch, pending);
 
   // One at a time, so that a session's end alert never queues behind them in the native module.
-  for (const reminder of plan) {
+  for (const [id, reminder] of plan) {
     if (isSuperseded()) return;
-    if (reminder.at <= Date.now() || postedSinceLaunch.includes(idOf(reminder))) continue;
-    await postReminder(reminder);
-    postedSinceLaunch.push(idOf(reminder));
+    if (reminder.at <= Date.now() || postedSinceLaunch.includes(id)) continue;
+    await postReminder(id, reminder);
+    postedSinceLaunch.push(id);
   }
 }
 
 async function cancelPendingAndShown(): Promise<void> {
   const pending = await notifee.getTriggerNotificationIds();
-  const shown = (await notifee.getDisplayedNotifications()).flatMap(({ id }) => id ?? []);
-  await notifee.cancelAllNotifications(remindersAmong([...pending, ...shown]));
+  await notifee.cancelAllNotifications([...pending, ...(await shownIds())].filter(isReminder));
 }
 
 export const reminders: ReminderScheduler = {

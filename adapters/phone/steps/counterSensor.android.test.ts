@@ -1,53 +1,35 @@
 import { PermissionsAndroid } from 'react-native';
-import { MINUTE_MS } from '../../../src/rules/time/calendar';
 import { fakeStepCounter } from '../../../test/phone/fakes/stepCounter';
 import { counterSensor } from './counterSensor';
 import { holdCounter, releaseCounter } from './stepCounter';
 
-let tally;
-
-async function poll(to = Date.now()) {
-  const reading = await counterSensor.readSteps(0, to, tally);
-  tally = reading.tally;
-  return reading.steps;
-}
-
-async function startSession() {
-  await counterSensor.requestAccess();
-  holdCounter();
-  await poll();
-}
+const tally = async () => (await counterSensor.readSteps(0, 1)).tally;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: 0 });
   fakeStepCounter.reset();
   releaseCounter();
-  tally = undefined;
 });
 
-test('it counts across a reboot in the middle of a session', async () => {
-  await startSession();
+test('a reading is the raw count, with its boot and the time at which it was asked for', async () => {
+  await counterSensor.requestAccess();
+  holdCounter();
   fakeStepCounter.walk(900);
-  expect(await poll()).toBe(900);
+  expect(await tally()).toEqual({ count: 50_900, boot: 1, at: 0 });
 
   fakeStepCounter.reboot();
   holdCounter();
   fakeStepCounter.walk(200);
-  expect(await poll()).toBe(1100);
+  fakeStepCounter.lookUpMs = 300;
+  jest.setSystemTime(5000);
+  const slow = tally();
+  await jest.advanceTimersByTimeAsync(300);
+  expect(await slow).toEqual({ count: 200, boot: 2, at: 5000 });
 });
 
-test("a read long after the end takes only the window's share", async () => {
-  await startSession();
-  fakeStepCounter.walk(6000);
-  jest.setSystemTime(120 * MINUTE_MS);
-  expect(await poll(20 * MINUTE_MS)).toBe(1000);
-});
-
-test("the last read, after the session's end, has every step and lets the listener go", async () => {
-  await startSession();
-  fakeStepCounter.walk(480);
-  releaseCounter();
-  expect(await poll()).toBe(480);
+test('a read with no block under way lets the listener go', async () => {
+  await counterSensor.requestAccess();
+  expect(await tally()).toMatchObject({ count: 50_000 });
   expect(fakeStepCounter.isListening).toBe(false);
 });
 

@@ -1,10 +1,15 @@
 import type { HealthStore } from '../../../src/services/StepSource';
 import { createAccessGate, type AccessRules } from './accessGate';
 
+export interface Bucket {
+  from: number;
+  steps: number;
+}
+
 /** Aggregates only: raw records would count a watch and a phone twice. */
 interface HealthQueries extends AccessRules {
   sum(start: Date, end: Date): Promise<number>;
-  sumByHour(start: Date, end: Date): Promise<{ from: number; steps: number }[]>;
+  sumByHour(start: Date, end: Date): Promise<Bucket[]>;
 }
 
 /** A store may refuse an empty window, and may answer with hours outside the one asked for. */

@@ -17,16 +17,16 @@ interface StepCounterModule extends TurboModule {
 const MODULE_NAME = 'StepCounter';
 const findModule = (): StepCounterModule | null => TurboModuleRegistry.get(MODULE_NAME);
 
-let sessionIsOpen = false;
+let isHeld = false;
 let readsUnderWay = 0;
 
 function releaseIfIdle(): void {
-  if (!sessionIsOpen && readsUnderWay === 0) findModule()?.release();
+  if (!isHeld && readsUnderWay === 0) findModule()?.release();
 }
 
 export const hasCounter = async (): Promise<boolean> => findModule()?.isPresent() ?? false;
 
-/** A session's last read comes after its end, so a read outside a session lets go again. */
+/** A read with no block under way, as after a kill, lets go of the listener again. */
 export async function readCounter(): Promise<RawCount> {
   readsUnderWay += 1;
   try {
@@ -37,14 +37,14 @@ export async function readCounter(): Promise<RawCount> {
   }
 }
 
-/** Keeps the hardware counting between reads. */
+/** Keeps the hardware counting between reads, from a block's start to its last read. */
 export function holdCounter(): void {
-  sessionIsOpen = true;
+  isHeld = true;
   // The session's own reads report a missing sensor or permission.
   readCounter().catch(noop);
 }
 
 export function releaseCounter(): void {
-  sessionIsOpen = false;
+  isHeld = false;
   releaseIfIdle();
 }

@@ -37,6 +37,16 @@ describe('with access', () => {
     expect(await health.readSteps(start, after(60) + 100)).toEqual({ status: 'ready', steps: 960 });
   });
 
+  test.each([
+    ['start', 55, 200, 1920],
+    ['end', 10, 52.5, 240],
+    ['start and end', 55.25, 57.5, 216],
+  ])('a sample that straddles its %s gives only its share', async (_, from, to, steps) => {
+    expect(await health.readSteps(after(from), after(to))).toMatchObject({ steps });
+    const { hours } = await health.readHours(after(from), after(to));
+    expect(hours).toEqual([{ from: after(from), steps }]);
+  });
+
   test('hours start at the start of the window', async () => {
     expect(await health.readHours(start, after(200))).toEqual({
       status: 'ready',

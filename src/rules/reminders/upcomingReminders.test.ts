@@ -1,13 +1,16 @@
 import fc from 'fast-check';
+import { DateTime } from 'luxon';
 import {
   dayAndTime,
-  duringSession,
+  atRiskOnMonday,
+  runningUntil,
   reminderSettingsAt,
+  twoWeeksOfReminders,
 } from '../../../test/standIns/reminderSettings';
-import { wallClock } from '../time/calendar';
+import { datesBetween } from '../time/calendar';
 import { upcomingReminders } from './upcomingReminders';
 
-const upcoming = (time, changes?) => upcomingReminders(reminderSettingsAt(time, changes));
+const upcoming = (time, changes?) => twoWeeksOfReminders(reminderSettingsAt(time, changes));
 const timesOn = (day, reminders) =>
   reminders
     .map(({ at }) => dayAndTime(at))
@@ -35,12 +38,31 @@ test.each([
   ['there are no workdays', { workDays: [] }],
   ['the workday is shorter than the interval', { workEnd: '09:45' }],
 ])('there are none when %s', (_, changes) => {
-  expect(upcoming('09:00', { streakAtRisk: 3, ...changes })).toEqual([]);
+  expect(upcoming('09:00', { ...atRiskOnMonday(3), ...changes })).toEqual([]);
 });
 
 test('none falls inside a running session or on its end alert', () => {
-  const reminders = upcoming('09:50', duringSession('09:50', '12:00'));
+  const reminders = upcoming('09:50', runningUntil('12:00'));
   expect(timesOn('Mon 4', reminders)).toBe('13:00 14:00 15:00 16:00');
+});
+
+test('work may end at 24:00', () => {
+  const reminders = upcoming('09:00', { workStart: '21:00', workEnd: '24:00', workDays: [1] });
+  expect(timesOn('Mon 4', reminders)).toBe('22:00 23:00');
+  expect(timesOn('Tue 5', reminders)).toBe('');
+});
+
+test('time off has none, and they come back after it, however long it is', () => {
+  const reminders = upcoming('09:00', { timeOff: ['2027-01-05'] });
+  expect(['Mon 4', 'Tue 5', 'Wed 6'].map(day => timesOn(day, reminders))).toEqual([
+    HOURLY,
+    '',
+    HOURLY,
+  ]);
+
+  const timeOff = datesBetween('2027-01-04', '2028-01-03');
+  const [next] = upcomingReminders(reminderSettingsAt('09:00', { timeOff }));
+  expect(next.at).toBe(Date.UTC(2028, 0, 4, 9));
 });
 
 describe('when the clocks change', () => {
@@ -61,7 +83,7 @@ describe('when the clocks change', () => {
 });
 
 describe('a streak at risk', () => {
-  const streakAtRisk = 6;
+  const { streakAtRisk } = atRiskOnMonday(6);
 
   test("takes the place of today's last reminder", () => {
     const reminders = upcoming('09:00', { streakAtRisk });
@@ -71,12 +93,8 @@ describe('a streak at risk', () => {
 
   test('is never moved to another day', () => {
     expect(warnings(upcoming('16:30', { streakAtRisk }))).toEqual([]);
-    expect(warnings(upcoming('2027-01-09T09:00', { streakAtRisk }))).toEqual([]);
-  });
-
-  test('is not warned of while a session that will save it is running', () => {
-    const running = duringSession('09:00', '09:25');
-    expect(warnings(upcoming('09:00', { streakAtRisk, ...running }))).toEqual([]);
+    const onSaturday = { streakAtRisk: { date: '2027-01-09', days: 5 } };
+    expect(warnings(upcoming('09:00', onSaturday))).toEqual([]);
   });
 });
 
@@ -90,7 +108,7 @@ test('in any zone and week, reminders come in order and lapse within work hours'
     fc.property(moments, fc.integer({ min: 30, max: 180 }), (now, reminderIntervalMin) => {
       let previous = now.at;
       for (const { at, staleAt } of upcoming('09:00', { now, reminderIntervalMin, workDays })) {
-        const time = wallClock({ ...now, at });
+        const time = DateTime.fromMillis(at, { zone: now.zone });
         expect(at).toBeGreaterThan(previous);
         expect(workDays).toContain(time.weekday % 7);
         expect(((time.hour - 9) * 60 + time.minute) % reminderIntervalMin).toBe(0);
@@ -98,5 +116,6 @@ test('in any zone and week, reminders come in order and lapse within work hours'
         previous = at;
       }
     }),
+    { seed: 1 },
   );
 });

@@ -1,76 +1,95 @@
 import { range } from 'es-toolkit';
-import { Duration } from 'luxon';
 import type { ReminderSettings } from '../../services/ReminderScheduler';
 import {
   DAY_MS,
   MINUTE_MS,
-  addDays,
-  calendarDay,
   dateOf,
-  datesBetween,
+  dateOfDay,
   dayNumber,
+  hourOf,
+  instantOf,
   weekdayOfDay,
   windowOfDate,
 } from '../time/calendar';
+import type { ReminderTimes } from './reminderTimes';
+
+/** A weekday and a time, the same in every week. */
+export interface Slot {
+  weekday: number;
+  minuteOfDay: number;
+  /** Until work ends. */
+  minutesLeft: number;
+}
 
 export interface Reminder {
   at: number;
   /** From here on it is too late to show, or the workday is over. */
   staleAt: number;
-  /** Its weekday and time, the same in every week. */
-  slot: string;
+  slot: Slot;
   /** Set on the one reminder that warns of a streak at risk. */
   streakDays: number | null;
+  /** No later week has time off or other words in its slot. */
+  isSameEachWeek: boolean;
 }
 
-/** Two weeks, so that a slot skipped this week still appears once. */
-const HORIZON_DAYS = 14;
 const FRESH_MIN = 5;
 
-const minuteOfDay = (time: string): number => Duration.fromISOTime(time).as('minutes');
+const minutesIn = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
-/** Null for a time that the clocks skip. */
-function instantAcrossClockChange(date: string, minutes: number, zone: string): number | null {
-  const wanted = calendarDay(date).plus({ minutes });
-  const found = wanted.setZone(zone, { keepLocalTime: true });
-  return found.hour === wanted.hour && found.minute === wanted.minute ? found.toMillis() : null;
+export function weeklySlots(times: ReminderTimes): Set<Slot> {
+  const { remindersOn, workStart, workEnd, workDays, reminderIntervalMin: interval } = times;
+  const end = minutesIn(workEnd);
+  const minutes = remindersOn ? range(minutesIn(workStart) + interval, end, interval) : [];
+  return new Set(
+    workDays.flatMap(weekday =>
+      minutes.map(minuteOfDay => ({ weekday, minuteOfDay, minutesLeft: end - minuteOfDay })),
+    ),
+  );
 }
 
-function remindersOfDate(date: string, settings: ReminderSettings): Reminder[] {
-  const { workStart, workEnd, workDays, reminderIntervalMin: interval, now } = settings;
-  const weekday = weekdayOfDay(dayNumber(date));
-  if (!workDays.includes(weekday)) return [];
+/** Null for a time that the clocks skip. */
+function instantAcrossClockChange(date: string, minuteOfDay: number, zone: string): number | null {
+  const at = instantOf(date, new Date(minuteOfDay * MINUTE_MS).toISOString().slice(11, 16), zone);
+  return hourOf({ at, zone }) === Math.floor(minuteOfDay / 60) ? at : null;
+}
 
-  const day = windowOfDate(date, now.zone);
-  const end = minuteOfDay(workEnd);
-  return range(minuteOfDay(workStart) + interval, end, interval).flatMap(minute => {
+function remindersOfDay(day: number, slots: Slot[], settings: ReminderSettings): Reminder[] {
+  const { timeOff, streakAtRisk, reminderIntervalMin, now } = settings;
+  const date = dateOfDay(day);
+  if (slots.length === 0 || timeOff.includes(date)) return [];
+
+  const comesRoundTo = (other: string): boolean =>
+    other >= date && weekdayOfDay(dayNumber(other)) === weekdayOfDay(day);
+  const meetsTimeOff = timeOff.some(comesRoundTo);
+  const { from, to } = windowOfDate(date, now.zone);
+
+  return slots.flatMap(slot => {
     // Zone look-ups are slow on a phone, and only a day on which the clocks change needs them.
     const at =
-      day.to - day.from === DAY_MS
-        ? day.from + minute * MINUTE_MS
-        : instantAcrossClockChange(date, minute, now.zone);
+      to - from === DAY_MS
+        ? from + slot.minuteOfDay * MINUTE_MS
+        : instantAcrossClockChange(date, slot.minuteOfDay, now.zone);
     if (at === null) return [];
-    const staleAt = at + Math.min(FRESH_MIN, end - minute) * MINUTE_MS;
-    return { at, staleAt, slot: `${weekday}-${minute}`, streakDays: null };
+    const warning = slot.minutesLeft <= reminderIntervalMin ? streakAtRisk : undefined;
+    return {
+      at,
+      staleAt: at + Math.min(FRESH_MIN, slot.minutesLeft) * MINUTE_MS,
+      slot,
+      streakDays: warning?.date === date ? warning.days : null,
+      isSameEachWeek: !meetsTimeOff && !(warning && comesRoundTo(warning.date)),
+    };
   });
 }
 
-/** Every reminder of the next two weeks, in order. */
-export function upcomingReminders(settings: ReminderSettings): Reminder[] {
-  const { remindersOn, now, quiet, streakAtRisk } = settings;
-  if (!remindersOn) return [];
-
-  const today = dateOf(now);
-  const days = datesBetween(today, addDays(today, HORIZON_DAYS)).map(date =>
-    remindersOfDate(date, settings),
-  );
-  const lastOfToday = days[0]?.at(-1);
-  // A running session saves the streak by running out, perhaps with the app closed and unable to
-  // take a warning back.
-  const streakDays = quiet ? null : streakAtRisk;
-
-  return days
-    .flat()
-    .filter(({ at }) => at > now.at && !(quiet && at >= quiet.from && at <= quiet.to))
-    .map(reminder => (reminder === lastOfToday ? { ...reminder, streakDays } : reminder));
+/** The coming reminders in order, without end. A slot that the caller deletes gives no more. */
+export function* upcomingReminders(
+  settings: ReminderSettings,
+  slots = weeklySlots(settings),
+): Generator<Reminder, undefined> {
+  const after = Math.max(settings.now.at, settings.quietUntil ?? 0);
+  for (let day = dayNumber(dateOf(settings.now)); slots.size > 0; day++) {
+    const weekday = weekdayOfDay(day);
+    const slotsOfDay = [...slots].filter(slot => slot.weekday === weekday);
+    yield* remindersOfDay(day, slotsOfDay, settings).filter(({ at }) => at > after);
+  }
 }

@@ -1,5 +1,7 @@
 /** Stands in for @kingstinct/react-native-healthkit. */
-import { hoursWithin, stepsWithin, type Walk } from '../../standIns/walks';
+import { range, uniq } from 'es-toolkit';
+import { DAY_MS, HOUR_MS } from '../../../src/rules/time/calendar';
+import { stepsWithin, type Walk } from '../../standIns/walks';
 import { resettable } from './resettable';
 
 interface Query {
@@ -28,15 +30,6 @@ async function readableWalks(type: string) {
   return fakeHealthKit.userAllows ? fakeHealthKit.walks : [];
 }
 
-const statistics = ({ from, to, steps }: Walk) => ({
-  sources: [],
-  ...(steps > 0 && {
-    startDate: new Date(from),
-    endDate: new Date(to),
-    sumQuantity: { unit: 'count', quantity: steps },
-  }),
-});
-
 export const AuthorizationRequestStatus = { unknown: 0, shouldRequest: 1, unnecessary: 2 };
 
 export const isHealthDataAvailable = () => fakeHealthKit.isPresent;
@@ -53,18 +46,28 @@ export async function requestAuthorization({ toRead }: { toRead: string[] }) {
   return true;
 }
 
-export async function queryStatisticsForQuantity(type: string, _sums: string[], query: Query) {
-  const [from, to] = [query.filter.date.startDate.getTime(), query.filter.date.endDate.getTime()];
-  return statistics({ from, to, steps: stepsWithin(await readableWalks(type), from, to) });
-}
-
+/** The filter picks whole samples, so buckets also hold their steps from outside its dates. */
 export async function queryStatisticsCollectionForQuantity(
   type: string,
   _sums: string[],
-  anchor: Date,
-  _interval: { hour: 1 },
-  { filter }: Query,
+  anchorDate: Date,
+  { hour = 0, year = 0 },
+  { filter: { date } }: Query,
 ) {
-  const walks = await readableWalks(type);
-  return hoursWithin(walks, anchor.getTime(), filter.date.endDate.getTime()).map(statistics);
+  const samples = (await readableWalks(type)).filter(
+    ({ from, to }) => to >= Number(date.startDate) && from < Number(date.endDate),
+  );
+  const [anchor, length] = [Number(anchorDate), hour * HOUR_MS + year * 365 * DAY_MS];
+  const touched = samples.flatMap(({ from, to }) =>
+    range(Math.floor((from - anchor) / length), Math.ceil((to - anchor) / length)),
+  );
+  return uniq(touched)
+    .sort((one, other) => one - other)
+    .map(index => anchor + index * length)
+    .map(from => ({
+      startDate: new Date(from),
+      endDate: new Date(from + length),
+      sumQuantity: { unit: 'count', quantity: stepsWithin(samples, from, from + length) },
+      sources: [],
+    }));
 }

@@ -5,7 +5,7 @@
 import type * as Library from '@notifee/react-native';
 import { maxBy, omit, sortBy } from 'es-toolkit';
 import { NativeModules, Platform } from 'react-native';
-import { DAY_MS } from '../../../src/rules/time/calendar';
+import { DAY_MS, HOUR_MS } from '../../../src/rules/time/calendar';
 import { fakeAppState } from './appState';
 import { resettable } from './resettable';
 import { fakeStepCounter } from './stepCounter';
@@ -21,6 +21,7 @@ interface Pending {
 }
 
 const IOS_PENDING_LIMIT = 64;
+const ANDROID_ALARM_LIMIT = 500;
 const WEEK_MS = 7 * DAY_MS;
 const isIos = Platform.OS === 'ios';
 
@@ -31,7 +32,7 @@ const state = resettable(() => ({
   pending: new Map<string, Pending>(),
   shown: new Map<string, Notification>(),
   /** Every notification that made a sound, in order. */
-  sounded: [] as Notification[],
+  sounded: [] as (Notification & { sound: string; at: number })[],
   channels: new Map<string, Library.AndroidChannel>(),
   isServiceRunning: false,
   /** Settles when the app ends its foreground service's task. */
@@ -49,9 +50,9 @@ async function emit(type: Library.EventType, detail: Library.EventDetail) {
   await (fakeAppState.isBackground() ? backgroundListener : foregroundListener)?.({ type, detail });
 }
 
-function makesSound({ id, ios, android }: Notification) {
+function soundOf({ id, ios, android }: Notification) {
   if (isIos) {
-    return ios?.sound && (fakeAppState.isBackground() || ios.foregroundPresentationOptions?.sound);
+    return (fakeAppState.isBackground() || ios?.foregroundPresentationOptions?.sound) && ios?.sound;
   }
   const isQuietUpdate = android?.onlyAlertOnce && state.shown.has(id);
   return !isQuietUpdate && state.channels.get(android!.channelId!)?.sound;
@@ -60,7 +61,8 @@ function makesSound({ id, ios, android }: Notification) {
 async function present(notification: Notification) {
   const hasChannel = isIos || state.channels.has(notification.android!.channelId!);
   if (state.permission === 'granted' && hasChannel) {
-    if (makesSound(notification)) state.sounded.push(notification);
+    const sound = soundOf(notification);
+    if (sound) state.sounded.push({ ...notification, sound, at: Date.now() });
     state.shown.set(notification.id, notification);
   }
   // iOS does not wake an app for a delivery.
@@ -135,6 +137,9 @@ NativeModules.NotifeeApiModule = {
   },
   async createTriggerNotification(notification: Notification, trigger: Library.TimestampTrigger) {
     requirePermissionOnIos();
+    if (state.pending.size >= ANDROID_ALARM_LIMIT) {
+      throw new Error('Maximum limit of concurrent alarms 500 reached');
+    }
     state.triggersCreated += 1;
     state.pending.set(notification.id, { notification, trigger, firesAt: firstFiring(trigger) });
     if (isIos && state.pending.size > IOS_PENDING_LIMIT) {
@@ -148,7 +153,7 @@ NativeModules.NotifeeApiModule = {
     [...state.shown].map(([id, notification]) => ({ id, notification })),
   cancelAllNotificationsWithIds: cancel,
   cancelTriggerNotificationsWithIds: cancelPending,
-  cancelNotification: (id: string) => cancel([id]),
+  cancelDisplayedNotificationsWithIds: cancelShown,
   cancelTriggerNotification: (id: string) => cancelPending([id]),
   cancelDisplayedNotification: (id: string) => cancelShown([id]),
   async stopForegroundService() {
@@ -172,10 +177,18 @@ export const fakeNotifee = Object.assign(state, {
       await present(entry.notification);
     }
   },
-  async press(id: string) {
-    const notification = state.shown.get(id);
-    if (!notification) throw new Error(`No notification "${id}" is shown`);
-    if (notification.android?.autoCancel !== false) state.shown.delete(id);
+  loseProcess() {
+    foregroundListener = backgroundListener = undefined;
+    void NativeModules.NotifeeApiModule.stopForegroundService();
+  },
+  /** iOS is given a date and a time with no zone, so each trigger follows the wall clock. */
+  flyEast(hours: number) {
+    if (isIos) state.pending.forEach(entry => (entry.firesAt -= hours * HOUR_MS));
+  },
+  async press(idPrefix: string) {
+    const notification = [...state.shown.values()].findLast(({ id }) => id.startsWith(idPrefix));
+    if (!notification) throw new Error(`No notification "${idPrefix}" is shown`);
+    if (notification.android?.autoCancel !== false) state.shown.delete(notification.id);
     await emit(library.EventType.PRESS, { notification, pressAction: { id: 'default' } });
     if (isIos || notification.android?.pressAction?.launchActivity) fakeAppState.set('active');
   },
