@@ -6,6 +6,7 @@ export { backupFiles } from './backupFiles';
 export { cardSharer } from './cardSharer';
 export { crashReporter } from './crashReporter';
 export { device } from './device';
+export { draftStore } from './draftStore';
 export { FloatingWindow } from './FloatingWindow';
 export { alerts } from './alerts';
 export { reminders } from './reminders';

@@ -7,6 +7,7 @@ export { backupFiles } from './backupFiles';
 export { cardSharer } from './cardSharer';
 export { crashReporter } from './crashReporter';
 export { device } from './device';
+export { draftStore } from './draftStore';
 export { alerts, reminders } from './notifications';
 export { photoFiles } from './photoFiles';
 export { photoPicker } from './photoPicker';

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { count, instant, localDate } from './fields';
+import { count, instant, localDate, zoneName } from './fields';
 import { sessionRef } from './session';
 
 const winning = {
@@ -13,6 +13,8 @@ const badgeProgress = z.object({
   badgeId: z.string(),
   current: count,
   unlockedAt: z.nullable(instant),
+  /** Where it was won. Absent until then, and for one from before zones were kept. */
+  zone: z.optional(zoneName),
   ...winning,
 });
 

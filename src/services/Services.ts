@@ -3,6 +3,7 @@ import type { BackupFiles } from './BackupFiles';
 import type { CardSharer } from './CardSharer';
 import type { CrashReporter } from './CrashReporter';
 import type { Device } from './Device';
+import type { DraftStore } from './DraftStore';
 import type { FloatingWindow } from './FloatingWindow';
 import type { KeyValueStore } from './KeyValueStore';
 import type { PadRadio } from './PadRadio';
@@ -15,6 +16,7 @@ import type { HealthStore, StepSource } from './StepSource';
 /** All that the app needs from a platform. Each entry point supplies one set. */
 export interface Services {
   storage: KeyValueStore;
+  draftStore: DraftStore;
   device: Device;
   startTimer: StartTimer;
   sensor: StepSource;

@@ -2,7 +2,9 @@ import { withTimer } from '../rules/session/withTimer';
 import type { Services } from '../services/Services';
 import { followAlerts } from './alertEffects';
 import { leaveBreadcrumbs } from './breadcrumbs';
+import { type CsvActions, csvActions } from './csvActions';
 import { type DataActions, dataActions } from './dataActions';
+import { type DraftActions, draftActions } from './draftActions';
 import { type HealthActions, healthActions } from './healthActions';
 import { judgeAfterLastReads } from './judging';
 import { type PadActions, padTracking } from './padTracking';
@@ -25,7 +27,9 @@ export interface Actions
     HealthActions,
     PadActions,
     ProfileActions,
-    DataActions {
+    DraftActions,
+    DataActions,
+    CsvActions {
   /** Looks at the clock and reads the sensor, for a caller that woke the app from outside. */
   check(): Promise<void>;
   enterForeground(): Promise<void>;
@@ -49,7 +53,9 @@ export function createAppStore(services: Services, inForeground: boolean): AppSt
     ...healthActions(keeper),
     ...pad.actions,
     ...profileActions(keeper),
+    ...draftActions(keeper),
     ...dataActions(keeper),
+    ...csvActions(keeper),
 
     check: () => keeper.tick().then(sensor.poll),
 

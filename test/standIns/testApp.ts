@@ -7,6 +7,7 @@ import { stageClock } from '../../src/rules/session/stages';
 import { streakOf } from '../../src/rules/streak/streak';
 import { readBackup } from '../../src/storage/backup';
 import { createAppStore } from '../../src/store/createAppStore';
+import { createMemoryDraft } from './memoryDraft';
 import { createMemoryStorage } from './memoryStorage';
 import { createRecordedReminders } from './recordedReminders';
 import { createScriptedSteps, type StepScript } from './scriptedSteps';
@@ -57,6 +58,7 @@ export async function openApp({
   const region = { zone, locale: 'en-GB', units: 'km', uses24HourClock: true, firstWeekday: 1 };
   const services = {
     storage: createMemoryStorage({ ...records }),
+    draftStore: createMemoryDraft(),
     device: { region: () => ({ ...region }), keepScreenAwake: jest.fn() },
     sensor: createScriptedSteps(sensor),
     health: createScriptedSteps(health),

@@ -6,7 +6,7 @@ import { radius, size } from '../../theme';
 import { Tappable } from './Tappable';
 import { Type } from '../Text/Type';
 
-const SEGMENT_WIDTH = 76;
+const SEGMENT_WIDTH = 64;
 
 interface Props<Value> {
   label: string;

@@ -60,6 +60,7 @@ export function grantRewards(before: AppData, change: Outcome, now: Moment): App
   const occasion = {
     days: uniq(dates).map(date => dayOf(certain, date)),
     at: winner?.endedAt ?? now.at,
+    zone: winner?.zone ?? now.zone,
     sessionId: winner?.id ?? null,
   };
   // Nothing else unlocks a badge, so that a mistyped setting wins none.

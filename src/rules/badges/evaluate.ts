@@ -2,13 +2,13 @@ import type { Awards, BadgeProgress } from '../../model/awards';
 import type { DailySummary } from '../../model/history';
 import type { Records } from '../../model/records';
 import { dayOf } from '../history/lookup';
+import type { Moment } from '../time/calendar';
 import { type Badge, BADGES } from './catalog';
 import { METRICS } from './metrics';
 
 /** A chance to unlock badges: the days to look at, and the date and session to give them. */
-export interface Occasion {
+export interface Occasion extends Moment {
   days: DailySummary[];
-  at: number;
   sessionId: string | null;
 }
 
@@ -40,7 +40,7 @@ export function evaluateBadges(
     if (!occasion || !isEarned(badge, data, occasion.days)) {
       return { ...locked, current: METRICS[badge.metric](data, today) };
     }
-    const { at, sessionId } = occasion;
-    return { ...locked, current: targetOf(badge, today.goal), unlockedAt: at, sessionId };
+    const { at, zone, sessionId } = occasion;
+    return { ...locked, current: targetOf(badge, today.goal), unlockedAt: at, zone, sessionId };
   });
 }
