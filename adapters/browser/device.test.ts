@@ -1,4 +1,5 @@
 /** @jest-environment jsdom */
+import { windowOfDate } from '../../src/rules/time/calendar';
 import { device } from './device';
 
 function regionFor(language) {
@@ -37,6 +38,18 @@ test('a change of zone is seen at the next call', () => {
     .mockReturnValue({ timeZone: 'Pacific/Chatham' });
 
   expect(device.region().zone).toBe('Pacific/Chatham');
+});
+
+test.each([
+  ['Etc/Unknown', -330, 'UTC+05:30', '2027-01-06T18:30Z'],
+  [undefined, 480, 'UTC-08:00', '2027-01-07T08:00Z'],
+  ['', 0, 'UTC+00:00', '2027-01-07T00:00Z'],
+])('with the zone %p, days follow the device’s offset', (timeZone, offset, name, midnight) => {
+  jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions').mockReturnValue({ timeZone });
+  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(offset);
+  const { zone } = device.region();
+
+  expect([zone, windowOfDate('2027-01-07', zone).from]).toEqual([name, Date.parse(midnight)]);
 });
 
 test('hiding the splash removes only that element, and can be repeated', async () => {

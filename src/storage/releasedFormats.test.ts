@@ -1,6 +1,7 @@
 /** Data that a release has stored must open in every later one. Add fixtures; never change one. */
 import { readFileSync } from 'node:fs';
 import { openApp } from '../../test/standIns/testApp';
+import { FORMAT } from './records';
 
 const fixture = name => readFileSync(`test/fixtures/${name}.json`, 'utf8');
 
@@ -47,4 +48,42 @@ test('a format 1 backup restores whole, with its photo', async () => {
   await app.restore(fixture('format-1/backup'));
   await expectFormatOneData(app);
   expect(await app.photoFiles.read(app.data.profile.avatarUri)).toMatch(/^\/9j\//);
+});
+
+describe('a format 1 store that is cut off', () => {
+  /** An app that is about to launch on it. */
+  async function beforeUpgrade() {
+    const app = await openApp({ at: '10:30', health, records: {} });
+    Object.assign(app.storage.records, JSON.parse(fixture('format-1/store')));
+    return app;
+  }
+
+  test('by a kill after any write of its upgrade opens whole', async () => {
+    const app = await beforeUpgrade();
+    const snapshots = [];
+    app.storage.onChange = () => snapshots.push({ ...app.storage.records });
+    await app.restart();
+    expect(snapshots[0].format).toBe(JSON.stringify(FORMAT));
+    for (const records of snapshots) {
+      const reopened = await openApp({ at: '10:30', health, records });
+      await expectFormatOneData(reopened);
+      expect(reopened.live).toMatchObject({ clockSec: 900, steps: 1000 });
+    }
+  });
+
+  test('by a full disk opens whole, and is stored with what came since once there is room', async () => {
+    const app = await beforeUpgrade();
+    app.storage.failsWrites = true;
+    await app.restart();
+    await expectFormatOneData(app);
+    expect(app.state.isUnsaved).toBe(true);
+    expect(app.storage.records).toEqual(JSON.parse(fixture('format-1/store')));
+
+    await app.do('updateSettings', { rounds: 4 });
+    app.storage.failsWrites = false;
+    await app.pass(1);
+    await app.restart();
+    await expectFormatOneData(app);
+    expect(app.data.settings.rounds).toBe(4);
+  });
 });

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { openApp, PAD, walkOf } from '../../test/standIns/testApp';
 import { readBackup } from '../storage/backup';
 
@@ -79,7 +80,7 @@ test.each([
   ['UTF-16', text => Buffer.from(text, 'utf16le').toString(), 'notUtf8', []],
   [
     'a newer format',
-    text => text.replace('"version":1', '"version":2').replace('"records"', '"other"'),
+    text => text.replace(/"version":\d+/, '"version":99').replace('"records"', '"other"'),
     'newer',
     [],
   ],
@@ -124,4 +125,159 @@ test('a replaced photo is deleted, but not before the new one is stored', async 
   app.storage.failsWrites = false;
   await app.do('retrySave');
   expect([...app.photoFiles.files.values()]).toEqual(['c2Vjb25k']);
+});
+
+const FORMAT_1 = readFileSync('test/fixtures/format-1/backup.json', 'utf8');
+
+const read = text => readBackup({ bytes: text.length, readText: async () => text }, jest.fn());
+
+function withRecords(text, change) {
+  const file = JSON.parse(text);
+  change(file.records, file.records['month:2027-01']);
+  return JSON.stringify(file);
+}
+
+/** 1,133 XP and 15 counted days, of which December holds 434 and 11. */
+async function restoredApp() {
+  const app = await openApp({ health: { access: 'failed' } });
+  await app.restore(FORMAT_1);
+  return app;
+}
+
+describe.each([
+  ['format 1', async () => FORMAT_1],
+  ['today’s format', app => app.exportBackup()],
+])('a backup in %s', (_, fileOf) => {
+  const typedIn = ({ sessions }) => sessions.find(session => session.stepsOrigin === 'edited');
+
+  test.each([
+    ['as exported', () => {}, [1133, 15, false]],
+    [
+      'whose last run never ends',
+      ({ progress }) => (progress.recentRuns.at(-1)[1] = 208_240_000),
+      [1133, 15, true],
+    ],
+    [
+      'that claims 9,000 XP',
+      ({ progress }) => (progress.totalXp = progress.totals.xp = 9000),
+      [1133, 15, true],
+    ],
+    ['with a day that claims 9,000 XP', (_, { days }) => (days[0].xp = 9000), [1133, 15, false]],
+    ['with a year cut out', records => delete records['year:2026'], [1133, 15, false]],
+    ['with a month cut out', records => delete records['month:2026-12'], [699, 4, true]],
+  ])('%s is rebuilt from its months', async (_, change, [xp, daysCounted, differs]) => {
+    const app = await restoredApp();
+    const text = withRecords(await fileOf(app), change);
+    const { core, differsFromFile } = await read(text);
+    expect([core.progress.totalXp, differsFromFile]).toEqual([xp, differs]);
+    await app.restore(text);
+    await app.do('loadHistory', { months: [], years: ['2026'] });
+    expect([app.xp, app.streak.daysCounted]).toEqual([xp, daysCounted]);
+    expect(app.data.years[2026]['2026-12']?.totals.xp ?? 0).toBe(xp - 699);
+  });
+
+  test.each([
+    ['30 active hours', { activeSec: 108_000 }, 'activeSec'],
+    ['an end 30 hours after its start', { endedAt: '2027-01-07T16:00:00.000Z' }, 'endedAt'],
+    ['a billion typed steps', { steps: 1e9, typed: { steps: 1e9 } }, 'steps'],
+    ['a stride of 10 metres', { distanceM: 30_000 }, 'distanceM'],
+    ['XP that it did not earn', { xpAwarded: 9000 }, 'xpAwarded'],
+    ['no plan for its countdown', { plannedMin: null }, 'plannedMin'],
+    ['the id of another', { id: 'M8KwHoUxco' }, 'id'],
+  ])('is refused for a session with %s', async (_, values, field) => {
+    const app = await restoredApp();
+    const text = withRecords(await fileOf(app), (_, month) =>
+      Object.assign(typedIn(month), values),
+    );
+    const before = { ...app.storage.records };
+    await expect(app.restore(text)).rejects.toMatchObject({
+      reason: 'impossible',
+      place: ['month:2027-01', 'sessions', 6, field],
+    });
+    expect(app.storage.records).toEqual(before);
+  });
+
+  test('is refused for a day in the wrong month', async () => {
+    const file = await fileOf(await restoredApp());
+    const text = withRecords(file, (_, { days }) => (days[1].date = '2027-02-02'));
+    await expect(read(text)).rejects.toMatchObject({ place: ['month:2027-01', 'days', 1, 'date'] });
+  });
+});
+
+test('a wild sensor count, which 1.0.0 believed, still restores', async () => {
+  const text = withRecords(FORMAT_1, (_, { sessions: [, session] }) => {
+    Object.assign(session, { steps: 2e9, distanceM: 1.4e9, xpAwarded: 110 + 2e7 });
+    session.slices[0].sensor = 2e9;
+  });
+  const app = await restoredApp();
+  await app.restore(text);
+  await app.restore(await app.exportBackup());
+  expect(app.day('2027-01-02').steps).toBe(2_000_000_500);
+});
+
+describe('with a damaged month', () => {
+  const TEXT = '{"sessions":[{"id":"p3jj';
+  const setAside = app =>
+    Object.entries(app.storage.records).flatMap(([key, text]) =>
+      /^damaged/.test(key) ? text : [],
+    );
+
+  async function damagedApp() {
+    const app = await restoredApp();
+    app.storage.records['month:2026-12'] = TEXT;
+    await app.restart();
+    return app;
+  }
+
+  test('an export names it each time, and restores with its text, totals and days', async () => {
+    const app = await damagedApp();
+    const exported = await app.exportBackup();
+    await app.restart();
+    expect(await app.actions.exportBackup(jest.fn())).toEqual({ damagedMonths: ['2026-12'] });
+    expect((await read(exported)).differsFromFile).toBe(false);
+
+    const other = await openApp({ health: { access: 'failed' } });
+    await other.restore(exported);
+    expect([other.data.progress, setAside(other)]).toEqual([app.data.progress, [TEXT]]);
+    expect([other.xp, other.streak.daysCounted]).toEqual([1133, 15]);
+  });
+
+  test.each([
+    ['was set aside', false],
+    ['could not yet be set aside', true],
+  ])('its text survives a restore that mends it, if it %s', async (_, failsWrites) => {
+    const app = await damagedApp();
+    app.storage.failsWrites = failsWrites;
+    await app.do('loadHistory', { months: ['2026-12'] });
+    app.storage.failsWrites = false;
+    await app.restore(FORMAT_1);
+    expect(setAside(app)).toEqual([TEXT]);
+    expect(await app.actions.exportBackup(jest.fn())).toEqual({ damagedMonths: [] });
+    await app.do('resetAllData');
+    expect(setAside(app)).toEqual([]);
+  });
+});
+
+test('only an export that was saved counts as the last backup', async () => {
+  const app = await openApp();
+  app.backupFiles.save.mockResolvedValueOnce('cancelled');
+  await app.exportBackup();
+  expect(app.data.settings.lastBackupOn).toBeNull();
+  await app.exportBackup();
+  await app.restart();
+  expect(app.data.settings.lastBackupOn).toBe('2027-01-07');
+});
+
+test('a pad stays with its device', async () => {
+  const pad = { id: 'C4:2B:19', name: 'Walkway' };
+  const app = await openApp({ settings: { pad } });
+  const exported = await app.exportBackup();
+  await app.restore(exported);
+  expect([exported.includes(pad.id), app.data.settings.pad]).toEqual([false, pad]);
+});
+
+test('a restore can take the place of onboarding', async () => {
+  const app = await openApp({ records: {}, health: { access: 'failed' } });
+  await app.restore(FORMAT_1);
+  expect([app.state.phase, app.xp]).toEqual(['ready', 1133]);
 });
