@@ -60,7 +60,11 @@ export function drive(page: Page) {
     recordAlerts: () =>
       page.addInitScript(() => {
         window.alerts = [];
-        HTMLMediaElement.prototype.play = async () => void window.alerts.push('chime');
+        HTMLMediaElement.prototype.play = async function () {
+          window.alerts.push(this.src.match(/chime|break_over/)[0]);
+        };
+        // A sound that is stopped at once is only being unlocked.
+        HTMLMediaElement.prototype.pause = () => void window.alerts.pop();
         window.Notification = new Proxy(Notification, {
           construct(Real, [title, options]) {
             window.alerts.push(options.tag);
