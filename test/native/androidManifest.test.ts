@@ -42,6 +42,21 @@ describe('permissions', () => {
     });
   });
 
+  test.each(['BLUETOOTH', 'BLUETOOTH_ADMIN', 'ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION'])(
+    'include %s only up to Android 11',
+    name => {
+      expect(attributes(declared('uses-permission', `android.permission.${name}`))).toMatchObject({
+        'android:maxSdkVersion': '30',
+        'tools:node': 'replace',
+      });
+    },
+  );
+
+  test('to search for a pad disown the location', () => {
+    const entry = declared('uses-permission', 'android.permission.BLUETOOTH_SCAN');
+    expect(attributes(entry)['android:usesPermissionFlags']).toBe('neverForLocation');
+  });
+
   test('for storage are not needed by the patched cropper', () => {
     const source = readCode(
       'node_modules/react-native-image-crop-picker/android/src/main/java/com/reactnative/ivpusic/imagepicker/ImageCropPicker.java',
@@ -51,7 +66,7 @@ describe('permissions', () => {
   });
 });
 
-test.each(['camera', 'camera.autofocus', 'sensor.stepcounter'])(
+test.each(['camera', 'camera.autofocus', 'bluetooth', 'location', 'sensor.stepcounter'])(
   'a phone with no %s can install the app',
   hardware => {
     const feature = declared('uses-feature', `android.hardware.${hardware}`);

@@ -2,7 +2,16 @@ import { AndroidConfig } from 'expo/config-plugins';
 import { existsSync } from 'node:fs';
 import { name as appName } from '../../app.json';
 import { version } from '../../package.json';
-import { attributes, elements, fromRoot, readCode, readText, readXml, root } from './support/files';
+import {
+  attributes,
+  elements,
+  filesUnder,
+  fromRoot,
+  readCode,
+  readText,
+  readXml,
+  root,
+} from './support/files';
 
 const kotlin = (name: string): string =>
   readCode(`android/app/src/main/java/app/ambledoro/${name}.kt`);
@@ -36,6 +45,18 @@ describe('Gradle', () => {
     expect(appBuild).toContain("from new File(projectRoot, 'assets/fonts')");
     expect(appBuild).toContain('preBuild.dependsOn(copyFonts)');
     expect(appBuild).toContain('assets.srcDir(fontAssets)');
+  });
+
+  test('packs each sound as a raw resource, under the name that its channel gives', () => {
+    expect(appBuild).toMatch(/'assets\/sounds'\)\s+into new File\(soundResources, 'raw'\)/);
+    expect(appBuild).toContain('preBuild.dependsOn(copySounds)');
+    expect(appBuild).toContain('res.srcDir(soundResources)');
+    const named = readCode('adapters/phone/notifications/posting.ts').match(
+      /(?<=sound: ')(?!default)[a-z_]+(?=')/g,
+    );
+    expect(named!.map(name => `assets/sounds/${name}.wav`).sort()).toEqual(
+      filesUnder('assets/sounds', /./).sort(),
+    );
   });
 
   test('signs a release from settings, and never with the debug key', () => {

@@ -1,5 +1,6 @@
 import { parse } from 'node:path';
 import sharp from 'sharp';
+import { privacy } from '../../src/locales/en/privacy';
 import { darkTheme, lightTheme } from '../../src/theme';
 import { attributes, elements, filesUnder, fromRoot, readText, readXml } from './support/files';
 
@@ -22,6 +23,14 @@ test('every resource that the manifest, another resource or Kotlin names exists'
     .map(([, type, name]) => `${type}/${name}`);
   expect(named).toEqual(expect.arrayContaining(['mipmap/ic_launcher', 'layout/privacy']));
   expect(named.filter(name => !defined.includes(name))).toEqual([]);
+});
+
+test("the privacy screen has the words of the app's own page, in the same order", () => {
+  const strings = elements(readXml(`${RES}/values/strings.xml`), 'string');
+  const shown = elements(readXml(`${RES}/layout/privacy.xml`), 'TextView')
+    .map(view => attributes(view)['android:text'])
+    .map(name => strings.find(each => `@string/${attributes(each).name}` === name)?.textContent);
+  expect(shown).toEqual([privacy.title, ...Object.values(privacy.sections).flatMap(Object.values)]);
 });
 
 test('the launcher icon is adaptive, and can be themed', () => {

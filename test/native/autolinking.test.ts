@@ -21,6 +21,7 @@ const ON_BOTH = [
   'expo-localization',
   'expo-modules-core',
   'expo-sensors',
+  'react-native-ble-manager',
   'react-native-bootsplash',
   'react-native-config',
   'react-native-gesture-handler',

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import sharp from 'sharp';
+import { PHOTO_FOLDER } from '../../adapters/common/photoPath';
 import { name as appName } from '../../app.json';
 import { version } from '../../package.json';
 import { darkTheme, fonts, lightTheme } from '../../src/theme';
@@ -38,7 +39,7 @@ describe('the Xcode project', () => {
     expect(filesInPhase('Sources').sort()).toEqual(filesUnder(APP, /\.swift$/).sort());
   });
 
-  test('packs the images, the splash, the privacy manifest and the fonts', () => {
+  test('packs the images, the splash, the privacy manifest, the fonts and the sounds', () => {
     const packed = filesInPhase('Resources');
     expect(packed.filter(file => !existsSync(fromRoot(file)))).toEqual([]);
     expect(packed).toEqual(
@@ -47,6 +48,7 @@ describe('the Xcode project', () => {
         `${APP}/BootSplash.storyboard`,
         `${APP}/PrivacyInfo.xcprivacy`,
         ...Object.values(fonts).map(family => `assets/fonts/${family}.ttf`),
+        ...filesUnder('assets/sounds', /\.wav$/),
       ]),
     );
   });
@@ -99,6 +101,21 @@ describe('Swift', () => {
 
   test('holds the splash until JavaScript hides it', () => {
     expect(appDelegate).toContain('RNBootSplash.initWithStoryboard("BootSplash"');
+  });
+
+  test("keeps the store's folder and the photo's out of iCloud", () => {
+    expect(appDelegate).toContain('excludeDataFromBackup()');
+    const source = readCode(`${APP}/BackupExclusion.swift`);
+    expect(source).toContain('URL.applicationSupportDirectory');
+    expect(source).toContain(`URL.documentsDirectory.appending(path: "${PHOTO_FOLDER}")`);
+    expect(source).toMatch(/isExcludedFromBackup = true[\s\S]*setResourceValues/);
+  });
+
+  test('drops the cached time zone when it may have changed', () => {
+    expect(appDelegate).toContain('followSystemTimeZone()');
+    expect(readCode(`${APP}/SystemTimeZone.swift`)).toMatch(
+      /NSSystemTimeZoneDidChange[\s\S]*willEnterForeground[\s\S]*resetSystemTimeZone\(\)/,
+    );
   });
 
   test('starts Bugsnag only with a key, and with no sessions, trail or id', () => {

@@ -17,6 +17,14 @@
 
         <TextView
             style="@style/PrivacyText.Heading"
+            android:text="@string/privacy_keeps_heading" />
+
+        <TextView
+            style="@style/PrivacyText"
+            android:text="@string/privacy_keeps" />
+
+        <TextView
+            style="@style/PrivacyText.Heading"
             android:text="@string/privacy_reads_heading" />
 
         <TextView
@@ -25,11 +33,19 @@
 
         <TextView
             style="@style/PrivacyText.Heading"
-            android:text="@string/privacy_keeps_heading" />
+            android:text="@string/privacy_pad_heading" />
 
         <TextView
             style="@style/PrivacyText"
-            android:text="@string/privacy_keeps" />
+            android:text="@string/privacy_pad" />
+
+        <TextView
+            style="@style/PrivacyText.Heading"
+            android:text="@string/privacy_crashes_heading" />
+
+        <TextView
+            style="@style/PrivacyText"
+            android:text="@string/privacy_crashes" />
 
         <TextView
             style="@style/PrivacyText.Heading"
