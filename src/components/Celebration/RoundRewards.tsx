@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppState } from '../../contexts/StoreContext';
+import { noteText } from '../../format/labels';
 import { useFormats } from '../../hooks/useFormats';
 import { useRecords } from '../../hooks/useRecords';
 import { rewardsOf } from '../../rules/awards/rewards';
 import { xpGainedBy } from '../../rules/experience/sessionXp';
+import { stepsNoteOf } from '../../rules/steps/chooseSteps';
 import { keptAmong } from '../../rules/summary/outing';
 import { layout } from '../Layout/layout';
 import { Type } from '../Text/Type';
@@ -22,6 +24,7 @@ export function RoundRewards(): ReactElement | null {
 
   const since = sessions.slice(roundBefore ? sessions.indexOf(roundBefore) + 1 : 0);
   const steps = t('common.stepCount', { count: round.steps, steps: number(round.steps) });
+  const note = noteText(stepsNoteOf(round));
   return (
     <View style={[layout.column, layout.stack]}>
       <Type variant="title" testID="round-result" centred>
@@ -29,6 +32,7 @@ export function RoundRewards(): ReactElement | null {
           {t('common.xpGain', { xp: number(xpGainedBy(data, round)) })}
         </Type>
         {round.steps > 0 && ` · ${steps}`}
+        {note && <Type variant="caption"> {note}</Type>}
       </Type>
       <RewardShelf rewards={rewardsOf(data, since)} />
     </View>

@@ -1,5 +1,12 @@
 import { nameLength } from './displayName';
-import { parseTimeOfDay, parseWholeNumber } from './typedText';
+import {
+  parseDecimal,
+  parseDistance,
+  parseMinutes,
+  parseSteps,
+  parseTimeOfDay,
+  parseWholeNumber,
+} from './typedText';
 
 test.each([
   '8000',
@@ -57,4 +64,32 @@ test('a name is as long as a person would say', () => {
   expect(['👨‍👩‍👧‍👦', 'e\u0301', '🇳🇴', ' a  b ', '\u200b ', '\u200d\u2060'].map(nameLength)).toEqual([
     1, 1, 1, 3, 0, 0,
   ]);
+});
+
+test.each([
+  [2.5, ['2.5', '2,5', ' 2 , 5 ', '2.500', '٢٫٥']],
+  [0.5, ['.5', '0,50']],
+  [null, ['', '.', '2.5.1', '1,000.5', '-2', '2e1']],
+])('decimals typed as people do are %s', (value, texts) => {
+  expect(texts.map(parseDecimal)).toEqual(texts.map(() => value));
+});
+
+test.each([
+  [2500, ['2,5', '2.5 km', '2.5KM', '2,500 m']],
+  [1609, ['1 mi', '1 mile', '1.0 miles']],
+  [0, ['0']],
+  [null, ['', 'km', '2 laps', '2les', '2.5 m']],
+])('distances typed beside "km" are %s metres', (metres, texts) => {
+  expect(texts.map(text => parseDistance(text, 'km'))).toEqual(texts.map(() => metres));
+});
+
+test.each([
+  [90, ['90', ' 90 min', '90m', '90 minutes', '1h30', '1 h 30 min', '1,5 h', '1.5 hours']],
+  [null, ['', 'min', '1:30', '1.5', '-5']],
+])('lengths typed as people do are %s minutes', (minutes, texts) => {
+  expect(texts.map(parseMinutes)).toEqual(texts.map(() => minutes));
+});
+
+test('steps may be typed with their word', () => {
+  expect(['3,000 steps', '3000', 'steps'].map(parseSteps)).toEqual([3000, 3000, null]);
 });

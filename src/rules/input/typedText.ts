@@ -37,7 +37,10 @@ export const parseSteps = (text: string): number | null =>
 
 /** In metres. "2,5" is in the user's unit; "2.5 km", "1 mile" and "800 m" are in their own. */
 export function parseDistance(text: string, units: Units): number | null {
-  const [, figure = '', unit] = /^(.*?)(km|mi|m)?(?:les?)?$/.exec(plain(text).toLowerCase()) ?? [];
+  const typed = plain(text)
+    .toLowerCase()
+    .replace(/miles?$/, 'mi');
+  const [, figure = '', unit] = /^(.*?)(km|mi|m)?$/.exec(typed) ?? [];
   if (unit === 'm') return parseWholeNumber(figure);
   const amount = parseDecimal(figure);
   return amount && Math.round(amount * METRES_PER[unit === 'km' || unit === 'mi' ? unit : units]);

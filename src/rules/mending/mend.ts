@@ -49,7 +49,9 @@ function fileOverNewHours(data: AppData, session: Session, today: string): AppDa
   }
   const sessions = moved.map(each =>
     withHealthCounts(each, slice => {
-      const taken = outside.get(slice.date)?.take(slice, slice.counts.health ?? slice.steps);
+      // No outside step comes from after the last sync.
+      const guess = slice.from < data.healthSync.syncedTo ? slice.steps : 0;
+      const taken = outside.get(slice.date)?.take(slice, slice.counts.health ?? guess);
       return slice.counts.health === undefined ? taken || undefined : taken;
     }),
   );

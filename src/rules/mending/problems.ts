@@ -9,11 +9,10 @@ import { addDays, dateOf, type Moment, monthOf } from '../time/calendar';
 
 /** Why an added walk or an edit cannot be saved. */
 export type Problem =
-  | { kind: 'tooOld' | 'endsInFuture' }
+  | { kind: 'tooOld' | 'endsInFuture' | 'stride' }
   /** The other session has no end while it is open. */
   | { kind: 'overlap'; other: SessionBasics & Partial<Pick<Session, 'endedAt' | 'isAdded'>> }
-  | { kind: 'tooManySteps'; most: number }
-  | { kind: 'stride'; strideCm: number };
+  | { kind: 'tooManySteps'; most: number };
 
 export interface Surroundings extends Pick<History, 'months'> {
   open: SessionBasics | null;
@@ -55,7 +54,7 @@ function problemWithFigures(session: Session): Problem | null {
   const hasBoth = typed.steps !== undefined && typed.distanceM !== undefined;
   const strideCm = strideCmOf(distanceM, steps);
   const isSound = !hasBoth || steps + distanceM === 0 || isWithin(strideCm, LIMITS.strideCm);
-  return isSound ? null : { kind: 'stride', strideCm };
+  return isSound ? null : { kind: 'stride' };
 }
 
 /** `historyNear` the session's date must be in memory. */

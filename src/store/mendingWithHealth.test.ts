@@ -1,0 +1,163 @@
+import { sumBy } from 'es-toolkit';
+import fc from 'fast-check';
+import { END_OF_DAY, openApp, PAD, TODAY, walkOf } from '../../test/standIns/testApp';
+import { xpGainedBy } from '../rules/experience/sessionXp';
+import { findSession } from '../rules/history/lookup';
+import { addedWalk } from '../rules/mending/addedWalk';
+import { edited } from '../rules/mending/edit';
+import { foresee } from '../rules/mending/foresee';
+
+const YESTERDAY = '2027-01-06';
+const WALK = { date: TODAY, startTime: '10:15', minutes: 30 };
+
+/** The app from `since`, with a store that holds these walks. */
+async function withStore(walks, since = '08:00') {
+  const health = { access: 'ready', walks };
+  return { health, app: await openApp({ at: since, health }) };
+}
+
+describe.each(['ready', 'failed'])('while the store is %s, no step counts twice', access => {
+  test.each([
+    ['today', TODAY, '10:15', `${TODAY}T10:45`, [TODAY]],
+    ['across midnight', YESTERDAY, '23:45', `${TODAY}T00:15`, [YESTERDAY, TODAY]],
+    ['10 days back', '2026-12-28', '10:15', '2026-12-28T10:45', ['2026-12-28']],
+  ])('in a walk added over synced hours %s', async (_, date, startTime, end, dates) => {
+    const walks = [walkOf(`${date}T${startTime}`, end, 2600)];
+    const { app, health } = await withStore(walks, '2026-12-27T08:00');
+    await app.sleepUntil('18:00');
+    await app.restart();
+    health.access = access;
+    await app.do('addWalk', { date, startTime, minutes: 30 });
+    expect(app.sessions(date)).toMatchObject([{ steps: 2600, stepsOrigin: 'health' }]);
+    expect(sumBy(dates, each => app.day(each).steps)).toBe(2600);
+    expect(app.xp).toBe(106);
+  });
+
+  test('in a walk with typed steps', async () => {
+    const { app, health } = await withStore([
+      walkOf('10:15', '10:45', 2400),
+      walkOf('12:00', '13:00', 3600),
+    ]);
+    await app.sleepUntil('18:00');
+    health.access = access;
+    await app.do('addWalk', { ...WALK, steps: 3000 });
+    expect(app.day()).toMatchObject({ steps: 6600, xp: 110 + 18 });
+  });
+
+  test('in a session that is cut short, and put back', async () => {
+    const walks = [walkOf('10:00', '10:40', 4000), walkOf('12:00', '12:20', 2000)];
+    const { app, health } = await withStore(walks, '10:00');
+    await app.walk(END_OF_DAY, 300);
+    const [measured] = app.sessions();
+    health.access = access;
+    await app.do('editSession', measured, { minutes: 40 });
+    expect(app.day().steps).toBe(6000);
+
+    health.access = 'ready';
+    await app.sleep(1);
+    expect(app.sessions()[0].steps).toBe(4000);
+    expect(app.day()).toMatchObject({ steps: 6000, xp: 140 + 10 });
+
+    health.access = access;
+    await app.do('editSession', measured, { putsBack: true });
+    expect(app.sessions()).toEqual([measured]);
+    expect(app.day()).toMatchObject({ steps: 6000, outside: [] });
+  });
+
+  test('in a walk added over part of a deleted session', async () => {
+    const { app, health } = await withStore([walkOf('10:00', '10:45', 4500)], '10:00');
+    await app.walk(PAD);
+    await app.sleepUntil('18:00');
+    await app.do('deleteSession', app.sessions()[0]);
+    health.access = access;
+    await app.do('addWalk', WALK);
+    expect(app.day().steps).toBe(4500);
+
+    health.access = 'ready';
+    await app.sleep(1);
+    expect(app.sessions()[0].steps).toBe(3000);
+    expect(app.day()).toMatchObject({ steps: 4500, xp: 110 });
+  });
+});
+
+test.each([
+  [599, { steps: 2880, stepsOrigin: 'estimate' }],
+  [600, { steps: 600, stepsOrigin: 'health' }],
+])('30 added minutes in which the store holds %i steps are %j', async (held, expected) => {
+  const { app } = await withStore([walkOf('10:15', '10:45', held)]);
+  await app.sleepUntil('18:00');
+  await app.do('addWalk', WALK);
+  expect(app.sessions()).toMatchObject([expected]);
+  expect(app.day().steps).toBe(expected.steps);
+});
+
+describe('after a switch to the built-in tracker', () => {
+  test('a walk added over synced hours takes their steps’ place', async () => {
+    const { app } = await withStore([walkOf('10:15', '10:45', 2600)]);
+    await app.sleepUntil('18:00');
+    await app.do('chooseStepSource', 'builtin');
+    await app.do('addWalk', WALK);
+    expect(app.day().steps).toBe(2880);
+  });
+
+  test('a cut leaves alone the steps that were synced earlier in that hour', async () => {
+    const { app } = await withStore([walkOf('10:00', '10:10', 1000)]);
+    await app.sleepUntil('10:15');
+    await app.do('chooseStepSource', 'builtin');
+    await app.walk(PAD);
+    await app.do('editSession', app.sessions()[0], { minutes: 10 });
+    expect(app.day().steps).toBe(1000 + 960);
+  });
+});
+
+test('any run of mends keeps each of the store’s steps once, and earns what was foreseen', async () => {
+  const walks = [
+    walkOf(`${YESTERDAY}T21:10`, `${YESTERDAY}T22:20`, 7000),
+    walkOf(`${YESTERDAY}T23:30`, '00:30', 4800),
+    walkOf('01:05', '01:15', 900),
+  ];
+  const mend = fc.record({
+    kind: fc.constantFrom('add', 'add', 'cut', 'putBack', 'delete'),
+    start: fc.integer({ min: 0, max: 56 }),
+    minutes: fc.integer({ min: 5, max: 100 }),
+    answers: fc.boolean(),
+  });
+  const property = fc.asyncProperty(
+    fc.array(mend, { minLength: 4, maxLength: 10 }),
+    async mends => {
+      const { app, health } = await withStore(walks, `${YESTERDAY}T20:00`);
+      await app.sleepUntil('09:00');
+      const month = () => app.data.months['2027-01'];
+
+      for (const { kind, start, minutes, answers } of mends) {
+        health.access = answers ? 'ready' : 'failed';
+        await app.sleep(1);
+        const kept = app.sessions('2027-01');
+        const target = kept[start % kept.length];
+        const at = new Date(Date.parse(`${YESTERDAY}T21:00Z`) + start * 300_000).toISOString();
+        const entry = { date: at.slice(0, 10), startTime: at.slice(11, 16), minutes };
+        const edit = kind === 'cut' ? { minutes } : { putsBack: true };
+        const adds = kind === 'add' || !target;
+        const draft = adds
+          ? addedWalk('draft', entry, app.data.settings, 'UTC')
+          : edited(target, edit);
+        const read = answers ? await app.actions.previewWithHealth(draft) : null;
+        const foreseen = foresee(app.data, draft, read, { at: Date.now(), zone: 'UTC' });
+
+        if (adds) await app.do('addWalk', entry);
+        else await app.do(kind === 'delete' ? 'deleteSession' : 'editSession', target, edit);
+
+        const saved = adds
+          ? app.sessions('2027-01').find(each => !kept.some(({ id }) => id === each.id))
+          : kind !== 'delete' && findSession(app.data, target);
+        if (saved) expect(xpGainedBy(app.data, saved)).toBe(foreseen.xp);
+        const inSessions = month().sessions.flatMap(session => session.slices);
+        const outside = month().days.flatMap(day => day.outside);
+        expect(
+          sumBy(inSessions, slice => slice.counts.health ?? 0) + sumBy(outside, hour => hour.steps),
+        ).toBe(12_700);
+      }
+    },
+  );
+  await fc.assert(property, { seed: 12, numRuns: 60 });
+}, 60_000);
