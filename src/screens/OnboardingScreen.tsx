@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -19,6 +20,7 @@ import { WorkdayPicker } from '../components/Settings/WorkdayPicker';
 import { WorkHoursFields } from '../components/Settings/WorkHoursFields';
 import { DaysOffSwitch } from '../components/Streak/DaysOffSwitch';
 import { useActions } from '../contexts/StoreContext';
+import { useIsSideways } from '../hooks/useIsSideways';
 import type { SettingsForm } from '../hooks/useSettingsForm';
 import { size, space } from '../theme';
 
@@ -56,8 +58,8 @@ function Steps(): ReactElement {
   const [index, setIndex] = useState(0);
   const form = useRef<SettingsForm>(null);
   const { height } = useWindowDimensions();
-  const artSize = Math.min(128, Math.round(height / 8));
-  const hasRoom = height >= ROOMY_HEIGHT;
+  const artSize = Math.round(clamp(height / 8, 72, 128));
+  const hasRoom = useIsSideways() || height >= ROOMY_HEIGHT;
   const step = STEPS[index] ?? 'goal';
   const isLast = index === STEPS.length - 1;
 
@@ -89,10 +91,25 @@ function Steps(): ReactElement {
     </View>
   );
 
+  const welcome = (
+    <View style={[layout.centre, styles.welcome]}>
+      {step === 'goal' && <Tomato size={artSize} />}
+      {step === 'work' && hasRoom && <StillFlame tier="blaze" lit size={artSize} />}
+      {step === 'walking' && hasRoom && <Emblem level={1} size={artSize} />}
+      <Type variant="display" role="heading" centred>
+        {t(`onboarding.${step}.title`)}
+      </Type>
+      <Type color="secondary" centred>
+        {t(`onboarding.${step}.message`)}
+      </Type>
+    </View>
+  );
+
   return (
     <Screen
       key={step}
       header={header}
+      lead={welcome}
       footer={
         <Button
           label={t(isLast ? 'onboarding.finish' : 'onboarding.next')}
@@ -101,17 +118,6 @@ function Steps(): ReactElement {
         />
       }
     >
-      <View style={[layout.centre, styles.welcome]}>
-        {step === 'goal' && <Tomato size={artSize} />}
-        {step === 'work' && hasRoom && <StillFlame tier="blaze" lit size={artSize} />}
-        {step === 'walking' && hasRoom && <Emblem level={1} size={artSize} />}
-        <Type variant="display" role="heading" centred>
-          {t(`onboarding.${step}.title`)}
-        </Type>
-        <Type color="secondary" centred>
-          {t(`onboarding.${step}.message`)}
-        </Type>
-      </View>
       <Card style={{ gap: space.inset }}>
         {step === 'goal' && (
           <NumberSettingField

@@ -34,7 +34,7 @@ export function StreakHero({ streak }: { streak: Streak }): ReactElement {
   const { number } = useFormats();
   const advice = adviceFor(useRecords(), useToday());
   const { days, todayCounts, best } = streak;
-  const flameSize = Math.round(clamp(useWindowDimensions().height / 7.5, 56, days > 0 ? 116 : 84));
+  const flameSize = Math.round(clamp(useWindowDimensions().height / 8, 52, days > 0 ? 108 : 80));
   const tier = tierOf(days);
 
   const [title, standing] =
@@ -69,6 +69,7 @@ export function StreakHero({ streak }: { streak: Streak }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { gap: 6 },
+  // The flame leaps above its frame as it catches.
+  hero: { gap: 6, paddingTop: 8 },
   sideBySide: { flexDirection: 'row', gap: space.gap },
 });
