@@ -40,6 +40,3 @@ export const useStageProgress = (trackLength: number): number =>
   useStageClock(({ fraction }) => inWholeMoves(fraction, trackLength)) ?? 0;
 
 export const useTimerStatus = (): TimerStatus | null => useAppState(state => state.timerStatus);
-
-/** @deprecated A rest has no open session. Use `useTimerStatus`. */
-export const useHasOpenSession = (): boolean => useTimerStatus() !== null;

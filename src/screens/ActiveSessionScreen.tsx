@@ -6,7 +6,7 @@ import { ScreenFrame } from '../components/Layout/Screen';
 import { Scroller } from '../components/Layout/Scroller';
 import { StillWhileCovered } from '../components/Navigation/StillWhileCovered';
 import { BreakLayout } from '../components/Session/BreakLayout';
-import { PadCaptions, PadLayout } from '../components/Session/PadLayout';
+import { fitsOneRow, PadCaptions, PadLayout } from '../components/Session/PadLayout';
 import { RingLayout } from '../components/Session/RingLayout';
 import { SessionTitle } from '../components/Session/SessionCaptions';
 import { SessionControls } from '../components/Session/SessionControls';
@@ -14,6 +14,7 @@ import { SessionExtras } from '../components/Session/SessionExtras';
 import { SessionHeader } from '../components/Session/SessionHeader';
 import { isBetweenRounds } from '../components/Session/status';
 import { useRoom } from '../components/Session/useRoom';
+import { TextScaleContext } from '../contexts/TextScaleContext';
 import { useTimerStatus } from '../hooks/useLive';
 import { useSetting } from '../hooks/useRecords';
 import { space } from '../theme';
@@ -27,29 +28,31 @@ function PresentStage(): ReactElement | null {
   const SessionLayout = isPadMode ? PadLayout : RingLayout;
   const Layout = isBetweenRounds(status) ? BreakLayout : SessionLayout;
   return (
-    <View style={styles.stage}>
-      {status.stage.kind !== 'round' && (
-        <View style={[styles.glow, room.isWide && styles.wideGlow]}>
-          <Glow color="breakGlow" />
+    <TextScaleContext value={room.textScale}>
+      <View style={styles.stage}>
+        {status.stage.kind !== 'round' && (
+          <View style={[styles.glow, room.isWide && styles.wideGlow]}>
+            <Glow color="breakGlow" />
+          </View>
+        )}
+        <View style={[styles.frame, { maxWidth: room.frameWidth }, room.isWide && styles.beside]}>
+          <View style={layout.fill}>
+            <SessionHeader>
+              <SessionTitle status={status} />
+              {Layout === PadLayout && fitsOneRow(room) && <PadCaptions status={status} />}
+            </SessionHeader>
+            <Scroller
+              style={layout.fill}
+              contentContainerStyle={[styles.body, room.isShort && styles.packed]}
+            >
+              <Layout status={status} room={room} />
+              <SessionExtras status={status} room={room} />
+            </Scroller>
+          </View>
+          <SessionControls status={status} room={room} />
         </View>
-      )}
-      <View style={[styles.frame, { maxWidth: room.frameWidth }, room.isWide && styles.beside]}>
-        <View style={layout.fill}>
-          <SessionHeader>
-            <SessionTitle status={status} />
-            {Layout === PadLayout && room.isWide && <PadCaptions status={status} />}
-          </SessionHeader>
-          <Scroller
-            style={layout.fill}
-            contentContainerStyle={[styles.body, room.isShort && styles.packed]}
-          >
-            <Layout status={status} room={room} />
-            <SessionExtras status={status} room={room} />
-          </Scroller>
-        </View>
-        <SessionControls status={status} room={room} />
       </View>
-    </View>
+    </TextScaleContext>
   );
 }
 

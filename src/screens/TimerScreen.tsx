@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../components/Controls/Button';
+import { layout } from '../components/Layout/layout';
 import { Screen } from '../components/Layout/Screen';
 import { PadChip } from '../components/Pad/PadChip';
 import { mainControl, startControl } from '../components/Session/timerControls';
@@ -14,6 +15,7 @@ import { TodaySessions } from '../components/Timer/TodaySessions';
 import { TypeTiles } from '../components/Timer/TypeTiles';
 import { useTimerFit } from '../components/Timer/useTimerFit';
 import { useActions } from '../contexts/StoreContext';
+import { useLargeText } from '../contexts/TextScaleContext';
 import { useTimerStatus } from '../hooks/useLive';
 import { usePlanChoice } from '../hooks/usePlanChoice';
 import { useSpaceKey } from '../hooks/useSpaceKey';
@@ -27,7 +29,7 @@ export function TimerScreen(): ReactElement {
 
   const group = compact ? styles.packedGroup : styles.group;
   const chips = (
-    <View style={styles.chips}>
+    <View style={[layout.tiles, !useLargeText() && styles.chips]}>
       <LabelChip testID="label-open" />
       <PadChip />
       {status && <FloatButton testID="timer-float" />}
@@ -65,5 +67,5 @@ const styles = StyleSheet.create({
   group: { gap: space.tight },
   packedGroup: { gap: 7, marginTop: -5 },
   // A chip's target is taller than its pill, and may lie in the gap around the row.
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginVertical: -5 },
+  chips: { columnGap: 8, rowGap: 0, marginVertical: -5 },
 });

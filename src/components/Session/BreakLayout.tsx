@@ -18,7 +18,7 @@ const RoundRewards = deferred(
 /** Between two rounds: the time to the next, and what the last one won. */
 export function BreakLayout({ status, room }: LayoutProps): ReactElement {
   const isSplit = useIsSideways();
-  const width = isSplit ? room.width / 2 : Math.min(room.width, room.height * 0.85);
+  const width = isSplit ? room.width / 2 : Math.min(room.width, room.height);
   return (
     <View style={[styles.parts, isSplit && styles.split]}>
       <View style={[layout.centre, { width, gap: room.isShort ? 8 : space.inset }]}>

@@ -14,11 +14,13 @@ import { XpSoFar } from './XpSoFar';
 
 /** The height of everything but the ring. */
 const SURROUNDINGS = { usual: 450, short: 400, wide: 124 };
+/** The least in which the three figures share a row. */
+const FIGURES_WIDTH = 274;
 
 function ringDiameter({ width, height, isWide, isShort }: Room): number {
   const upright = isShort ? 'short' : 'usual';
-  const widest = isWide ? width * 0.42 : width - 28;
-  return clamp(Math.min(widest, height - SURROUNDINGS[isWide ? 'wide' : upright]), 160, 314);
+  const widest = width - (isWide ? FIGURES_WIDTH + space.gutter : 28);
+  return clamp(Math.min(widest, height - SURROUNDINGS[isWide ? 'wide' : upright]), 136, 314);
 }
 
 export function RingLayout({ status, room }: LayoutProps): ReactElement {
@@ -52,6 +54,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.gutter,
   },
-  side: { flexGrow: 1, flexBasis: 220, maxWidth: size.column },
+  side: { flexGrow: 1, flexShrink: 1, flexBasis: FIGURES_WIDTH, maxWidth: size.column },
   ring: { alignSelf: 'center', gap: 6 },
 });

@@ -12,20 +12,25 @@ import { Type, useFontSize } from '../Text/Type';
 import { DiscardQuestion, EndEarlyQuestion } from './SessionQuestions';
 import { isInSession } from './status';
 import { addFiveControl, mainControl } from './timerControls';
-import { CONTROLS_WIDTH, type LayoutProps } from './useRoom';
+import { CONTROLS_WIDTH, type LayoutProps, type Room } from './useRoom';
 
 const MAIN_DIAMETER = { usual: 84, short: 68 };
 /** Three captions of this size still fit side by side at 320 points. */
 const LARGEST_CAPTION = 18;
+/** The height of the three buttons, one above another, with no captions. */
+const BARE_COLUMN = 200;
 
-function Control(props: RoundButtonProps): ReactElement {
+function Control({ room, ...props }: RoundButtonProps & { room: Room }): ReactElement {
   const captionSize = Math.min(useFontSize('caption'), LARGEST_CAPTION);
+  const hasCaption = !room.isWide || room.height >= BARE_COLUMN + 6 * captionSize;
   return (
     <View style={styles.control}>
       <RoundButton diameter={size.control} {...props} />
-      <Type aria-hidden variant="caption" size={captionSize} centred>
-        {props.label}
-      </Type>
+      {hasCaption && (
+        <Type aria-hidden variant="caption" size={captionSize} centred>
+          {props.label}
+        </Type>
+      )}
     </View>
   );
 }
@@ -48,6 +53,7 @@ export function SessionControls({ status, room }: LayoutProps): ReactElement {
     <View style={room.isWide ? styles.beside : below}>
       {isInSession(status) ? (
         <Control
+          room={room}
           key="discard"
           kind="danger"
           icon="trash-can-outline"
@@ -56,10 +62,11 @@ export function SessionControls({ status, room }: LayoutProps): ReactElement {
           onPress={ask(DiscardQuestion)}
         />
       ) : (
-        <Control {...addFiveControl(status, actions)} />
+        <Control room={room} {...addFiveControl(status, actions)} />
       )}
-      <Control {...main} diameter={MAIN_DIAMETER[room.isShort ? 'short' : 'usual']} />
+      <Control room={room} {...main} diameter={MAIN_DIAMETER[room.isShort ? 'short' : 'usual']} />
       <Control
+        room={room}
         kind="secondary"
         icon="flag-checkered"
         label={t('session.end')}

@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: 8,
+    rowGap: 2,
   },
   control: { minHeight: size.control },
 });

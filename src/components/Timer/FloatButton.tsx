@@ -9,11 +9,14 @@ import { Icon } from '../Text/Icon';
 import { Type, useFontSize } from '../Text/Type';
 import { useTimerOverlays } from './TimerOverlays';
 
+/** Any larger, and it would push the session's title off centre. */
+const LARGEST_CAPTION = 16;
+
 /** Opens the floating timer and closes it again, where the platform has such a window. */
 export function FloatButton({ testID }: { testID: string }): ReactElement | null {
   const { t } = useTranslation();
   const isFloating = useTimerOverlays(open => open.isFloating);
-  const captionSize = useFontSize('label');
+  const captionSize = Math.min(useFontSize('label'), LARGEST_CAPTION);
   if (!usePlatformServices().FloatingWindow) return null;
   const color = isFloating ? 'accent' : 'secondary';
   return (

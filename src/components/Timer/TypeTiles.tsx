@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
   },
   low: { gap: 0, paddingVertical: 6, borderRadius: radius.pill },
   quarter: { minWidth: '21%' },
-  half: { minWidth: '40%', maxWidth: '100%' },
+  half: { minWidth: '47%', flexBasis: 0 },
 });

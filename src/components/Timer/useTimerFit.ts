@@ -5,12 +5,14 @@ import { useIsSideways } from '../../hooks/useIsSideways';
 import { size, space } from '../../theme';
 
 /** In a shorter window, the planner is packed tighter to stay in view. */
-const FULL_HEIGHT = 730;
+const FULL_HEIGHT = 770;
 /** The height of all that shares the picture's column, the tab bar included. */
-const SURROUNDINGS = { usual: 610, compact: 496, sideways: 196 };
+const SURROUNDINGS = { usual: 556, compact: 496, sideways: 196 };
 /** How much lower a running timer's card is than the planner. */
 const FREED_BY_PLANNER = 80;
-const PICTURE_HEIGHT = { min: 116, max: 240 };
+/** The start of today's sessions comes into view once the picture has its fair height. */
+const TODAY_HEIGHT = 56;
+const PICTURE_HEIGHT = { min: 116, fair: 140, max: 240 };
 
 export interface TimerFit {
   isSideways: boolean;
@@ -30,11 +32,12 @@ export function useTimerFit(showsPlanner: boolean): TimerFit {
   const upright = compact ? 'compact' : 'usual';
   const freed = showsPlanner || isSideways ? 0 : FREED_BY_PLANNER;
   const spare = height + freed - SURROUNDINGS[isSideways ? 'sideways' : upright];
+  const forToday = spare - TODAY_HEIGHT >= PICTURE_HEIGHT.fair && !isSideways ? TODAY_HEIGHT : 0;
   const column = (window.width - left - right) / (isSideways ? 2 : 1);
   return {
     isSideways,
     compact,
     width: Math.min(column, size.column) - 2 * space.gutter,
-    pictureHeight: clamp(spare, PICTURE_HEIGHT.min, PICTURE_HEIGHT.max),
+    pictureHeight: clamp(spare - forToday, PICTURE_HEIGHT.min, PICTURE_HEIGHT.max),
   };
 }
