@@ -45,7 +45,9 @@ test.each([
   [undefined, 480, 'UTC-08:00', '2027-01-07T08:00Z'],
   ['', 0, 'UTC+00:00', '2027-01-07T00:00Z'],
 ])('with the zone %p, days follow the device’s offset', (timeZone, offset, name, midnight) => {
-  jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions').mockReturnValue({ timeZone });
+  jest
+    .spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions')
+    .mockReturnValue({ locale: 'en', timeZone });
   jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(offset);
   const { zone } = device.region();
 

@@ -56,6 +56,7 @@ function standingDigest(name: string, kept: MonthDigest, index: HistoryIndex): M
     ...kept,
     totals: { ...greaterOf(kept.totals, rebuilt.totals), daysCounted },
     stepsByDay: rebuilt.stepsByDay.map((steps, day) => Math.max(steps, kept.stepsByDay[day] ?? 0)),
+    goalByDay: rebuilt.goalByDay.map((goal, day) => goal ?? kept.goalByDay[day] ?? null),
   };
 }
 

@@ -45,6 +45,7 @@ function migrateRecord(key: string, record: unknown): unknown {
         totals: migrateTotals(totals),
         labels: [],
         stepsByDay: [],
+        goalByDay: [],
       }));
     case 'progress': {
       const progress = format1.progress.parse(record);
