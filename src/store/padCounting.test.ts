@@ -226,6 +226,16 @@ test('a locked phone that could not ask the pad catches up', async () => {
   expect(app.sessions()[0]).toMatchObject({ steps: 1100, stepsOrigin: 'pad' });
 });
 
+test('steps felt by a locked phone stand, though the belt was stopped before it woke', async () => {
+  const sensor = { access: 'ready', walks: [walkOf('10:00', '10:10', 1000)] };
+  const { app, pad } = await started(TEN_MINUTES, { sensor });
+  await app.pass(1);
+  pad.walk(0, 0);
+  await app.sleep(10);
+  await app.pass(0, 5);
+  expect(stepsBySession(app)).toEqual([110 + 900]);
+});
+
 test('a pad that is silent while it stands gives no steps for that time', async () => {
   const { app, pad } = await started(TEN_MINUTES);
   await app.pass(2);

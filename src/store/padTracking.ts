@@ -31,7 +31,7 @@ export function padTracking(keeper: StateKeeper): PadTracking {
   }
 
   const withConnection = (use: (loaded: PadConnection) => void | Promise<void>): Promise<void> =>
-    load().then(use, () => keeper.state.setState({ pad: { ...NO_PAD, status: 'unavailable' } }));
+    load().then(use, () => keeper.state.setState({ pad: { ...NO_PAD, status: 'unreachable' } }));
 
   keeper.state.subscribe(
     ({ phase, data }) => phase === 'ready' && data.settings.pad !== null,

@@ -14,48 +14,36 @@ export function PadButtons({ onDone }: { onDone(): void }): ReactElement {
   const status = usePadStatus();
   const hasPad = useSetting('pad') !== null;
 
-  if (isBusy(status)) {
-    return (
-      <Button
-        kind="secondary"
-        label={t('common.cancel')}
-        testID="pad-cancel"
-        onPress={releasePad}
-      />
-    );
-  }
-  const forget = hasPad && (
-    <Button kind="danger" label={t('pad.forget')} testID="pad-forget" onPress={forgetPad} />
+  const release = (label: string): ReactElement => (
+    <Button kind="secondary" label={label} testID="pad-release" onPress={releasePad} />
   );
-  if (isLinked(status)) {
-    return (
-      <>
-        <ButtonRow>
-          <Button
-            kind="secondary"
-            label={t('pad.disconnect')}
-            testID="pad-disconnect"
-            onPress={releasePad}
-          />
-          {forget}
-        </ButtonRow>
-        <Button label={t('pad.done')} testID="pad-done" onPress={onDone} />
-      </>
-    );
-  }
+
   const firstTry = t(hasPad ? 'pad.connect' : 'pad.find');
   const nextTry = t(status === 'choosing' ? 'pad.searchAgain' : 'common.tryAgain');
   return (
     <>
       {status === 'refused' && <SystemSettingsButton />}
-      {forget}
-      <Button
-        kind={status === 'choosing' ? 'secondary' : 'primary'}
-        icon="bluetooth"
-        label={status === 'idle' || status === 'standby' ? firstTry : nextTry}
-        testID="pad-connect"
-        onPress={findPad}
-      />
+      {hasPad && (
+        <ButtonRow>
+          {isLinked(status) && release(t('pad.disconnect'))}
+          {status === 'lost' && release(t('pad.stopTrying'))}
+          <Button kind="danger" label={t('pad.forget')} testID="pad-forget" onPress={forgetPad} />
+        </ButtonRow>
+      )}
+      {/* It stays one button as its job changes, so that the keyboard's focus stays too. */}
+      {isBusy(status) ? (
+        release(t('common.cancel'))
+      ) : isLinked(status) ? (
+        <Button label={t('pad.done')} testID="pad-done" onPress={onDone} />
+      ) : (
+        <Button
+          kind={status === 'choosing' ? 'secondary' : 'primary'}
+          icon="bluetooth"
+          label={status === 'idle' || status === 'standby' ? firstTry : nextTry}
+          testID="pad-connect"
+          onPress={findPad}
+        />
+      )}
     </>
   );
 }

@@ -5,6 +5,7 @@ export const pad = {
   find: 'Find my pad',
   connect: 'Connect',
   searchAgain: 'Search again',
+  stopTrying: 'Stop trying',
   disconnect: 'Disconnect',
   forget: 'Forget this pad',
   done: 'Done',

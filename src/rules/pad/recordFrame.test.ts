@@ -33,6 +33,7 @@ describe('counters', () => {
       ...eachSecond(383, 600, sec => ({ steps: Math.max(0, sec - 450) })),
     ];
     expect(result(frames)).toMatchObject({ steps: 532, stepsOrigin: 'pad' });
+    expect(result([0, 382, 450, 600].map(sec => frames[sec])).steps).toBe(532);
   });
 
   test("a real pad's stop, which clears the steps a frame late, adds nothing", () => {
@@ -103,8 +104,9 @@ describe('the time with no frames', () => {
     expect([session.steps, stepsNoteOf(session)]).toEqual([120, 'fromPad']);
   });
 
-  test("is the next source's, with no limit, if the counters restarted in it", () => {
-    expect(result([...firstMinute, [375, { steps: 20 }]]).steps).toBe(150 + 480);
+  test('gets no more of a guess than the counters show, if they restarted in it', () => {
+    expect(result([...firstMinute, [375, { steps: 20 }]]).steps).toBe(150 + 20);
+    expect(result([...firstMinute, [135, { steps: 120 }]]).steps).toBe(150 + 96);
   });
 
   test('is not ended by a frame that lacks a counter', () => {

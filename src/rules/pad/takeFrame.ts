@@ -9,7 +9,8 @@ import { withOpen } from '../session/withTimer';
 import { takeReading } from '../steps/takeReading';
 import type { Moment } from '../time/calendar';
 import type { PadFigures } from './decode';
-import { type PadFrame, recordFrame } from './recordFrame';
+import { recordFrame } from './recordFrame';
+import type { PadFrame } from './rise';
 
 /** The connection's last frame. A session that has had none of its own counts on from it. */
 export interface LastHeard {
