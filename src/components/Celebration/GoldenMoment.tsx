@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useActions, useAppState } from '../../contexts/StoreContext';
 import { useFormats } from '../../hooks/useFormats';
 import type { Reward } from '../../rules/awards/rewards';
@@ -24,8 +24,13 @@ export function GoldenMoment({ reward }: { reward: Reward }): ReactElement {
   const { width, height } = useWindowDimensions();
   const size = Math.min(LARGEST, Math.round(0.58 * Math.min(width, height)));
   const dismiss = (): void => void markAnnounced([reward]);
+  const spoken = spokenRewards([reward], useFormats());
+  useEffect(() => {
+    if (inForeground) AccessibilityInfo.announceForAccessibility(spoken);
+  }, [inForeground, spoken]);
+
   return (
-    <Overlay label={spokenRewards([reward], useFormats())} onClose={dismiss}>
+    <Overlay label={spoken} onClose={dismiss}>
       <View testID="celebration" style={layout.fill}>
         <Screen
           lead={

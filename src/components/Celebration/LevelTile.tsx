@@ -28,7 +28,7 @@ export function LevelTile(): ReactElement {
         </View>
         <TileWords
           title={t('common.xpAmount', { xp: formats.number(standing.xpToNext) })}
-          caption={levelTarget(standing, formats)}
+          caption={levelTarget(standing)}
         />
         <View style={styles.bar}>
           <ProgressBar fraction={standing.fraction} height={4} />

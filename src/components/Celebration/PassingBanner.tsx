@@ -19,8 +19,10 @@ export function PassingBanner({ onGone }: { onGone(): void }): ReactElement | nu
   const [keys, setKeys] = useState(due);
   if (due.some(key => !keys.includes(key))) setKeys(union(keys, due));
   const rewards = allRewards(useRecords()).filter(({ key }) => keys.includes(key));
-  const mustGo = useAppState(({ data }) => isMidRound(data.timer)) || rewards.length === 0;
   const [isOpened, setOpened] = useState(false);
+  const isLeftBehind = due.length === 0 && !isWatched && !isOpened;
+  const mustGo =
+    useAppState(({ data }) => isMidRound(data.timer)) || isLeftBehind || rewards.length === 0;
 
   const leave = useEffectEvent(onGone);
   const announceNew = useEffectEvent(() => {

@@ -22,7 +22,7 @@ export function RewardTile({ reward, delayMs, announce, onPress }: Props): React
   const { occasion, name } = rewardText(reward, useFormats());
   const { ref, entrance } = useEntrance([reward], announce);
   return (
-    <Tile ref={ref}>
+    <Tile>
       <Tappable
         testID="reward"
         accessibilityHint={t('rewards.showDetail')}
@@ -32,7 +32,7 @@ export function RewardTile({ reward, delayMs, announce, onPress }: Props): React
         <Burst entrance={entrance} size={TILE_ART} delayMs={delayMs}>
           <RewardArt reward={reward} size={TILE_ART} />
         </Burst>
-        <TileWords title={occasion} caption={name} isWon />
+        <TileWords ref={ref} title={occasion} caption={name} isWon />
       </Tappable>
     </Tile>
   );

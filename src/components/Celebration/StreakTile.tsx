@@ -52,7 +52,7 @@ export function StreakTile({ streak, ignites, rewards, announce, onPress }: Prop
   }
 
   return (
-    <Tile ref={ref}>
+    <Tile>
       <Tappable testID="summary-streak" onPress={onPress} style={tileStyles.button}>
         <Burst entrance={entrance} size={TILE_ART}>
           <Flame
@@ -64,6 +64,7 @@ export function StreakTile({ streak, ignites, rewards, announce, onPress }: Prop
           />
         </Burst>
         <TileWords
+          ref={ref}
           title={t('rewards.streakDays', { days: formats.number(streak.days) })}
           caption={caption()}
           isWon={rewards.length > 0}

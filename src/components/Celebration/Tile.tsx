@@ -7,25 +7,23 @@ import { Type, useFontSize } from '../Text/Type';
 export const TILE_ART = 50;
 
 /** One place on the shelf: a third of a row, or half of one for large text. */
-export function Tile({ ref, children }: { ref?: Ref<View>; children: ReactNode }): ReactElement {
-  return (
-    <View ref={ref} style={{ width: useLargeText() ? '50%' : '33.3%' }}>
-      {children}
-    </View>
-  );
+export function Tile({ children }: { children: ReactNode }): ReactElement {
+  return <View style={{ width: useLargeText() ? '50%' : '33.3%' }}>{children}</View>;
 }
 
 interface WordsProps {
+  /** They come last, so the whole picture is in sight once they are. */
+  ref?: Ref<View>;
   title: string;
   caption: string;
   /** Sets what was just won apart from where the user stands. */
   isWon?: boolean;
 }
 
-export function TileWords({ title, caption, isWon }: WordsProps): ReactElement {
+export function TileWords({ ref, title, caption, isWon }: WordsProps): ReactElement {
   const size = useFontSize('caption');
   return (
-    <View style={tileStyles.words}>
+    <View ref={ref} style={tileStyles.words}>
       <Type variant="strong" size={size + 1} centred>
         {title}
       </Type>

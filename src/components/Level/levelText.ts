@@ -2,17 +2,15 @@ import type { Formats } from '../../format/formats';
 import { i18n } from '../../locales/i18n';
 import type { LevelStanding } from '../../rules/experience/levels';
 
-/** "to level 6", or from the top level "to × 8". */
-export const levelTarget = ({ level, goldenTomatoes }: LevelStanding, formats: Formats): string =>
-  goldenTomatoes > 0
-    ? i18n.t('level.toTomato', { nth: formats.number(goldenTomatoes + 1) })
-    : i18n.t('level.toLevel', { level: level + 1 });
+/** "to level 6", or from the top level "to the next" Golden Tomato. */
+export const levelTarget = ({ level, goldenTomatoes }: LevelStanding): string =>
+  goldenTomatoes > 0 ? i18n.t('level.toTomato') : i18n.t('level.toLevel', { level: level + 1 });
 
 /** "630 XP to level 6". */
 export const xpToTarget = (standing: LevelStanding, formats: Formats): string =>
   i18n.t('level.xpTo', {
     xp: formats.number(standing.xpToNext),
-    target: levelTarget(standing, formats),
+    target: levelTarget(standing),
   });
 
 /** "× 7". */

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -30,6 +31,7 @@ interface Props {
 /** The XP's parts, the rewards, and a block's sessions. */
 export function SummaryDetails({ sessions, totals, litStreak }: Props): ReactElement {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const rewards = rewardsOf(useRecords(), sessions);
   const golden = rewards.find(reward => isFirstGoldenTomato(reward) && !reward.isAnnounced);
   const rewardsLead = rewards.length > (useWindowDimensions().height < TALL ? 0 : 1);
@@ -53,7 +55,7 @@ export function SummaryDetails({ sessions, totals, litStreak }: Props): ReactEle
           ))}
         </>
       )}
-      {golden && <GoldenMoment reward={golden} />}
+      {golden && isFocused && <GoldenMoment reward={golden} />}
     </>
   );
 }

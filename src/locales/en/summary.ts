@@ -27,7 +27,7 @@ export const summary = {
   perStepsOfEach: '1 per {{steps}} in a session',
   bonusFrom: 'from {{time}}',
   streak: {
-    next: 'Next milestone:\u00a0{{milestone}}',
+    next: 'Next milestone: {{milestone}}',
     counted: 'Today counts',
     open: 'Today needs a session',
   },

@@ -15,22 +15,30 @@ const badgeKey = (badgeId: string): string => `badge:${badgeId}`;
 
 const milestoneKey = ({ kind, value, date }: Milestone): string => `${kind}:${value}:${date}`;
 
-/** Every reward that stands, but for those of sessions still to be judged. */
-export function allRewards(data: Pick<Records, 'awards'>): Reward[] {
-  const milestones = data.awards.milestones.map(each => ({ ...each, key: milestoneKey(each) }));
-  const badges = unlockedBadges(data.awards).flatMap(({ badgeId, sessionId, isAnnounced }) => {
-    const badge = BADGES.find(({ id }) => id === badgeId);
-    const winning = { key: badgeKey(badgeId), sessionId, isAnnounced };
-    return badge ? { kind: 'badge' as const, badge, ...winning } : [];
-  });
+type Awarded = Pick<Records, 'awards'>;
+
+/** The wanted ones among the rewards that stand, but for those of sessions still to be judged. */
+function rewardsWhere(data: Awarded, isWanted: (won: Winning) => boolean): Reward[] {
+  const milestones = data.awards.milestones
+    .filter(isWanted)
+    .map(each => ({ ...each, key: milestoneKey(each) }));
+  const badges = unlockedBadges(data.awards)
+    .filter(isWanted)
+    .flatMap(({ badgeId, sessionId, isAnnounced }) => {
+      const badge = BADGES.find(({ id }) => id === badgeId);
+      const winning = { key: badgeKey(badgeId), sessionId, isAnnounced };
+      return badge ? { kind: 'badge' as const, badge, ...winning } : [];
+    });
   return [...milestones, ...badges].filter(reward => isJudged(data, reward.sessionId));
 }
 
-export const rewardsOf = (data: Pick<Records, 'awards'>, sessions: { id: string }[]): Reward[] =>
-  allRewards(data).filter(reward => sessions.some(({ id }) => id === reward.sessionId));
+export const allRewards = (data: Awarded): Reward[] => rewardsWhere(data, () => true);
 
-export const unannouncedRewards = (data: Pick<Records, 'awards'>): Reward[] =>
-  allRewards(data).filter(reward => !reward.isAnnounced);
+export const rewardsOf = (data: Awarded, sessions: { id: string }[]): Reward[] =>
+  rewardsWhere(data, won => sessions.some(({ id }) => id === won.sessionId));
+
+export const unannouncedRewards = (data: Awarded): Reward[] =>
+  rewardsWhere(data, won => !won.isAnnounced);
 
 /** The one reward that takes the whole screen. */
 export const isFirstGoldenTomato = (reward: Reward): boolean =>
