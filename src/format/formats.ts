@@ -11,6 +11,7 @@ const A_SUNDAY = '2023-01-01';
 const DATE_STYLES = {
   date: { day: 'numeric', month: 'short', year: 'numeric' },
   day: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  shortDay: { weekday: 'short', day: 'numeric', month: 'short' },
   dayAndMonth: { day: 'numeric', month: 'short' },
   month: { month: 'long', year: 'numeric' },
   shortMonth: { month: 'short' },
@@ -19,9 +20,11 @@ const DATE_STYLES = {
 
 export interface Formats {
   number(value: number, decimals?: number): string;
-  /** In the user's units, without the unit. */
+  /** In the user's units, without the unit: "1.68", "170.9" or "1,904". */
   distance(metres: number, decimals?: number): string;
   distanceWithUnit(metres: number): string;
+  /** For a target not yet reached: rounded down, and short of the target as that is shown. */
+  distanceToward(metres: number, targetM: number): string;
   units: Units;
   distanceUnit: string;
   speedUnit: string;
@@ -54,8 +57,10 @@ export function createFormats(region: Region, units: Units): Formats {
   // Rounded first, since iOS would take a half to the even digit.
   const number: Formats['number'] = (value, decimals = 0) =>
     numberFormat(decimals).format(round(value, decimals));
-  const distance: Formats['distance'] = (metres, decimals = 2) =>
-    number(metres / METRES_PER[units], decimals);
+  const distance: Formats['distance'] = (metres, decimals) => {
+    const length = metres / METRES_PER[units];
+    return number(length, decimals ?? [100, 1000].filter(limit => length < limit).length);
+  };
   const distanceUnit = t(`common.distanceUnit.${units}`);
   const clock = (time: DateTime, twelveHourFormat = 'h:mm a'): string =>
     time.toFormat(region.uses24HourClock ? 'HH:mm' : twelveHourFormat, { locale: 'en-US' });
@@ -66,6 +71,10 @@ export function createFormats(region: Region, units: Units): Formats {
     units,
     distanceUnit,
     distanceWithUnit: metres => `${distance(metres, 1)}\u00a0${distanceUnit}`,
+    distanceToward(metres, targetM) {
+      const tenths = (length: number): number => (length * 10) / METRES_PER[units];
+      return number(Math.min(Math.floor(tenths(metres)), Math.round(tenths(targetM)) - 1) / 10, 1);
+    },
     speedUnit: t(`common.speedUnit.${units}`),
     duration(seconds) {
       const parts = Duration.fromObject({ seconds }).shiftTo('hours', 'minutes', 'seconds');
@@ -75,7 +84,7 @@ export function createFormats(region: Region, units: Units): Formats {
       return parts.minutes === 0 || parts.hours >= 100 ? hours : `${hours} ${minutes}`;
     },
     time: (at, zone = region.zone) => clock(wallClock({ at, zone })),
-    timeOfDay: time => clock(calendarDay(`${A_SUNDAY}T${time}`)),
+    timeOfDay: time => (region.uses24HourClock ? time : clock(calendarDay(`${A_SUNDAY}T${time}`))),
     hour: hour => clock(calendarDay(A_SUNDAY).set({ hour }), 'h a'),
     date: (date, style) => calendarDay(date).toLocaleString(DATE_STYLES[style], { locale }),
     weekday: (weekday, width) =>

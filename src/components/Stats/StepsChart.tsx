@@ -1,93 +1,118 @@
-import { range } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { compact, uniq } from 'es-toolkit';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line, Rect } from 'react-native-svg';
-import { useColors } from '../../contexts/ThemeContext';
-import type { Formats } from '../../format/formats';
+import Svg from 'react-native-svg';
 import { useFormats } from '../../hooks/useFormats';
+import { useRecords, useToday } from '../../hooks/useRecords';
 import type { Period } from '../../rules/history/periods';
-import { addDays, addMonths, yearOf } from '../../rules/time/calendar';
+import { barsOf } from '../../rules/stats/bars';
+import { isInReach, reachOf } from '../../rules/stats/reach';
 import { Card } from '../Layout/Card';
 import { layout } from '../Layout/layout';
 import { Type } from '../Text/Type';
+import { BarPlot, GoalLine, percent, PLOT_HEIGHT } from './BarPlot';
+import { BarReadout } from './BarReadout';
+import { BarSlider } from './BarSlider';
+import { barName, barValue, tickText } from './barText';
 
-const HEIGHT = 140;
 const AXIS_SIZE = 11;
-const BAR_SHARE = 0.68;
-const TICK_WIDTH = 60;
+const TICK_WIDTH = 44;
 
-const percent = (fraction: number): `${number}%` => `${fraction * 100}%`;
-
-/** The first round number above the tallest bar whose half is round too. */
-function axisTop(tallest: number): number {
-  const magnitude = 10 ** Math.floor(Math.log10(Math.max(100, tallest)));
-  return magnitude * ([1, 2, 3, 4, 5, 6, 8].find(step => step * magnitude >= tallest) ?? 10);
-}
-
-const BARS_PER_TICK = { day: 6, week: 2, month: 7, year: 3 };
-
-function barName({ unit, first: date }: Period, index: number, formats: Formats): string {
-  if (unit === 'day') return formats.hour(index);
-  return unit !== 'year'
-    ? formats.date(addDays(date, index), 'dayAndMonth')
-    : formats.date(addMonths(`${yearOf(date)}-01`, index), 'shortMonth');
-}
-
-export function StepsChart({ period, bars }: { period: Period; bars: number[] }): ReactElement {
-  const { t } = useTranslation();
-  const colors = useColors();
-  const formats = useFormats();
-  const tallest = Math.max(...bars);
-  const top = axisTop(tallest);
-  const title = t(`stats.chart.${period.unit}`);
-  const peak = {
-    title,
-    steps: formats.number(tallest),
-    name: barName(period, bars.indexOf(tallest), formats),
-  };
+/** The first round number from the highest figure up whose half is round too. */
+function axisTop(highest: number): number {
+  const magnitude = 10 ** Math.floor(Math.log10(Math.max(100, highest)));
   return (
-    <Card accessible role="img" aria-label={t('stats.chartSummary', peak)} testID="stats-chart">
-      <Type variant="label">{title}</Type>
+    magnitude * ([1, 1.2, 1.6, 2, 3, 4, 5, 6, 8].find(step => step * magnitude >= highest) ?? 10)
+  );
+}
+
+function GoalKey({ goals: [goal, another] }: { goals: number[] }): ReactElement | null {
+  const { t } = useTranslation();
+  const { number } = useFormats();
+  if (goal === undefined) return null;
+  return (
+    <View style={styles.goalKey}>
+      <Svg aria-hidden width={14} height={2}>
+        <GoalLine y={1} />
+      </Svg>
+      <Type variant="caption" testID="stats-goal">
+        {another ? t('stats.changingGoal') : t('stats.goal', { steps: number(goal) })}
+      </Type>
+    </View>
+  );
+}
+
+interface Props {
+  period: Period;
+  onOpen(period: Period): void;
+}
+
+export function StepsChart({ period, onOpen }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const [data, today, formats] = [useRecords(), useToday(), useFormats()];
+  const [choice, setChoice] = useState<{ period: Period; index: number }>();
+  const chosen = choice?.period === period ? choice.index : null;
+
+  const bars = barsOf(data, period, today);
+  const steps = bars.map(bar => bar.steps);
+  const goals = uniq(compact(bars.map(bar => bar.goal)));
+  const top = axisTop(Math.max(...steps, ...goals));
+  // A keyboard and a screen reader start from the highest bar.
+  const index = chosen ?? steps.indexOf(Math.max(...steps));
+  const bar = bars[index];
+  if (!bar) return null;
+
+  const title = t(`stats.chart.${period.unit}`);
+  const [name, value] = [barName(bar, index, formats), barValue(bar, formats)];
+  const leadsTo = bar.period && isInReach(reachOf(data, today), bar.period) ? bar.period : null;
+  const open = (): void => void (leadsTo && onOpen(leadsTo));
+  return (
+    <Card testID="stats-chart">
+      <View style={[layout.spread, styles.heading]}>
+        <Type variant="label" role="heading">
+          {title}
+        </Type>
+        <GoalKey goals={goals} />
+      </View>
+      <BarReadout bar={chosen === null ? null : { name, value, leadsTo }} onOpen={open} />
       <View style={styles.chart}>
-        <View style={styles.scale}>
-          {[top, top / 2, 0].map(value => (
-            <Type key={value} variant="caption" size={AXIS_SIZE}>
-              {formats.number(value)}
+        <View aria-hidden style={styles.scale}>
+          {[top, top / 2, 0].map((mark, place) => (
+            <Type key={place} variant="caption" size={AXIS_SIZE}>
+              {formats.number(mark)}
             </Type>
           ))}
         </View>
         <View style={layout.fill}>
-          <Svg width="100%" height={HEIGHT}>
-            {[0.5, HEIGHT / 2, HEIGHT - 0.5].map(y => (
-              <Line key={y} x1={0} x2="100%" y1={y} y2={y} stroke={colors.border} />
-            ))}
-            {bars.map((steps, index) => {
-              const height = steps && Math.max(2, (HEIGHT * steps) / top);
-              return (
-                <Rect
-                  key={index}
-                  x={percent((index + (1 - BAR_SHARE) / 2) / bars.length)}
-                  y={HEIGHT - height}
-                  width={percent(BAR_SHARE / bars.length)}
-                  height={height}
-                  rx={2}
-                  fill={steps === tallest ? colors.accent : colors.accentDeep}
-                />
-              );
-            })}
-          </Svg>
-          {range(0, bars.length, BARS_PER_TICK[period.unit]).map(index => (
-            <Type
-              key={index}
-              variant="caption"
-              size={AXIS_SIZE}
-              centred
-              style={[styles.tick, { left: percent((index + 0.5) / bars.length) }]}
-            >
-              {barName(period, index, formats)}
-            </Type>
-          ))}
+          <BarSlider
+            label={title}
+            count={bars.length}
+            index={index}
+            valueText={`${name}: ${value}`}
+            onChoose={next => setChoice({ period, index: next })}
+            onOpen={open}
+          >
+            <BarPlot bars={bars} top={top} chosen={chosen} />
+          </BarSlider>
+          {bars.map((each, place) => {
+            const tick = tickText(period.unit, each, place, formats);
+            const left = percent((place + 0.5) / bars.length);
+            return (
+              tick && (
+                <Type
+                  key={place}
+                  aria-hidden
+                  variant="caption"
+                  size={AXIS_SIZE}
+                  centred
+                  style={[styles.tick, { left }]}
+                >
+                  {tick}
+                </Type>
+              )
+            );
+          })}
         </View>
       </View>
     </Card>
@@ -95,7 +120,14 @@ export function StepsChart({ period, bars }: { period: Period; bars: number[] })
 }
 
 const styles = StyleSheet.create({
+  heading: { alignItems: 'center' },
+  goalKey: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   chart: { flexDirection: 'row', gap: 8, marginTop: 6, marginBottom: 18 },
   scale: { justifyContent: 'space-between', alignItems: 'flex-end', marginVertical: -7 },
-  tick: { position: 'absolute', top: HEIGHT + 8, width: TICK_WIDTH, marginLeft: -TICK_WIDTH / 2 },
+  tick: {
+    position: 'absolute',
+    top: PLOT_HEIGHT + 8,
+    width: TICK_WIDTH,
+    marginLeft: -TICK_WIDTH / 2,
+  },
 });

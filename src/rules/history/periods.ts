@@ -93,7 +93,9 @@ export const totalsOfPeriod = (data: Records, period: Period): Totals =>
     ? sumTotals(monthsOfPeriod(period).map(month => totalsOfMonth(data, month)))
     : totalsBetween(data, period.first, period.last);
 
-const indexInMonth = (date: string): number => Number(date.slice(8)) - 1;
+export const hasActivity = ({ steps, sessionsKept }: Totals): boolean => steps + sessionsKept > 0;
+
+export const indexInMonth = (date: string): number => Number(date.slice(8)) - 1;
 
 /** The steps of each of a period's days. */
 export const dailySteps = (data: Records, { first, last }: Period): number[] =>
