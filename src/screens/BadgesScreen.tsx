@@ -1,93 +1,70 @@
 import { FlashList } from '@shopify/flash-list';
-import { chunk, clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit';
 import { type ReactElement, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { BadgeStanding } from '../components/Badges/BadgeStanding';
-import { useCardStyle } from '../components/Layout/Card';
+import { useWindowDimensions } from 'react-native';
+import { Collection } from '../components/Badges/Collection';
+import { GridRow, gridRows } from '../components/Badges/GridRow';
 import { layout } from '../components/Layout/layout';
-import { ProgressBar } from '../components/Graphics/ProgressBar';
-import { ScreenFrame, ScreenTitle } from '../components/Layout/Screen';
-import { Sheet } from '../components/Overlays/Sheet';
-import { Tappable } from '../components/Controls/Tappable';
-import { Type } from '../components/Text/Type';
+import { ScreenFrame } from '../components/Layout/Screen';
+import { ScrollCue } from '../components/Layout/Scroller';
+import { deferred } from '../components/Navigation/deferred';
 import { useAppState } from '../contexts/StoreContext';
 import { useTextScale } from '../contexts/TextScaleContext';
 import { useListPadding } from '../hooks/useListPadding';
-import { type Badge, BADGES } from '../rules/badges/catalog';
-import { unlockedBadges } from '../rules/badges/evaluate';
+import { useRecords, useToday } from '../hooks/useRecords';
+import { useStack } from '../hooks/useStack';
+import type { Badge } from '../rules/badges/catalog';
+import { badgeStandings } from '../rules/badges/standing';
 import { size, space } from '../theme';
+
+const BadgeSheet = deferred(
+  async () => (await import('../components/Badges/BadgeSheet')).BadgeSheet,
+);
 
 const TILE_WIDTH = 112;
 const MOST_COLUMNS = 3;
-const HALF_GAP = space.tight / 2;
-
-function Collection(): ReactElement {
-  const { t } = useTranslation();
-  const count = useAppState(state => unlockedBadges(state.data.awards).length);
-  return (
-    <View style={styles.collection}>
-      <View accessible style={layout.spread}>
-        <ScreenTitle title={t('common.tabs.badges')} />
-        <Type variant="figure" color="accent" testID="badges-unlocked">
-          {count} / {BADGES.length}
-        </Type>
-      </View>
-      <ProgressBar fraction={count / BADGES.length} />
-      {count === 0 && <Type variant="caption">{t('badges.none')}</Type>}
-    </View>
-  );
-}
 
 export function BadgesScreen(): ReactElement {
-  const { t } = useTranslation();
-  const card = useCardStyle();
-  const padding = useListPadding(space.gutter - HALF_GAP);
-  const [opened, setOpened] = useState<Badge | null>(null);
+  const [data, today, stack] = [useRecords(), useToday(), useStack()];
+  const zone = useAppState(state => state.region.zone);
+  const padding = useListPadding(space.gutter);
   const fitting = Math.floor(useWindowDimensions().width / useTextScale() / TILE_WIDTH);
   const columns = clamp(fitting, 1, MOST_COLUMNS);
-  const rows = useMemo(() => chunk(BADGES, columns), [columns]);
+  const standings = useMemo(() => badgeStandings(data, today, zone), [data, today, zone]);
+  const rows = useMemo(() => gridRows(standings, columns), [standings, columns]);
+  const [openBadge, setOpenBadge] = useState<Badge | null>(null);
+  const opened = standings.find(({ badge }) => badge === openBadge);
 
-  const drawRow = (badges: Badge[]): ReactElement => (
-    <View style={styles.row}>
-      {badges.map((badge, column) => (
-        <View key={column} style={{ width: `${100 / columns}%`, padding: HALF_GAP }}>
-          <Tappable
-            testID="badge-tile"
-            onPress={() => setOpened(badge)}
-            style={[card, styles.tile]}
-          >
-            <BadgeStanding badge={badge} />
-          </Tappable>
-        </View>
-      ))}
-    </View>
-  );
+  function share({ id }: Badge): void {
+    setOpenBadge(null);
+    stack.navigate('Share', { card: 'milestone', achievement: { kind: 'badge', badgeId: id } });
+  }
 
   return (
     <ScreenFrame inTabs>
-      <FlashList
-        data={rows}
-        renderItem={({ item }) => drawRow(item)}
-        drawDistance={size.listOverscan}
-        ListHeaderComponent={Collection}
-        contentContainerStyle={padding}
-        testID="badge-grid"
-      />
+      <ScrollCue style={layout.fill}>
+        {watchers => (
+          <FlashList
+            {...watchers}
+            data={rows}
+            getItemType={row => row.type}
+            renderItem={({ item }) => (
+              <GridRow row={item} columns={columns} onOpen={setOpenBadge} />
+            )}
+            drawDistance={size.listOverscan}
+            ListHeaderComponent={<Collection standings={standings} onOpen={setOpenBadge} />}
+            contentContainerStyle={padding}
+            testID="badge-grid"
+          />
+        )}
+      </ScrollCue>
       {opened && (
-        <Sheet label={t(`badges.titles.${opened.id}`)} onClose={() => setOpened(null)}>
-          <View testID="badge-sheet" style={styles.sheet}>
-            <BadgeStanding badge={opened} full />
-          </View>
-        </Sheet>
+        <BadgeSheet
+          standing={opened}
+          onShare={() => share(opened.badge)}
+          onClose={() => setOpenBadge(null)}
+        />
       )}
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  collection: { gap: 8, padding: HALF_GAP, paddingBottom: space.gap },
-  row: { flexDirection: 'row' },
-  tile: { flexGrow: 1, alignItems: 'center', gap: 6, padding: 8, paddingVertical: space.gap },
-  sheet: { alignItems: 'center', gap: space.gap, paddingTop: 24, paddingBottom: space.inset },
-});

@@ -12,7 +12,9 @@ export type BadgeKind =
   | 'sharing';
 
 /** Bronze comes in the first weeks, silver takes a habit or a hard day, and gold far more. */
-type Metal = 'bronze' | 'silver' | 'gold';
+export const METALS = ['bronze', 'silver', 'gold'] as const;
+
+type Metal = (typeof METALS)[number];
 
 /** Id, icon, metric, target, kind, metal. An id is stored with the user's data, so never changes. */
 const TABLE = [
