@@ -1,13 +1,7 @@
 import * as z from 'zod/mini';
-import { clockText } from '../format/clockText';
-import type { Formats } from '../format/formats';
 import { i18n } from '../locales/i18n';
 import { nameLength, tidyName } from '../rules/input/displayName';
-import { parseTimeOfDay, parseWholeNumber } from '../rules/input/typedText';
-import { TOP_STEP_RATE } from '../rules/steps/rates';
-import { LIMITS, type Range } from '../model/limits';
-import type { Session } from '../model/session';
-import type { Settings } from '../model/settings';
+import { LIMITS } from '../model/limits';
 
 /** A form whose fields are all typed as text. */
 export type TextForm<Parsed> = z.ZodMiniType<Parsed, Record<keyof Parsed, string>>;
@@ -26,43 +20,6 @@ export const typed = <T>(
       return value ?? z.NEVER;
     }),
   );
-
-export const wholeNumber = (
-  { min, max }: Range,
-  outOfRange: string,
-): z.ZodMiniType<number, string> =>
-  typed(parseWholeNumber, t('forms.wholeNumber')).check(
-    z.refine(value => min <= value && value <= max, outOfRange),
-  );
-
-export type NumberSetting = 'dailyStepGoal' | 'strideCm' | 'reminderIntervalMin';
-
-export function numberSetting(
-  name: NumberSetting,
-  { number }: Formats,
-): z.ZodMiniType<number, string> {
-  const { min, max } = LIMITS[name];
-  return wholeNumber(LIMITS[name], t(`forms.${name}`, { min: number(min), max: number(max) }));
-}
-
-export function workHoursForm(): TextForm<Pick<Settings, 'workStart' | 'workEnd'>> {
-  const time = typed(parseTimeOfDay, t('forms.time'));
-  return z.object({ workStart: time, workEnd: time }).check(
-    z.refine(({ workStart, workEnd }) => workStart < workEnd, {
-      path: ['workEnd'],
-      message: t('forms.endAfterStart'),
-    }),
-  );
-}
-
-export function correctionForm(session: Session, formats: Formats): TextForm<{ steps: number }> {
-  const max = Math.floor((session.activeSec * TOP_STEP_RATE.perMinute) / 60);
-  const tooHigh = t('forms.tooManySteps', {
-    max: formats.number(max),
-    time: clockText(session.activeSec),
-  });
-  return z.object({ steps: wholeNumber({ min: 0, max }, tooHigh) });
-}
 
 export const profileForm = (): TextForm<{ displayName: string }> =>
   z.object({

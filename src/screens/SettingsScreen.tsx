@@ -6,10 +6,14 @@ import { Screen } from '../components/Layout/Screen';
 import { Segments } from '../components/Controls/Segments';
 import { Type } from '../components/Text/Type';
 import { BackupRows } from '../components/Settings/BackupRows';
+import { CsvRow } from '../components/Settings/CsvRow';
 import { DurationSettings } from '../components/Settings/DurationSettings';
+import { GoalNote } from '../components/Settings/GoalNote';
 import { NumberSettingField } from '../components/Settings/NumberSettingField';
+import { PrivacyRow } from '../components/Settings/PrivacyRow';
 import { ReminderSettings } from '../components/Settings/ReminderSettings';
 import { ResetRow } from '../components/Settings/ResetRow';
+import { StrideFields } from '../components/Settings/StrideFields';
 import { WalkingSettings } from '../components/Settings/WalkingSettings';
 import { WorkdayPicker } from '../components/Settings/WorkdayPicker';
 import { WorkHoursFields } from '../components/Settings/WorkHoursFields';
@@ -38,7 +42,7 @@ export function SettingsScreen(): ReactElement {
     <Screen header={<BackHeader title={t('settings.title')} />}>
       <Section title={t('settings.sections.goal')}>
         <NumberSettingField name="dailyStepGoal" testID="goal-input" />
-        <NumberSettingField name="strideCm" testID="stride-input" />
+        <GoalNote />
         <Segments
           label={t('settings.units.label')}
           options={UNITS}
@@ -47,6 +51,7 @@ export function SettingsScreen(): ReactElement {
           onChange={units => updateSettings({ units })}
           testID="units"
         />
+        <StrideFields />
       </Section>
       <Section title={t('settings.sections.walking')}>
         <WalkingSettings />
@@ -64,6 +69,8 @@ export function SettingsScreen(): ReactElement {
       </Section>
       <Section title={t('settings.sections.data')}>
         <BackupRows />
+        <CsvRow />
+        <PrivacyRow />
         <ResetRow />
       </Section>
     </Screen>

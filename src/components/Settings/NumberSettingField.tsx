@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
-import { type NumberSetting, numberSetting } from '../../forms/schemas';
+import { type NumberSetting, numberSetting } from '../../forms/settings';
 import { useFormats } from '../../hooks/useFormats';
 import { useSetting } from '../../hooks/useRecords';
 import { type SettingsForm, useSettingsForm } from '../../hooks/useSettingsForm';

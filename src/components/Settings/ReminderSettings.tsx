@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { usePlatformServices } from '../../contexts/ServicesContext';
 import { useActions, useAppState } from '../../contexts/StoreContext';
 import { useColors } from '../../contexts/ThemeContext';
+import { useSetting } from '../../hooks/useRecords';
 import { Button } from '../Controls/Button';
 import { Card } from '../Layout/Card';
 import { Hint } from '../Feedback/Hint';
 import { SystemSettingsButton } from '../Controls/SystemSettingsButton';
+import { NextReminder } from './NextReminder';
 import { NumberSettingField } from './NumberSettingField';
 import { SettingSwitch } from './SettingSwitch';
 
@@ -15,6 +17,7 @@ export function ReminderSettings(): ReactElement {
   const { askForNotifications } = useActions();
   const { gold } = useColors();
   const permission = useAppState(state => state.notifications);
+  const isOn = useSetting('remindersOn');
   const host = usePlatformServices().device.openSystemSettings ? 'phone' : 'browser';
   return (
     <>
@@ -39,6 +42,7 @@ export function ReminderSettings(): ReactElement {
         />
       )}
       <NumberSettingField name="reminderIntervalMin" testID="interval-input" />
+      {isOn && <NextReminder />}
     </>
   );
 }

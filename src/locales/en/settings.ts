@@ -9,9 +9,15 @@ export const settings = {
     data: 'Your data',
   },
   dailyStepGoal: { label: 'Daily step goal', hint: 'From {{min}} to {{max}} steps.' },
-  strideCm: {
-    label: 'Stride length (cm)',
-    hint: 'One step, from {{min}} to {{max}} cm. Past walks keep theirs.',
+  goalMet: {
+    same: "You have met today's goal, so a new one would start tomorrow.",
+    changed: "You have met today's {{met}}, so your goal of {{next}} starts tomorrow.",
+  },
+  stride: {
+    cm: 'Stride (cm)',
+    inches: 'Stride (inches)',
+    advice:
+      'To measure it, walk 10 steps at your desk pace and divide the distance by 10. Past walks keep their stride.',
   },
   reminderIntervalMin: { label: 'Minutes between reminders', hint: 'From {{min}} to {{max}}.' },
   units: { label: 'Units', km: 'Kilometres', mi: 'Miles' },
@@ -45,6 +51,16 @@ export const settings = {
         "Notifications are off, so reminders can't reach you. Allow them in your browser's site settings.",
     },
     allow: 'Allow notifications',
+    nextToday: 'Next reminder: today at {{time}}.',
+    nextOn: 'Next reminder: {{day}} at {{time}}.',
+    noneFits: 'No reminder fits in your work hours. Choose fewer minutes, or longer hours.',
+  },
+  csv: {
+    label: 'Export sessions as CSV',
+    detail: 'A row for each session, to open in a spreadsheet.',
+    exported_one: '{{sessions}} session exported',
+    exported_other: '{{sessions}} sessions exported',
+    incomplete: "Some couldn't be read, and are not in the file: {{months}}.",
   },
   reset: {
     label: 'Reset all data',
@@ -60,12 +76,15 @@ export const forms = {
   notChanged: 'That setting was not changed',
   wholeNumber: 'Type a whole number, with no decimals or letters.',
   dailyStepGoal: 'Choose a goal from {{min}} to {{max}} steps.',
-  strideCm: 'Choose a stride from {{min}} to {{max}} cm.',
+  inches: 'Type a number of inches, such as 28 or 27.5.',
+  stride: {
+    cm: 'Choose a stride from {{min}} to {{max}} cm.',
+    inches: 'Choose a stride from {{min}} to {{max}} inches.',
+  },
   reminderIntervalMin: 'Choose from {{min}} to {{max}} minutes.',
   time: 'Type a time, such as 9:00, 17:30 or 5 pm.',
   endAfterStart: 'Work must end after it starts. For the afternoon, type 17:00 or 5 pm.',
   oneWorkday: 'Keep at least one workday.',
-  tooManySteps: 'That is too high. The limit for {{time}} of walking is {{max}} steps.',
   nameMissing: 'Type a name.',
   nameTooLong: 'Use {{max}} characters or fewer.',
   resetWord: 'Type {{word}} in capitals.',
