@@ -10,12 +10,11 @@ import { OPEN_ENDED, timerNow } from '../../../test/standIns/sessionAlerts';
 import { alerts, listenForCommands } from '.';
 import { AlarmType } from './notifee';
 
-listenForCommands(() => alerts.show(timerNow()));
-
 const countdown = () => fakeNotifee.shown.get('session-countdown');
 
 beforeEach(() => {
   fakeStepCounter.isGranted = true;
+  listenForCommands(() => alerts.show(timerNow()));
 });
 afterEach(() => Promise.all([alerts.show(null), alerts.schedule([])]));
 
@@ -107,6 +106,12 @@ test('each end alert is an alarm clock that vibrates', async () => {
     fakeNotifee.channels.get(notification.android.channelId).vibration,
   ]);
   expect(alarms).toEqual(Array(2).fill([AlarmType.SET_ALARM_CLOCK, true]));
+});
+
+test("version 1.0.0's channel is removed at launch", () => {
+  fakeNotifee.channels.set('sessionEnd', {});
+  listenForCommands(async () => {});
+  expect(fakeNotifee.channels.size).toBe(0);
 });
 
 test('only the alert after which a round waits offers Next round', async () => {

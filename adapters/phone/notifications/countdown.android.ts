@@ -15,7 +15,11 @@ let endServiceTask = noop;
  * pauses and breaks, since Android may refuse to start it again with the phone locked.
  */
 export const countdown: LiveCountdown = {
-  register: () => notifee.registerForegroundService(async () => untilHidden),
+  register() {
+    notifee.registerForegroundService(async () => untilHidden);
+    // Version 1.0.0's channel would stay in system settings, as a switch that does nothing.
+    void notifee.deleteChannel('sessionEnd');
+  },
 
   async show(status) {
     untilHidden ??= new Promise(resolve => (endServiceTask = resolve));

@@ -130,6 +130,7 @@ NativeModules.NotifeeApiModule = {
   async createChannel(channel: Library.AndroidChannel) {
     if (!state.channels.has(channel.id)) state.channels.set(channel.id, channel);
   },
+  deleteChannel: async (id: string) => void state.channels.delete(id),
   async displayNotification(notification: Notification) {
     requirePermissionOnIos();
     if (notification.android?.asForegroundService) startService(notification);
