@@ -55,5 +55,5 @@ export const notifications = {
     title: 'Keep your {{days}}-day streak going',
     body: 'One session today keeps the flame lit. Five minutes will do.',
   },
-  lastReminder: 'This is the last reminder for now. Open Ambledoro to keep them coming.',
+  lastReminder: 'Your reminders are running out. Open Ambledoro to keep them coming.',
 } as const;
