@@ -79,8 +79,11 @@ export async function emulatePad(page: Page, model: keyof typeof MODELS) {
 
   const tab = await page.context().newCDPSession(page);
   await tab.send('DeviceAccess.enable');
+  const answered = new Set();
   tab.on('DeviceAccess.deviceRequestPrompted', ({ id, devices: [device] }) => {
-    if (!device) return;
+    // A prompt is reported again as its list changes, and a second answer crashes Chromium.
+    if (!device || answered.has(id)) return;
+    answered.add(id);
     const choice = pad.isChosen ? 'selectPrompt' : 'cancelPrompt';
     tab.send(`DeviceAccess.${choice}`, { id, deviceId: device.id }).catch(() => {});
   });
