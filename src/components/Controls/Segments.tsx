@@ -6,7 +6,7 @@ import { radius, size } from '../../theme';
 import { Tappable } from './Tappable';
 import { Type } from '../Text/Type';
 
-const SEGMENT_WIDTH = 64;
+const WIDTH = { perLetter: 8, margins: 24 };
 
 interface Props<Value> {
   label: string;
@@ -20,7 +20,8 @@ interface Props<Value> {
 
 export function Segments<Value extends string>(props: Props<Value>): ReactElement {
   const colors = useColors();
-  const flexBasis = SEGMENT_WIDTH * useTextScale();
+  const letters = Math.max(...props.options.map(option => props.labelOf(option).length));
+  const flexBasis = (letters * WIDTH.perLetter + WIDTH.margins) * useTextScale();
   const chosen = { backgroundColor: colors.track, borderColor: colors.accent };
   return (
     <View
