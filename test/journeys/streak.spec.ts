@@ -14,7 +14,7 @@ test('the flame is grey and still, then lit and flickering, then grey at midnigh
   await app.walk();
   await expect(app.el('streak-flame')).toHaveAccessibleName('1-day streak, today counts');
   await expect(flame.locator('svg')).toHaveCount(0);
-  expect(await colourOf(flame)).toBeGreaterThan(0.1);
+  await expect.poll(() => colourOf(flame)).toBeGreaterThan(0.1);
   expect(await changesOverTime(flame)).toBe(true);
 
   await page.clock.setSystemTime(timeOf('23:59:58'));

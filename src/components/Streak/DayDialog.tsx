@@ -8,7 +8,12 @@ import { useFormats } from '../../hooks/useFormats';
 import { useHistory } from '../../hooks/useHistory';
 import { useRecords, useToday } from '../../hooks/useRecords';
 import { MENDABLE_DAYS } from '../../model/limits';
-import { historyOfPeriod, totalsOfPeriod } from '../../rules/history/periods';
+import {
+  dayPeriod,
+  hasActivity,
+  historyOfPeriod,
+  totalsOfPeriod,
+} from '../../rules/history/periods';
 import { isTimeOff } from '../../rules/streak/daysOff';
 import type { MarkedDay } from '../../rules/streak/dayMarks';
 import { holdsDate, markableDates } from '../../rules/streak/timeOff';
@@ -22,10 +27,10 @@ import { Type } from '../Text/Type';
 function DayTotals({ date }: { date: string }): ReactElement | null {
   const { t } = useTranslation();
   const { number } = useFormats();
-  const load = useHistory(historyOfPeriod({ unit: 'day', date }));
-  const totals = totalsOfPeriod(useRecords(), { unit: 'day', date });
+  const load = useHistory(historyOfPeriod(dayPeriod(date)));
+  const totals = totalsOfPeriod(useRecords(), dayPeriod(date));
   if (load.status !== 'ready') return <HistoryPending load={load} />;
-  if (totals.steps + totals.sessionsKept === 0) return null;
+  if (!hasActivity(totals)) return null;
 
   const endedEarly = totals.sessionsKept - totals.sessionsCompleted;
   const sessions = [

@@ -1,6 +1,7 @@
 import { chunk } from 'es-toolkit';
 import type { Records } from '../../model/records';
-import { addDays, addMonths, dateOfDay, dayNumber, monthOf, weekdayOfDay } from '../time/calendar';
+import { monthPeriod } from '../history/periods';
+import { dateOfDay, dayNumber, monthOf, weekdayOfDay } from '../time/calendar';
 import { type MarkedDay, markedDays } from './dayMarks';
 import { countedRuns } from './runs';
 import { type DateRange, markableDates } from './timeOff';
@@ -12,7 +13,7 @@ export function calendarWeeks(
   today: string,
   firstWeekday: number,
 ): (MarkedDay | null)[][] {
-  const range = { first: `${month}-01`, last: addDays(`${addMonths(month, 1)}-01`, -1) };
+  const range = monthPeriod(month);
   const blanks = (length: number): null[] => Array.from({ length }, () => null);
   const lead = (weekdayOfDay(dayNumber(range.first)) - firstWeekday + 7) % 7;
   const cells = [...blanks(lead), ...markedDays(data, range, today)];
