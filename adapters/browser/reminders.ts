@@ -1,7 +1,7 @@
 import { reminderText } from '../../src/format/notificationText';
 import { upcomingReminders, type Reminder } from '../../src/rules/reminders/upcomingReminders';
 import { MINUTE_MS } from '../../src/rules/time/calendar';
-import type { ReminderScheduler, ReminderSettings } from '../../src/services/ReminderScheduler';
+import type { ReminderScheduler } from '../../src/services/ReminderScheduler';
 import { createNotifier, notificationPermission } from './notifier';
 
 /** Timers stand still while a laptop sleeps, so one long wait would overshoot. */
