@@ -1,46 +1,42 @@
-import { round } from 'es-toolkit';
-import { captureRef } from 'react-native-view-shot';
-import type { Pixels } from '../../src/services/CardSharer';
+import type { CardImage, Pixels } from '../../src/services/CardSharer';
+import { encodeCard, type Encoding, PNG } from '../common/cardEncoding';
 import { pageStyles } from './pageStyles';
 
-async function openPageOfRatioOne(frame: HTMLIFrameElement): Promise<Document> {
-  frame.srcdoc = '<!doctype html>';
-  frame.style.cssText = 'position: fixed; top: 0; visibility: hidden; border: 0.01px solid';
-  await new Promise(resolve => {
-    frame.addEventListener('load', resolve);
-    document.body.append(frame);
-  });
-  // Layout snaps to the screen's pixels unless the zoom undoes their density. The thinnest border,
-  // one such pixel wide, tells the density even under device emulation; devicePixelRatio does not.
-  const density = round(1 / parseFloat(getComputedStyle(frame).borderTopWidth), 4);
-  frame.style.zoom = String(1 / density);
-  return Object.assign(frame.contentWindow as Window, { devicePixelRatio: 1 }).document;
+export interface Capture {
+  file: File;
+  /** Whatever its size. */
+  png(): Promise<File>;
 }
 
-/** view-shot copies every style of every shape in an SVG, which is slow. */
-function flattenArtwork(copy: HTMLElement): void {
-  for (const svg of copy.querySelectorAll('svg')) {
-    const image = new Image(svg.width.baseVal.value, svg.height.baseVal.value);
-    image.src = `data:image/svg+xml,${encodeURIComponent(new XMLSerializer().serializeToString(svg))}`;
-    svg.replaceWith(image);
-  }
+/** As HTML inside an SVG image, so that the browser itself shapes the text, as in the preview. */
+async function draw(markup: string, { width, height }: Pixels): Promise<HTMLCanvasElement> {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
+    <style><![CDATA[${await pageStyles()}]]></style>
+    <foreignObject width="100%" height="100%">
+      <html xmlns="http://www.w3.org/1999/xhtml">${markup}</html>
+    </foreignObject>
+  </svg>`;
+  const image = new Image();
+  // From a blob's address, the image would taint the canvas.
+  image.src = `data:image/svg+xml,${encodeURIComponent(svg)}`;
+  await image.decode();
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  const context = canvas.getContext('2d', { alpha: false });
+  if (!context) throw new Error('The browser has no memory left for a canvas');
+  context.drawImage(image, 0, 0);
+  return canvas;
 }
 
-/**
- * view-shot copies the whole page around an element, and draws at that page's pixel ratio. So it
- * is given a page with only a copy of the card on it and a ratio of 1: the capture then takes the
- * same time in any size of app, and gives the same image on any screen.
- */
-export async function captureCard(copy: HTMLElement, pixels: Pixels): Promise<Blob> {
-  flattenArtwork(copy);
-  const frame = document.createElement('iframe');
-  try {
-    const [page, css] = await Promise.all([openPageOfRatioOne(frame), pageStyles()]);
-    page.head.appendChild(page.createElement('style')).textContent = css;
-    page.body.append(copy);
-    const dataUri = await captureRef(copy, { ...pixels, format: 'png', result: 'data-uri' });
-    return await (await fetch(dataUri)).blob();
-  } finally {
-    frame.remove();
+export async function captureCard(
+  markup: string,
+  { pixels, name, hasPhoto }: Omit<CardImage, 'view'>,
+): Promise<Capture> {
+  const canvas = await draw(markup, pixels);
+  async function encode({ type, extension, quality }: Encoding): Promise<File> {
+    const blob = await new Promise<Blob | null>(done => canvas.toBlob(done, type, quality));
+    if (!blob) throw new Error('The card could not be encoded');
+    return new File([blob], `${name}.${extension}`, { type });
   }
+  const file = await encodeCard(hasPhoto, encode);
+  return { file, png: async () => (file.type === PNG.type ? file : encode(PNG)) };
 }

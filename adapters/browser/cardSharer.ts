@@ -1,50 +1,55 @@
-import type { View } from 'react-native';
-import type { CardSharer, Pixels, ShareOutcome } from '../../src/services/CardSharer';
+import type { CardImage, CardSharer, ShareOutcome } from '../../src/services/CardSharer';
+import type { Capture } from './captureCard';
 import { download } from './download';
 
-let latest: { markup: string; png: Promise<Blob> } | null = null;
+const captures = new WeakMap<HTMLElement, { markup: string; capture: Promise<Capture> }>();
+let isSheetOpen = false;
 
 /** Kept while the card is unchanged, since a browser opens its sheet only just after a tap. */
-function imageOf(view: View, pixels: Pixels): Promise<Blob> {
+function captureOf({ view, ...image }: CardImage): Promise<Capture> {
   // In react-native-web, a View's ref is its element.
-  const card = view as unknown as HTMLElement;
-  if (latest?.markup === card.outerHTML) return latest.png;
-  const copy = card.cloneNode(true) as HTMLElement;
-  const png = import('./captureCard').then(({ captureCard }) => captureCard(copy, pixels));
-  latest = { markup: card.outerHTML, png };
-  png.catch(() => (latest = null));
-  return png;
+  const element = view as unknown as HTMLElement;
+  const markup = new XMLSerializer().serializeToString(element);
+  const latest = captures.get(element);
+  if (latest?.markup === markup) return latest.capture;
+  const capture = import('./captureCard').then(({ captureCard }) => captureCard(markup, image));
+  captures.set(element, { markup, capture });
+  capture.catch(() => captures.delete(element));
+  return capture;
 }
 
-async function openShareSheet(file: File): Promise<ShareOutcome | 'unavailable'> {
-  const content = { files: [file] };
-  if (!navigator.canShare?.(content)) return 'unavailable';
+async function save(card: CardImage): Promise<ShareOutcome> {
+  download((await captureOf(card)).file);
+  return 'saved';
+}
+
+async function share(card: CardImage): Promise<ShareOutcome> {
+  const content = { files: [(await captureOf(card)).file] };
+  if (!navigator.canShare?.(content)) return save(card);
+  // A desktop's sheet leaves the page within reach.
+  if (isSheetOpen) return 'cancelled';
+  isSheetOpen = true;
   try {
     await navigator.share(content);
     return 'shared';
   } catch (error) {
-    const { name } = error as DOMException;
-    if (name === 'AbortError') return 'cancelled';
-    // After a sheet that never answered, the browser opens no other until the page is reloaded.
-    return name === 'InvalidStateError' ? 'unavailable' : 'failed';
+    return (error as DOMException).name === 'AbortError' ? 'cancelled' : 'failed';
+  } finally {
+    isSheetOpen = false;
   }
+}
+
+async function copy(card: CardImage): Promise<ShareOutcome> {
+  // A clipboard takes only PNG. Safari must be asked during the tap, so it is given a promise.
+  const png = captureOf(card).then(capture => capture.png());
+  await navigator.clipboard.write([new ClipboardItem({ 'image/png': png })]);
+  return 'copied';
 }
 
 export const cardSharer: CardSharer = {
   pixelsPerPoint: () => 1,
-
-  prepare: (card, pixels) => void imageOf(card, pixels),
-
-  async share(card, pixels, fileName) {
-    try {
-      const png = await imageOf(card, pixels);
-      const file = new File([png], fileName, { type: 'image/png' });
-      const outcome = await openShareSheet(file);
-      if (outcome !== 'unavailable') return outcome;
-      download(file);
-      return 'shared';
-    } catch {
-      return 'failed';
-    }
-  },
+  prepare: card => void captureOf(card),
+  share: card => share(card).catch(() => 'failed'),
+  copy: card => copy(card).catch(() => 'failed'),
+  save: card => save(card).catch(() => 'failed'),
 };

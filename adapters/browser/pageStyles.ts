@@ -1,27 +1,28 @@
 const FILE_ADDRESS = /(?<=url\(")(?!data:)[^"]+/;
 
-const fontsInMemory = new Map<string, string>();
+const inlinedFonts = new Map<string, string>();
 
-async function inMemoryAddress(address: string): Promise<string> {
-  const inMemory =
-    fontsInMemory.get(address) ?? URL.createObjectURL(await (await fetch(address)).blob());
-  fontsInMemory.set(address, inMemory);
-  return inMemory;
+async function dataAddress(address: string): Promise<string> {
+  const reader = new FileReader();
+  reader.readAsDataURL(await (await fetch(address)).blob());
+  await new Promise((onload, onerror) => Object.assign(reader, { onload, onerror }));
+  return reader.result as string;
 }
 
-/**
- * view-shot measures text in a frame that the service worker does not serve. Offline, that frame
- * would miss the fonts and space the words wrongly, so it is given them from memory.
- */
-async function portableRule(rule: CSSRule): Promise<string> {
-  const fontFile = rule.cssText.startsWith('@font-face') && FILE_ADDRESS.exec(rule.cssText)?.[0];
-  if (!fontFile) return rule.cssText;
-  const { href } = new URL(fontFile, rule.parentStyleSheet?.href ?? document.baseURI);
-  return rule.cssText.replace(FILE_ADDRESS, await inMemoryAddress(href));
+async function portableRule({ cssText, parentStyleSheet }: CSSRule): Promise<string> {
+  const fontFile = cssText.startsWith('@font-face') && FILE_ADDRESS.exec(cssText)?.[0];
+  if (!fontFile) return cssText;
+  const { href } = new URL(fontFile, parentStyleSheet?.href ?? document.baseURI);
+  const font = inlinedFonts.get(href) ?? (await dataAddress(href));
+  inlinedFonts.set(href, font);
+  return cssText.replace(FILE_ADDRESS, font);
 }
 
-/** The page's CSS, with the rules that react-native-web inserts by script. */
+/** The page's CSS with its fonts inlined, for an SVG image, which may load no other file. */
 export async function pageStyles(): Promise<string> {
-  const rules = [...document.styleSheets].flatMap(sheet => [...sheet.cssRules]);
+  // An extension's sheet cannot be read, and is no part of a card.
+  const rules = [...document.styleSheets]
+    .filter(({ href }) => !href || href.startsWith(location.origin))
+    .flatMap(sheet => [...sheet.cssRules]);
   return (await Promise.all(rules.map(portableRule))).join('');
 }

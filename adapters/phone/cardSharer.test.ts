@@ -8,8 +8,9 @@ jest.mock('@dr.pogodin/react-native-fs', () => require('../../test/phone/fakes/f
 jest.mock('react-native-share', () => require('../../test/phone/fakes/share'));
 jest.mock('react-native-view-shot', () => require('../../test/phone/fakes/viewShot'));
 
-const NAME = 'ambledoro-streak-2027-01-19.png';
-const share = () => cardSharer.share({}, { width: 1080, height: 1920 }, NAME);
+const NAME = 'ambledoro-streak-2027-01-19';
+const share = (hasPhoto = false) =>
+  cardSharer.share({ view: {}, pixels: { width: 1080, height: 1920 }, name: NAME, hasPhoto });
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -24,7 +25,7 @@ test.each([2, 3])(
     expect(cardSharer.pixelsPerPoint()).toBe(ratio);
     expect(await share()).toBe('shared');
     expect(fakeShare.sheets).toMatchObject([
-      { name: NAME, type: 'image/png', content: 'png 1080x1920' },
+      { name: `${NAME}.png`, type: 'image/png', content: 'png 1080x1920' },
     ]);
   },
 );
@@ -46,6 +47,19 @@ test.each([
   expect(await share()).toBe('failed');
   expect(fakeShare.sheets).toEqual([]);
   expect(fakeFileSystem.files.size).toBe(0);
+});
+
+test.each([
+  ['a card on a photo', true, []],
+  ['a card that twice comes to 1 MB', false, [1_400_000, 1_000_000]],
+])('%s goes as a smaller JPEG, and leaves no other file', async (_case, hasPhoto, sizes) => {
+  fakeViewShot.sizes = sizes;
+
+  expect(await share(hasPhoto)).toBe('shared');
+  expect(fakeShare.sheets).toMatchObject([
+    { name: `${NAME}.jpg`, type: 'image/jpeg', content: 'jpg 1080x1920' },
+  ]);
+  expect(fakeFileSystem.files.size).toBe(1);
 });
 
 test('after a sheet that never answers, another share works', async () => {

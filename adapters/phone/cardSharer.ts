@@ -1,10 +1,11 @@
-import { CachesDirectoryPath, mkdir, moveFile } from '@dr.pogodin/react-native-fs';
+import { CachesDirectoryPath, mkdir, moveFile, stat } from '@dr.pogodin/react-native-fs';
 import { sortBy } from 'es-toolkit';
 import { nanoid } from 'nanoid/non-secure';
 import { PixelRatio } from 'react-native';
 import Share from 'react-native-share';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
-import type { CardSharer } from '../../src/services/CardSharer';
+import type { CardImage, CardSharer } from '../../src/services/CardSharer';
+import { encodeCard } from '../common/cardEncoding';
 import { captureLength } from './captureLength';
 import { discardFrom } from './fileCleanup';
 
@@ -25,19 +26,28 @@ async function fileUnderName(capture: string, fileName: string): Promise<string>
   return `file://${folder}/${fileName}`;
 }
 
+async function fileOf(card: CardImage): Promise<{ url: string; type: string }> {
+  const [width, height] = [card.pixels.width, card.pixels.height].map(captureLength);
+  const captures: string[] = [];
+  try {
+    const { path, extension, type } = await encodeCard(card.hasPhoto, async encoding => {
+      const { extension: format, quality } = encoding;
+      const capture = await captureRef(card.view, { format, quality, width, height });
+      captures.push(capture);
+      return { ...encoding, path: capture, size: (await stat(capture)).size };
+    });
+    return { url: await fileUnderName(path, `${card.name}.${extension}`), type };
+  } finally {
+    for (const capture of captures) releaseCapture(capture);
+  }
+}
+
 export const cardSharer: CardSharer = {
   pixelsPerPoint: () => PixelRatio.get(),
 
-  async share(card, pixels, fileName) {
+  async share(card) {
     try {
-      const capture = await captureRef(card, {
-        format: 'png',
-        result: 'tmpfile',
-        width: captureLength(pixels.width),
-        height: captureLength(pixels.height),
-      });
-      const url = await fileUnderName(capture, fileName).finally(() => releaseCapture(capture));
-      const { success } = await Share.open({ url, type: 'image/png', failOnCancel: false });
+      const { success } = await Share.open({ ...(await fileOf(card)), failOnCancel: false });
       return success ? 'shared' : 'cancelled';
     } catch {
       return 'failed';

@@ -4,19 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '../components/Controls/Button';
 import { layout } from '../components/Layout/layout';
 import { Screen, ScreenTitle } from '../components/Layout/Screen';
-import { Type } from '../components/Text/Type';
 import { LevelProgress } from '../components/Level/LevelProgress';
+import { LifetimeTotals } from '../components/Profile/LifetimeTotals';
 import { ProfileForm } from '../components/Profile/ProfileForm';
 import { ShareProgressButton } from '../components/Profile/ShareProgressButton';
 import { useProfileDraft } from '../components/Profile/useProfileDraft';
-import { PeriodTotals } from '../components/Stats/PeriodTotals';
-import { useAppState } from '../contexts/StoreContext';
 import { useStack } from '../hooks/useStack';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const stack = useStack();
-  const totals = useAppState(state => state.data.progress.totals);
   const draft = useProfileDraft();
   return (
     <Screen inTabs footer={<ShareProgressButton draft={draft} />}>
@@ -32,10 +29,7 @@ export function ProfileScreen(): ReactElement {
       </View>
       <ProfileForm draft={draft} />
       <LevelProgress />
-      <Type variant="label" role="heading">
-        {t('profile.lifetime')}
-      </Type>
-      <PeriodTotals totals={totals} testID="total" />
+      <LifetimeTotals />
     </Screen>
   );
 }

@@ -1,88 +1,95 @@
 import type { StackScreenProps } from '@react-navigation/stack';
+import { compact } from 'es-toolkit';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { View } from 'react-native';
-import { BackHeader } from '../components/Navigation/BackHeader';
+import { StyleSheet, View } from 'react-native';
+import { Segments } from '../components/Controls/Segments';
+import { EmptyState } from '../components/Feedback/EmptyState';
 import { HistoryPending } from '../components/Feedback/HistoryPending';
 import { Screen } from '../components/Layout/Screen';
-import { Segments } from '../components/Controls/Segments';
+import { BackHeader } from '../components/Navigation/BackHeader';
 import type { StackRoutes } from '../components/Navigation/routes';
-import { SettingSwitch } from '../components/Settings/SettingSwitch';
-import { PIXELS_PER_UNIT } from '../components/ShareCard/cardGrid';
+import { type Backdrop, cardSize, PIXELS_PER_UNIT } from '../components/ShareCard/cardGrid';
+import { CardOptions } from '../components/ShareCard/CardOptions';
 import { CardPreview } from '../components/ShareCard/CardPreview';
-import { describeCard } from '../components/ShareCard/cardWords';
-import { SendButton } from '../components/ShareCard/SendButton';
-import { usePlatformServices } from '../contexts/ServicesContext';
-import { useActions } from '../contexts/StoreContext';
-import { useFormats } from '../hooks/useFormats';
-import { useHistory } from '../hooks/useHistory';
+import { SendButtons } from '../components/ShareCard/SendButtons';
+import { usePoster } from '../components/ShareCard/usePoster';
+import { posterSentences } from '../format/posters/poster';
 import { usePhoto } from '../hooks/usePhoto';
 import { useRecords, useToday } from '../hooks/useRecords';
-import { cardFacts, historyForCards } from '../rules/sharing/cards';
+import { type CardRequest, cardsOnOffer } from '../rules/sharing/cardRequest';
 
-const KINDS = ['session', 'progress', 'streak'] as const;
-const SHAPES = ['square', 'story'] as const;
-
-export function ShareScreen({ route }: StackScreenProps<StackRoutes, 'Share'>): ReactElement {
+function CardStudio({ asked }: { asked: CardRequest }): ReactElement {
   const { t } = useTranslation();
-  const { cardSharer } = usePlatformServices();
-  const { updateSettings } = useActions();
-  const [data, today, formats, photo] = [useRecords(), useToday(), useFormats(), usePhoto()];
-  const [kind, setKind] = useState(KINDS.find(each => each === route.params.card) ?? 'progress');
-  const session = route.params.card === 'session' ? route.params.sessions[0] : undefined;
+  const [data, today, avatar] = [useRecords(), useToday(), usePhoto()];
+  // Settled once, so that "today's last session" is still that session after midnight.
+  const [offers] = useState(() => cardsOnOffer(data, asked, today));
+  const [kind, setKind] = useState(asked.card);
+  const [photo, setPhoto] = useState<string | null>(null);
   const card = useRef<View>(null);
 
-  const load = useHistory(historyForCards(data, today, session));
-  const facts = cardFacts(data, today, session);
-  const { cardShape: shape, cardShowsProfile } = data.settings;
-  const author = cardShowsProfile ? { name: data.profile.displayName, photo: photo ?? null } : null;
-  const unit = PIXELS_PER_UNIT / cardSharer.pixelsPerPoint();
-  const isReady = load.status === 'ready' && !(author && photo === undefined);
+  const { load, poster } = usePoster(offers.find(offer => offer.card === kind) ?? asked);
+  const { cardShape: shape, cardBackdrop, cardShowsProfile } = data.settings;
+  const backdrop: Backdrop = photo ? { kind: 'photo', jpegBase64: photo } : { kind: cardBackdrop };
+  const author = cardShowsProfile
+    ? { name: data.profile.displayName, photo: avatar ?? null }
+    : null;
+  const isEmpty = load.status === 'ready' && !poster && kind !== 'progress';
+  const title = t('share.cardName', { kind: t(`share.kinds.${kind}`) });
+
+  const placeholder = isEmpty ? (
+    <EmptyState
+      icon="image-filter-hdr"
+      title={t(`share.empty.${kind}.title`)}
+      message={t(`share.empty.${kind}.message`)}
+    />
+  ) : (
+    <HistoryPending load={load} />
+  );
+  const preview = poster && (
+    <CardPreview
+      ref={card}
+      poster={poster}
+      shape={shape}
+      backdrop={backdrop}
+      author={author}
+      description={compact([title, author?.name, ...posterSentences(poster)]).join('. ')}
+    />
+  );
+  const buttons = (
+    <SendButtons
+      card={card}
+      image={{
+        pixels: cardSize(shape, PIXELS_PER_UNIT),
+        name: `ambledoro-${kind}-${today}`,
+        hasPhoto: photo !== null,
+      }}
+      isReady={poster !== null && !(author && avatar === undefined)}
+    />
+  );
 
   return (
     <Screen
       header={<BackHeader title={t('share.title')} />}
-      footer={
-        <SendButton
-          card={card}
-          shape={shape}
-          fileName={`ambledoro-${kind}-${today}.png`}
-          isReady={isReady}
-        />
-      }
+      lead={<View style={styles.stage}>{preview ?? placeholder}</View>}
+      footer={!isEmpty && buttons}
     >
       <Segments
         label={t('share.chooseCard')}
-        options={KINDS.filter(each => facts[each])}
+        options={offers.map(offer => offer.card)}
         value={kind}
         labelOf={each => t(`share.kinds.${each}`)}
         onChange={setKind}
         testID="card"
       />
-      {isReady ? (
-        <CardPreview
-          ref={card}
-          kind={kind}
-          facts={facts}
-          setting={{ shape, unit, today, author, level: data.progress.level }}
-          description={describeCard(kind, facts, author?.name, formats)}
-        />
-      ) : (
-        <HistoryPending load={load} />
-      )}
-      <Segments
-        label={t('share.chooseShape')}
-        options={SHAPES}
-        value={shape}
-        labelOf={each => t(`share.shapes.${each}`)}
-        onChange={cardShape => updateSettings({ cardShape })}
-        testID="card"
-      />
-      <SettingSwitch
-        setting="cardShowsProfile"
-        label={t('share.showProfile')}
-        testID="card-profile-switch"
-      />
+      {!isEmpty && <CardOptions backdrop={backdrop.kind} onPhoto={setPhoto} />}
     </Screen>
   );
 }
+
+export function ShareScreen({ route }: StackScreenProps<StackRoutes, 'Share'>): ReactElement {
+  // A share can win a badge, whose own card is then asked of this same screen.
+  return <CardStudio key={JSON.stringify(route.params)} asked={route.params} />;
+}
+
+const styles = StyleSheet.create({ stage: { flexGrow: 1, justifyContent: 'center' } });

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { pageMarks } from '../Layout/pageMarks';
 
 export interface ArtProps {
   /** The side of the square, in points. */
@@ -17,6 +18,7 @@ export function ArtFrame({ size, testID, onTouch, children }: FrameProps): React
   return (
     <View
       aria-hidden
+      {...pageMarks.keepsColors}
       testID={testID}
       onTouchStart={onTouch}
       onPointerDown={onTouch}

@@ -1,33 +1,28 @@
 import { createContext, useContext } from 'react';
-import type { CardShape } from '../../model/settings';
-
-export const CARD_PIXELS: Record<CardShape, { width: number; height: number }> = {
-  square: { width: 1080, height: 1080 },
-  story: { width: 1080, height: 1920 },
-};
+import type { CardShape, Settings } from '../../model/settings';
+import type { Pixels } from '../../services/CardSharer';
 
 /** Cards are designed 360 units wide, like a phone screen, at three pixels to the unit. */
 export const PIXELS_PER_UNIT = 3;
 
-export interface CardSetting {
-  shape: CardShape;
-  /** Layout points per design unit. */
-  unit: number;
-  today: string;
-  level: number;
-  /** Null unless the user chose to show their name and photo. */
-  author: { name: string; photo: string | null } | null;
+export const CARD_UNITS: Record<CardShape, Pixels> = {
+  square: { width: 360, height: 360 },
+  story: { width: 360, height: 640 },
+};
+
+export function cardSize(shape: CardShape, unit: number): Pixels {
+  const { width, height } = CARD_UNITS[shape];
+  return { width: width * unit, height: height * unit };
 }
 
-export const CardContext = createContext<CardSetting | null>(null);
+export type Backdrop = { kind: Settings['cardBackdrop'] } | { kind: 'photo'; jpegBase64: string };
 
-export function useCard(): CardSetting & { isStory: boolean } {
-  const card = useContext(CardContext);
-  if (!card) throw new Error('CardContext is missing');
-  return { ...card, isStory: card.shape === 'story' };
+export interface Author {
+  name: string;
+  photo: string | null;
 }
 
-export function cardPoints({ shape, unit }: CardSetting): { width: number; height: number } {
-  const { width, height } = CARD_PIXELS[shape];
-  return { width: (width * unit) / PIXELS_PER_UNIT, height: (height * unit) / PIXELS_PER_UNIT };
-}
+/** Layout points per unit. */
+export const CardUnitContext = createContext(1);
+
+export const useCardUnit = (): number => useContext(CardUnitContext);

@@ -2,6 +2,7 @@ export const profile = {
   name: 'Display name',
   saved: 'Saved',
   lifetime: 'All time',
+  sessions: 'Sessions',
   share: 'Share progress',
   saveFirst: {
     title: 'Save your changes first?',
