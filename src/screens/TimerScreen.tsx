@@ -10,6 +10,7 @@ import { JourneyPicture } from '../components/Timer/JourneyPicture';
 import { LabelChip } from '../components/Timer/LabelChip';
 import { PlanCard } from '../components/Timer/PlanCard';
 import { ReturnButton, SessionInProgress } from '../components/Timer/SessionInProgress';
+import { SpaceKey } from '../components/Timer/SpaceKey';
 import { TimerHeader } from '../components/Timer/TimerHeader';
 import { TodaySessions } from '../components/Timer/TodaySessions';
 import { TypeTiles } from '../components/Timer/TypeTiles';
@@ -18,14 +19,12 @@ import { useActions } from '../contexts/StoreContext';
 import { useLargeText } from '../contexts/TextScaleContext';
 import { useTimerStatus } from '../hooks/useLive';
 import { usePlanChoice } from '../hooks/usePlanChoice';
-import { useSpaceKey } from '../hooks/useSpaceKey';
 import { space } from '../theme';
 
 export function TimerScreen(): ReactElement {
   const [actions, status, choice] = [useActions(), useTimerStatus(), usePlanChoice()];
   const { isSideways, compact, width, pictureHeight } = useTimerFit(status === null);
   const main = status ? mainControl(status, actions) : startControl(choice.plan, actions);
-  useSpaceKey(main.onPress);
 
   const group = compact ? styles.packedGroup : styles.group;
   const chips = (
@@ -59,6 +58,7 @@ export function TimerScreen(): ReactElement {
         {!isSideways && chips}
       </View>
       <TodaySessions isRunning={status !== null} />
+      <SpaceKey onPress={main.onPress} />
     </Screen>
   );
 }
