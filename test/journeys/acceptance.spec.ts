@@ -16,12 +16,12 @@ test('1. Fresh install', async ({ app }) => {
 
 test('2. Completing a timed session', async ({ app }) => {
   await app.onboard();
-  await app.tap('type-pad', ...Array(21).fill('duration-down'));
+  await app.tap('type-pad', ...Array(20).fill('duration-down'));
   await app.says('30 XP, plus your steps');
   await app.tap('start-session');
   await app.runOut(5);
   await app.shows({
-    'summary-outcome': 'Pad session complete',
+    'summary-outcome': /^Pad session complete/,
     'summary-xp': '+34 XP',
     'xp-focus': '+10',
     'xp-bonus': '+20',
@@ -39,7 +39,7 @@ test('3. Ending a session early', async ({ app }) => {
   await app.tap('end-session');
   await app.says('Keep going for 10:00 more');
   await app.tap('confirm');
-  await app.shows({ 'summary-outcome': 'Pad session ended early', 'summary-xp': '+29 XP' });
+  await app.shows({ 'summary-outcome': /^Pad session ended early/, 'summary-xp': '+29 XP' });
   await app.tap('summary-done', 'tab-stats');
   await app.shows({ 'stats-sessions': '0', 'session-row': /ended early/ });
 });
@@ -58,18 +58,18 @@ test('4. Discarding a session', async ({ app, page }) => {
 test('5. Early Bird badge', async ({ app, page }) => {
   await app.onboard({ at: '08:30' });
   await app.tap('start-session');
-  // The reward's animation is short, so the page counts its frames from the start.
+  // The reward's animation is short, so the page notes each pose of its picture from the start.
   await page.evaluate(() => {
-    window.rewardFrames = 0;
-    new MutationObserver(changes => {
-      window.rewardFrames += changes.some(({ target }) =>
-        target.closest('[data-testid=celebration-art]'),
-      );
-    }).observe(document.body, { subtree: true, attributeFilter: ['style'] });
+    window.poses = new Set();
+    requestAnimationFrame(function look() {
+      const parts = document.querySelectorAll('[data-testid=celebration-art] *');
+      window.poses.add([...parts].map(part => getComputedStyle(part).transform).join());
+      requestAnimationFrame(look);
+    });
   });
   await app.runOut();
-  await app.shows({ celebration: /Early Bird/ });
-  await expect.poll(() => page.evaluate(() => window.rewardFrames)).toBeGreaterThan(5);
+  await app.shows({ rewards: /Early Bird/ });
+  await expect.poll(() => page.evaluate(() => window.poses.size)).toBeGreaterThan(5);
 });
 
 test('6. Streak across days', async ({ app, page }) => {
@@ -113,8 +113,8 @@ test('9. Show-Off badge', async ({ app }) => {
   await app.walk();
   await app.tap('tab-profile', 'share-progress');
   await app.download('card-send');
-  await app.shows({ celebration: /Show-Off/ });
-  await app.tap('celebration-dismiss', 'back', 'open-settings');
+  await app.shows({ 'reward-banner': /Show-Off/ });
+  await app.tap('back', 'open-settings');
   const backup = JSON.parse((await app.download('backup-export')).bytes);
   expect(backup.records.progress.shareCount).toBe(1);
 });

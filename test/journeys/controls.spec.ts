@@ -83,7 +83,6 @@ test('Escape closes only what is on top', async ({ app, page }) => {
   await app.walk();
   await app.tap('start-session');
   await app.runOut();
-  await app.dismissRewards();
   await escape();
   await escape();
   await expect(app.el('start-session')).toBeVisible();

@@ -59,7 +59,6 @@ test('on a translated page, figures go on changing and icons stay', async ({ app
   await app.tap('start-session');
   await app.shows({ 'session-clock': /^24:5/ });
   await app.runOut();
-  await app.dismissRewards();
   for (const [steps, xp] of [
     ['3000', '+30'],
     ['500', '+5'],

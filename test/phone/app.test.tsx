@@ -18,7 +18,6 @@ test('start, lock the phone, hear the alert, tap it and see the Summary', async 
   expect(app.fakeNotifee.sounded).toHaveLength(1);
   await app.happen(() => app.fakeNotifee.press('session-end'));
   await app.unlock();
-  await app.celebrate();
 
   expect(app.screen.getByTestId('summary-steps')).toHaveTextContent('2,650');
   expect(app.screen.getByTestId('summary-xp')).toHaveTextContent('+96 XP');
@@ -36,7 +35,6 @@ test('with notifications and motion refused, it says so, estimates, and chimes a
   await app.unlock();
   await app.pass(6);
   expect([app.fakeAudio.plays, app.fakeHaptics.felt.length]).toEqual([1, 1]);
-  await app.celebrate();
   expect(app.screen.getByTestId('summary-steps')).toHaveTextContent('2,400');
 });
 
@@ -53,7 +51,6 @@ test('the Summary of a session with next to no steps offers the correction', asy
   const app = await inSession();
   await app.walkLocked(25, 12);
   await app.unlock();
-  await app.celebrate();
   await app.tap('offer-correction');
   expect(app.screen.getByTestId('steps-input')).toHaveDisplayValue('12');
 
@@ -69,7 +66,6 @@ test('a health store that never answers holds up nothing, and is read on opening
   app.fakeHealth.neverAnswers = true;
   await app.walkLocked(25, 2300);
   await app.unlock();
-  await app.celebrate();
   expect(app.screen.getByTestId('summary-steps')).toHaveTextContent('2,300');
 
   await app.tap('summary-done');

@@ -48,8 +48,7 @@ test('every screen, sheet, dialog and toast draws without complaint', async () =
   await visit('confirm', 'end-session');
   await app.walkLocked(25, 2400);
   await app.unlock();
-  await visit('celebration');
-  await app.celebrate();
+  await visit('reward');
   await visit('steps-input', 'edit-steps');
   await visit('card-preview', 'cancel', 'summary-share', 'card-profile-switch');
   await visit('card-preview', 'card-progress', 'card-story');

@@ -84,7 +84,6 @@ export function drive(page: Page) {
     async walk() {
       await app.tap('start-session');
       await app.runOut();
-      await app.dismissRewards();
       await app.tap('summary-done');
     },
     async chooseFile(id: string, name: string, content: string | Buffer) {
@@ -97,7 +96,6 @@ export function drive(page: Page) {
       await app.chooseFile('backup-restore', 'backup.json', backup);
       await app.tap('confirm');
       await app.says('Backup restored');
-      await app.dismissRewards();
       await app.tap('back', 'tab-timer');
     },
     async download(id: string) {

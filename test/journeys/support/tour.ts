@@ -49,7 +49,6 @@ export async function tour(app, inspect: (place: string) => Promise<void>) {
   await visit('reset question', 'reset-input', 'reset-data');
   await visit('ring layout', 'session-pace', 'cancel', 'back', 'tab-timer', 'start-session');
   await app.runOut();
-  await app.dismissRewards();
   await visit('Timer', 'today-session', 'summary-done');
   await visit('streak sheet', 'sheet-flame', 'streak-flame');
   await visit('levels sheet', 'sheet-close', 'sheet-close', 'level-emblem');
