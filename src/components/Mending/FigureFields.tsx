@@ -1,26 +1,11 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useLargeText } from '../../contexts/TextScaleContext';
 import type { MendText } from '../../forms/mending';
 import { useFormats } from '../../hooks/useFormats';
 import type { Session } from '../../model/session';
-import { space } from '../../theme';
 import { Field } from '../Controls/Field';
-import { layout } from '../Layout/layout';
-
-/** Two fields side by side, or stacked for large text. */
-export function FieldPair({ children }: { children: ReactNode }): ReactElement {
-  const isStacked = useLargeText();
-  return (
-    <View style={isStacked ? layout.stack : styles.pair}>
-      {Children.map(children, field => (
-        <View style={!isStacked && layout.fill}>{field}</View>
-      ))}
-    </View>
-  );
-}
+import { FieldPair } from '../Controls/FieldPair';
 
 interface Props<Parsed> {
   control: Control<MendText, unknown, Parsed>;
@@ -63,5 +48,3 @@ export function FigureFields<Parsed>(props: Props<Parsed>): ReactElement {
     </FieldPair>
   );
 }
-
-const styles = StyleSheet.create({ pair: { flexDirection: 'row', gap: space.tight } });
