@@ -2,6 +2,7 @@ import { type ReactElement, useDeferredValue, useEffect, useState } from 'react'
 import { Screen, ScreenFrame } from '../components/Layout/Screen';
 import type { EditFocus } from '../components/Mending/EditDialog';
 import { deferred } from '../components/Navigation/deferred';
+import { CountedEarlierNote } from '../components/Streak/CountedEarlierNote';
 import { DaysOffOffer } from '../components/Streak/DaysOffOffer';
 import { FewStepsOffer } from '../components/Summary/FewStepsOffer';
 import { ForgottenQuestion } from '../components/Summary/ForgottenQuestion';
@@ -60,6 +61,7 @@ export function SummaryScreen(): ReactElement {
         <>
           {summary.asksIfForgotten && <ForgottenQuestion onEdit={() => edit('minutes')} />}
           <DaysOffOffer />
+          <CountedEarlierNote sessions={sessions} />
           <FewStepsOffer sessions={sessions} onEdit={() => edit('steps')} />
           <SummaryDetails sessions={sessions} totals={totals} litStreak={summary.litStreak} />
         </>

@@ -11,7 +11,6 @@ import { layout } from '../Layout/layout';
 import { deferred } from '../Navigation/deferred';
 import { StrideOffer } from '../Pad/StrideOffer';
 import { SessionRow } from '../Session/SessionRow';
-import { CountedEarlierNote } from '../Streak/CountedEarlierNote';
 import { Type } from '../Text/Type';
 import { XpBreakdown } from './XpBreakdown';
 
@@ -39,9 +38,8 @@ export function SummaryDetails({ sessions, totals, litStreak }: Props): ReactEle
     <>
       <View style={[layout.grow, layout.stack, rewardsLead && styles.reversed]}>
         <XpBreakdown sessions={sessions} totals={totals} />
-        <View style={[layout.grow, layout.stack, styles.rewards]}>
+        <View style={[layout.grow, styles.rewards]}>
           <RewardShelf rewards={rewards} flame={{ ignites: litStreak }} />
-          <CountedEarlierNote sessions={sessions} />
         </View>
       </View>
       <StrideOffer sessions={sessions} />
