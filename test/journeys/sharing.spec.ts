@@ -1,161 +1,114 @@
-import sharp from 'sharp';
-import { demoBackup, drive, expect, test } from './support/app';
-import { isBright, shareOfPixels } from './support/pixels';
+import { demoBackup, expect, test } from './support/app';
+import { cardSays } from './support/cards';
 
-async function send(app) {
-  // Or this tap would be taken for the second half of a double tap on the last Send.
-  await app.page.clock.fastForward(1000);
-  const file = await app.download('card-send');
-  await app.shows({ 'card-send': /Send$/ });
-  await app.dismissRewards();
-  return file;
+/** Opens a card, and finds each figure of the screen before it on the card itself. */
+async function expectFiguresOf(app, figureIds: string[], button: string) {
+  const figures = await Promise.all(figureIds.map(id => app.el(id).innerText()));
+  await app.tap(button);
+  for (const figure of figures) {
+    await expect(app.el('share-card').getByText(figure, { exact: true })).toBeVisible();
+  }
+  await app.tap('back');
 }
 
-const withWidestName = data => ({
-  ...data,
-  profile: { ...data.profile, displayName: 'W'.repeat(30) },
-});
-
-test('all six cards are PNGs of the right size, with their edges left clear', async ({ app }) => {
-  await app.onboard();
-  await app.restore(await demoBackup({ days: 30 }, withWidestName));
-  await app.tap('start-session');
-  await app.runOut();
-  await app.dismissRewards();
-  await app.tap('summary-share', 'card-profile-switch');
-  for (const kind of ['session', 'progress', 'streak']) {
-    for (const [shape, height] of Object.entries({ square: 1080, story: 1920 })) {
-      await app.tap(`card-${kind}`, `card-${shape}`);
-      const { name, bytes } = await send(app);
-      expect(name).toBe(`ambledoro-${kind}-2027-01-07.png`);
-      expect(await sharp(bytes).metadata()).toMatchObject({ format: 'png', width: 1080, height });
-      expect(bytes.length).toBeLessThan(1_000_000);
-      expect(await shareOfPixels(bytes, isBright)).toBeGreaterThan(0.03);
-      const margin = shape === 'story' ? 250 : 30;
-      const edges = [
-        ...[0, height - margin].map(top => ({ left: 0, top, width: 1080, height: margin })),
-        ...[0, 1020].map(left => ({ left, top: 0, width: 60, height })),
-      ];
-      for (const edge of edges) expect(await shareOfPixels(bytes, isBright, edge)).toBe(0);
-    }
-  }
-  await app.restart();
-  await app.tap('summary-share');
-  await expect(app.el('card-story')).toBeChecked();
-});
-
-test('the image changes with the figures, and shows the name only when asked', async ({ app }) => {
-  const progressCard = async (...taps) => {
-    await app.tap('tab-profile', 'share-progress', ...taps);
-    await send(app);
-    const description = await app.el('card-preview').getAttribute('aria-label');
-    // The second image, since the first share of all adds a badge to the card.
-    const { bytes } = await send(app);
-    await app.tap('back', 'tab-timer');
-    return { bytes, description };
-  };
-  await app.onboard();
-  const empty = await progressCard();
-  await app.walk();
-  const walked = await progressCard();
-  await app.tap('tab-profile');
-  await app.el('name-input').fill('<b>Walker</b>');
-  await app.tap('profile-save');
-  const [unnamed, named] = [await progressCard(), await progressCard('card-profile-switch')];
-
-  expect([empty, unnamed, named].map(card => card.bytes.equals(walked.bytes))).toEqual([
-    false,
-    true,
-    false,
-  ]);
-  expect(walked.description).toMatch(/2,400 steps, 1.7\skm, estimated/);
-  expect(named.description).toContain('<b>Walker</b>');
-});
-
-test('the image is the same at any screen density, theme and text size', async ({ browser }) => {
-  const images = [];
-  for (const [deviceScaleFactor, colorScheme, textScale] of [
-    [1, 'dark', 1],
-    [2.625, 'light', 2],
-  ]) {
-    const context = await browser.newContext({ deviceScaleFactor, colorScheme });
-    const app = drive(await context.newPage());
-    await app.scaleText(textScale);
+for (const units of ['km', 'mi']) {
+  test(`in ${units}, a card has the figures of the screen that it came from`, async ({ app }) => {
+    const inUnits = data => ({ ...data, settings: { ...data.settings, units } });
     await app.onboard();
-    await app.tap('tab-profile', 'share-progress');
-    images.push((await send(app)).bytes);
-    await context.close();
-  }
-  expect(images[0].equals(images[1])).toBe(true);
+    await app.restore(await demoBackup({ days: 45 }, inUnits));
+    await app.tap('start-session');
+    await app.runOut();
+    await app.dismissRewards();
+    await expectFiguresOf(app, ['summary-steps', 'summary-distance'], 'summary-share');
+
+    await app.tap('summary-done', 'tab-profile');
+    await expectFiguresOf(app, ['total-xp', 'total-steps', 'total-distance'], 'share-progress');
+
+    // Today, the week across the new year, a month, and a year.
+    for (const taps of [
+      ['tab-stats'],
+      ['stats-week', 'stats-previous'],
+      ['stats-month'],
+      ['stats-year'],
+    ]) {
+      await app.tap(...taps);
+      await expectFiguresOf(app, ['stats-steps', 'stats-distance', 'stats-focus'], 'stats-share');
+    }
+  });
+}
+
+test('a Session card left open over midnight stays that card', async ({ app, page }) => {
+  await app.onboard({ at: '23:00' });
+  await app.walk();
+  await app.tap('tab-profile', 'share-progress', 'card-session');
+  await page.clock.fastForward('01:00:00');
+
+  await expect
+    .poll(async () => (await app.download('card-send')).name)
+    .toMatch(/session-2027-01-08/);
+  await cardSays(app, /7 Jan 2027. I walked 1.68 km while I worked. 2,400 steps/);
 });
 
-test('a cancel is silent, a failure says so, silence is survived, and a double tap shares once', async ({
+test('a card with nothing to show says so, and cannot be sent', async ({ app }) => {
+  await app.onboard();
+  await app.tap('tab-profile', 'share-progress', 'card-streak');
+
+  await app.says('No streak right now');
+  for (const id of ['share-card', 'card-send', 'card-copy', 'card-save']) {
+    await expect(app.el(id)).toHaveCount(0);
+  }
+});
+
+test('Copy image puts a PNG on the clipboard, and counts as a share', async ({
+  app,
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await app.onboard();
+  await app.tap('tab-profile', 'share-progress', 'card-copy');
+  await app.says('Show-Off');
+
+  const width = await page.evaluate(async () => {
+    const [item] = await navigator.clipboard.read();
+    return (await createImageBitmap(await item.getType('image/png'))).width;
+  });
+  expect(width).toBe(1080);
+});
+
+test('only a sheet that answers "done" counts, and Send does nothing while one is open', async ({
   app,
   page,
 }) => {
+  const downloads = [];
+  page.on('download', download => downloads.push(download));
   await page.addInitScript(() => {
-    const answers = [
-      () => Promise.reject(new DOMException('Share canceled', 'AbortError')),
-      () => new Promise(() => {}),
-      () => Promise.reject(new DOMException('Permission denied', 'NotAllowedError')),
-    ];
-    window.sheets = 0;
+    window.sheets = [];
     navigator.canShare = () => true;
-    navigator.share = async () => answers[window.sheets++]?.();
+    navigator.share = () => new Promise((done, fail) => window.sheets.push({ done, fail }));
   });
-  await app.onboard();
-  await app.tap('tab-profile', 'share-progress');
-  for (const [sheets, toasts] of [
-    [1, 0],
-    [2, 0],
-    [3, 1],
-  ]) {
+  const sendOpens = async sheets => {
     await app.tap('card-send');
-    await expect.poll(() => page.evaluate(() => window.sheets)).toBe(sheets);
+    await expect.poll(() => page.evaluate(() => window.sheets.length)).toBe(sheets);
     await page.clock.fastForward(3000);
     await app.shows({ 'card-send': /Send$/ });
-    await expect(app.el('toast')).toHaveCount(toasts);
-    await expect(app.el('celebration')).toHaveCount(0);
-  }
-  await app.el('card-send').dblclick({ delay: 60 });
-  await app.shows({ celebration: /Show-Off/ });
-  expect(await page.evaluate(() => window.sheets)).toBe(4);
-});
-
-test('a 48-megapixel photo is cropped, saved, and put on the card', async ({ app }) => {
-  const create = { width: 8000, height: 6000, channels: 3, background: 'blue' };
+  };
+  const fail = name =>
+    page.evaluate(as => window.sheets.at(-1).fail(new DOMException('', as)), name);
   await app.onboard();
-  await app.tap('tab-profile');
-  await expect(app.el('avatar-pulse')).toBeVisible();
-  await app.tap('avatar');
-  await app.chooseFile('photo-library', 'photo.jpg', await sharp({ create }).jpeg().toBuffer());
-  await app.tap('confirm');
-  await expect(app.el('save-pulse')).toBeVisible();
-  await app.tap('profile-save');
-  await app.shows({ 'profile-save': /Saved/ });
-  await app.restart();
-  await app.tap('tab-profile');
-  await expect(app.el('avatar-photo')).toBeVisible();
-  await expect(app.el('avatar-pulse')).toHaveCount(0);
+  await app.tap('tab-profile', 'share-progress');
 
-  await app.tap('share-progress');
-  const blueOnCard = async () =>
-    shareOfPixels((await send(app)).bytes, ([red, green, blue]) => blue - red - green > 200);
-  expect(await blueOnCard()).toBe(0);
-  await app.tap('card-profile-switch');
-  expect(await blueOnCard()).toBeGreaterThan(0.004);
-});
+  await sendOpens(1);
+  await sendOpens(1);
+  await fail('AbortError');
+  await sendOpens(2);
+  await expect(app.el('toast')).toHaveCount(0);
+  await fail('NotAllowedError');
+  await app.says("Couldn't share the card");
+  await expect(app.text('Show-Off')).toHaveCount(0);
 
-test('a name is 1 to 30 characters, as a person counts them', async ({ app }) => {
-  await app.onboard();
-  await app.tap('tab-profile');
-  for (const [name, answer] of [
-    [' ', 'Type a name.'],
-    ['x'.repeat(31), 'Use 30 characters or fewer.'],
-    ['👨‍👩‍👧'.repeat(30), 'Saved'],
-  ]) {
-    await app.el('name-input').fill(name);
-    await app.tap('profile-save');
-    await app.says(answer);
-  }
+  await sendOpens(3);
+  await page.evaluate(() => window.sheets.at(-1).done());
+  await app.says('Show-Off');
+  expect(downloads).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import type { RouteId } from '../../rules/journey/routes';
 import { landscapeColors } from '../../theme';
 import { type ColorStop, type Paint, type Shape, solid } from '../drawing';
@@ -7,6 +8,8 @@ import type { Layer, Stage } from './stage';
 
 const GROUND = 'M-2 110C40 100 80 98 120 102S210 116 260 112S330 102 362 98V152H-2Z';
 
+/** The overlap of the land and its mirror image, in points. */
+const SEAM = 2;
 /** Enough of the night sky to give white text 4.5:1 over snow. */
 const VEIL_OPACITY = 0.72;
 const VEIL_FADE = 28;
@@ -61,16 +64,24 @@ export function scenery(route: RouteId, { width, height, textDepth, scale, top }
     { offset: 1, color: zenith, opacity: 0 },
   ]);
   const left = width - SCENE.width * scale;
+  // The land's mirror image fills the room to its left. Each ridge meets its own before the next
+  // is drawn, or the soft edges of those behind would show through as a seam.
+  const ridges = scene.flatMap(({ role }, index) => (role === 'land' && left > 0 ? index : []));
+  const land = uniq([0, ...ridges]).flatMap((from, index, starts): Layer[] => [
+    {
+      drawing: ridges.includes(from) ? scene.slice(from, from + 1) : [],
+      transform: `translate(${left + SEAM} ${top}) scale(${-scale * 1.02} ${scale})`,
+    },
+    {
+      drawing: scene.slice(from, starts[index + 1]),
+      transform: `translate(${left} ${top}) scale(${scale})`,
+    },
+  ]);
 
   return [
     wash('sky', sky),
     wash('afterglow', afterglow),
-    // The land's mirror image fills the room to its left, and overlaps it to leave no seam.
-    {
-      drawing: left > 0 ? scene.filter(({ role }) => role === 'land') : [],
-      transform: `translate(${left + 0.5} ${top}) scale(${-scale * 1.01} ${scale})`,
-    },
-    { drawing: scene, transform: `translate(${left} ${top}) scale(${scale})` },
+    ...land,
     {
       drawing: [{ role: 'ground', path: GROUND, paint: paints.ground }],
       transform: `translate(0 ${top}) scale(${width / SCENE.width} ${scale})`,

@@ -7,7 +7,6 @@ import type { CardFacts, SessionFacts } from '../../rules/sharing/cardFacts';
 import type { StreakFacts } from '../../rules/sharing/streakFacts';
 import { tierOf } from '../../rules/streak/tiers';
 import { dayNumber, weekdayOfDay } from '../../rules/time/calendar';
-import { clockText } from '../clockText';
 import type { Formats } from '../formats';
 import { routeName, routeProgress } from '../journeyText';
 import { levelTitle, totalsNote } from '../labels';
@@ -25,7 +24,10 @@ function sessionPoster(facts: SessionFacts, formats: Formats): PosterBody {
   const when = rounds && rounds > 1 ? t('share.inRounds', { count: rounds }) : '';
   const words = effortWords(totals, when, xp, formats);
   if (!isBreak) return words;
-  const active = { value: clockText(activeSec), label: t('share.labels.active') };
+  const active = activeSec >= 60 && {
+    value: formats.duration(activeSec),
+    label: t('share.labels.active'),
+  };
   const { steps } = effortFigures(totals, formats);
   return { ...words, tail: t('share.onBreak'), figures: compact([steps, active, xp]) };
 }

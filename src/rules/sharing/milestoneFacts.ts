@@ -1,9 +1,9 @@
 import type { Milestone } from '../../model/awards';
 import type { Records } from '../../model/records';
 import { type Badge, BADGES } from '../badges/catalog';
+import { dateWon } from '../badges/standing';
 import { goldenTomatoesOf } from '../experience/levels';
 import { routesFinished } from '../journey/journey';
-import { dateOf } from '../time/calendar';
 import type { Achievement } from './cardRequest';
 
 export type MilestoneFacts = {
@@ -28,9 +28,9 @@ export function milestoneFacts(
 ): MilestoneFacts | null {
   if (achievement.kind === 'badge') {
     const badge = BADGES.find(({ id }) => id === achievement.badgeId);
-    const at = awards.badges.find(({ badgeId }) => badgeId === achievement.badgeId)?.unlockedAt;
-    if (!badge || !at) return null;
-    return { card: 'milestone', kind: 'badge', badge, date: dateOf({ at, zone }) };
+    const won = awards.badges.find(({ badgeId }) => badgeId === achievement.badgeId);
+    const date = won && dateWon(won, zone);
+    return badge && date ? { card: 'milestone', kind: 'badge', badge, date } : null;
   }
   const { kind, value } = achievement;
   if (REACHED[kind](progress) < value) return null;

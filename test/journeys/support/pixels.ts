@@ -1,10 +1,22 @@
 import type { Locator } from '@playwright/test';
 import sharp from 'sharp';
 
+const rgbOf = (image: Buffer, part?) =>
+  (part ? sharp(image).extract(part) : sharp(image)).removeAlpha().raw().toBuffer();
+
+/** The share of a part's pixels in which two images differ by more than `by`, in any channel. */
+export async function shareThatDiffers(first: Buffer, second: Buffer, by: number, part) {
+  const [a, b] = await Promise.all([rgbOf(first, part), rgbOf(second, part)]);
+  const differs = at => Math.abs(a[at] - b[at]) > by;
+  let count = 0;
+  for (let at = 0; at < a.length; at += 3)
+    count += Number(differs(at) || differs(at + 1) || differs(at + 2));
+  return count / (a.length / 3);
+}
+
 /** The share of an image's pixels, or of a part's, that pass a test. */
 export async function shareOfPixels(png: Buffer, passes: (rgb: number[]) => boolean, part?) {
-  const image = part ? sharp(png).extract(part) : sharp(png);
-  const data = await image.removeAlpha().raw().toBuffer();
+  const data = await rgbOf(png, part);
   let count = 0;
   for (let at = 0; at < data.length; at += 3)
     count += Number(passes([data[at], data[at + 1], data[at + 2]]));
