@@ -29,7 +29,8 @@ interface Props {
 export function BannerPill({ rewards, stayMs, onPress }: Props): ReactElement | null {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { raised, goldFill } = useColors();
+  const { raised, goldFill, scrim } = useColors();
+  const look = { backgroundColor: raised, borderColor: goldFill, boxShadow: `0 4px 18px ${scrim}` };
   const still = useStillMotion();
   const [first] = rewards;
   if (!first) return null;
@@ -49,7 +50,7 @@ export function BannerPill({ rewards, stayMs, onPress }: Props): ReactElement | 
         testID="reward-banner"
         accessibilityHint={t('rewards.showDetail')}
         onPress={onPress}
-        style={[layout.row, styles.pill, { backgroundColor: raised, borderColor: goldFill }]}
+        style={[layout.row, styles.pill, look]}
       >
         <Burst entrance="playing" size={ART} delayMs={150}>
           <RewardArt reward={first} size={ART} />

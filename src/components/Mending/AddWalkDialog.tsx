@@ -98,8 +98,8 @@ export function AddWalkDialog({ date: firstChoice, onClose }: Props): ReactEleme
         onSubmit={save}
       />
       <Type variant="caption">{t('mending.optional')}</Type>
-      <LabelField {...shared} name="label" />
       <XpPreview preview={preview} />
+      <LabelField {...shared} name="label" />
     </MendDialog>
   );
 }

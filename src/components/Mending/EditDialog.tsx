@@ -75,7 +75,7 @@ export function EditDialog({ session, focus, onClose }: Props): ReactElement {
         autoFocus={focus === 'steps'}
         onSubmit={save}
       />
-      {!session.isBreak && <LabelField {...shared} name="label" />}
+      <XpPreview preview={preview} xpBefore={xpGainedBy(useRecords(), session)} />
       {isEdited(base) && (
         <Button
           kind="secondary"
@@ -85,7 +85,7 @@ export function EditDialog({ session, focus, onClose }: Props): ReactElement {
           onPress={putBack}
         />
       )}
-      <XpPreview preview={preview} xpBefore={xpGainedBy(useRecords(), session)} />
+      {!session.isBreak && <LabelField {...shared} name="label" />}
     </MendDialog>
   );
 }

@@ -6,7 +6,7 @@ import { useAppState } from '../../contexts/StoreContext';
 import { useLargeText } from '../../contexts/TextScaleContext';
 import { useIsSideways } from '../../hooks/useIsSideways';
 import { lastStretches } from '../../rules/summary/stretches';
-import { landscapeColors, size, space } from '../../theme';
+import { landscapeColors, radius, size, space } from '../../theme';
 import { OnPicture } from '../Layout/OnPicture';
 import { deferred } from '../Navigation/deferred';
 import { useFontSize } from '../Text/Type';
@@ -46,12 +46,19 @@ interface Props {
 /** The headline on the landscape. It paints on the bare sky first, and the rest follows. */
 export function SummaryScene({ outcome, xp, walkedM }: Props): ReactElement {
   const { top, figure, ...frame } = useSceneShape();
+  const standsFree = frame.width === size.column;
   const isDrawn = useDeferredValue(true, false);
   const distanceM = useAppState(state => state.data.progress.totals.distanceM);
   const { finish, present } = lastStretches(distanceM, walkedM);
   const [backgroundColor] = landscapeColors[(finish ?? present).route].sky;
   return (
-    <OnPicture style={[styles.scene, { backgroundColor, height: frame.height }]}>
+    <OnPicture
+      style={[
+        styles.scene,
+        standsFree && styles.rounded,
+        { backgroundColor, height: frame.height },
+      ]}
+    >
       {isDrawn && <JourneyWalk {...frame} distanceM={distanceM} walkedM={walkedM} />}
       <View style={[styles.words, { top }]}>
         <Headline outcome={outcome} xp={xp} size={figure} color="text" />
@@ -62,5 +69,6 @@ export function SummaryScene({ outcome, xp, walkedM }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   scene: { overflow: 'hidden' },
+  rounded: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   words: { position: 'absolute', left: space.tight, right: space.tight },
 });

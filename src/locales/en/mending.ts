@@ -11,7 +11,7 @@ export const mending = {
   was: 'was {{xp}}',
   withGoal: 'with {{xp}} for the goal',
   notCompleted: 'Too short to count as completed.',
-  incomplete: 'Its XP shows here once every field can be read.',
+  incomplete: 'Check the fields above to see its XP.',
   leave: {
     title: 'Leave without saving?',
     message: 'What you typed will be lost.',
