@@ -35,7 +35,7 @@ export const streak = {
     twoDays: 'What happened on {{first}} and {{last}}?',
     manyDays: 'What happened from {{first}} to {{last}}?',
     promise_one: 'Either answer brings back your {{days}} days.',
-    promise_other: 'Answer for the {{count}} empty days, and your {{days}}-day streak is back.',
+    promise_other: 'Fill in these {{count}} days, and your {{days}}-day streak is back.',
     wasOff: 'I was off',
     walked: 'I walked',
     dismiss: 'Neither. Do not ask again',
@@ -71,7 +71,7 @@ export const streak = {
   },
   plan: {
     title: 'Plan time off',
-    message: 'On holiday or unwell? Your streak waits for you, and so do reminders.',
+    message: 'On holiday or unwell? Your streak waits for you, and reminders stop.',
     pickFirst: 'Tap your first day away, then your last.',
     pickLast: '{{first}}. For more days, tap the last one.',
     picked: '{{first}} to {{last}}',
