@@ -6,6 +6,7 @@ import { sumTotals } from '../rules/history/totals';
 import { addDays } from '../rules/time/calendar';
 import { countedRuns } from '../rules/streak/runs';
 import { monthSchema } from '../model/history';
+import { readBackup } from '../storage/backup';
 import { monthKey, monthsAmong } from '../storage/records';
 
 const ALWAYS_WALKING = [walkOf('2026-12-20T00:00', '2027-02-20T00:00', 62 * 1440 * 21)];
@@ -119,6 +120,12 @@ test('whatever happens, the kept totals equal those rebuilt from history', async
     expect(app.data.progress.totals.steps).toBe(sumBy(sessions, walked) + sumBy(days, outside));
     expect(app.xp).toBe(sumBy(sessions, session => session.xpAwarded) + sumBy(days, dayXp));
     expect(Object.keys(records).filter(key => key.startsWith('damaged'))).toEqual([]);
+
+    // A restore must never refuse, or differ from, what the app itself has made.
+    const { totals } = app.data.progress;
+    const text = await app.exportBackup();
+    const backup = await readBackup({ bytes: text.length, readText: async () => text }, jest.fn());
+    expect([backup.core.progress.totals, backup.differsFromFile]).toEqual([totals, false]);
   };
   await fc.assert(fc.asyncProperty(moves, access, access, holds), { seed: 2, numRuns: 40 });
 });

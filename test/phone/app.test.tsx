@@ -44,7 +44,8 @@ test('a sensor that feels nothing for a minute asks whether the phone is on the 
   await app.unlock();
   expect(app.screen.getByTestId('desk-switch')).toHaveTextContent(/Phone on the desk\?/);
   await app.tap('desk-switch');
-  expect(app.screen.getByTestId('session-steps')).toHaveTextContent('71');
+  // A minute at 1.9 mph.
+  expect(app.screen.getByTestId('session-steps')).toHaveTextContent('72');
 });
 
 test('the Summary of a session with next to no steps offers the correction', async () => {
