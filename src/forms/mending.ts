@@ -25,15 +25,22 @@ export interface MendText {
   label: string;
 }
 
-export type MendForm<Parsed> = z.ZodMiniType<Parsed, MendText>;
+type MendForm<Parsed> = z.ZodMiniType<Parsed, MendText>;
 
 export type TypedWalk = Omit<SessionEdit, 'putsBack'> & { startTime?: string; minutes: number };
 
 /** Null once it is emptied. */
+type FollowingFigure = z.ZodMiniOptional<z.ZodMiniType<number | null, string>>;
+
+interface SharedFields extends Record<'steps' | 'distanceM', FollowingFigure> {
+  minutes: z.ZodMiniType<number, string>;
+  label: z.ZodMiniType<string | null, string>;
+}
+
 const followingFigure = (
   parse: (text: string) => number | null,
   message: string,
-): z.ZodMiniOptional<z.ZodMiniType<number | null, string>> =>
+): FollowingFigure =>
   z.optional(
     z.pipe(
       z.pipe(
@@ -44,7 +51,7 @@ const followingFigure = (
     ),
   );
 
-const sharedFields = (formats: Formats) => ({
+const sharedFields = (formats: Formats): SharedFields => ({
   minutes: typed(parseMinutes, t('mending.errors.minutes')),
   steps: followingFigure(parseSteps, t('forms.wholeNumber')),
   distanceM: followingFigure(

@@ -70,6 +70,14 @@ describe('Edit', () => {
     expect((await edit(change)).stepsOrigin).toBe(problem ? 'estimate' : 'edited');
   });
 
+  test.each([{ steps: 1 }, { distanceM: 416 }])(
+    'no time at all has no room for %j',
+    async change => {
+      const { measured, edit } = await walked(PAD, 0);
+      expect(await edit(change)).toEqual(measured);
+    },
+  );
+
   test('completion and the streak follow the minutes', async () => {
     const { app, edit } = await walked(PAD, 25);
     await edit({ minutes: 19 });

@@ -47,10 +47,12 @@ function problemWithTime(session: Session, { months, open, now }: Surroundings):
 }
 
 function problemWithFigures(session: Session): Problem | null {
-  const { stepsOrigin, steps, distanceM, typed, activeSec } = session;
-  if (stepsOrigin !== 'edited') return null;
+  const { steps, distanceM, typed, activeSec } = session;
+  if (typed.steps === undefined && typed.distanceM === undefined) return null;
   const most = Math.floor((activeSec * TOP_STEP_RATE.perMinute) / 60);
-  if (steps > most) return { kind: 'tooManySteps', most };
+  // With no active time there is no slice for a typed figure to fall in, so the steps stay at 0.
+  const isTooMuch = most === 0 ? Boolean(typed.steps || typed.distanceM) : steps > most;
+  if (isTooMuch) return { kind: 'tooManySteps', most };
   const hasBoth = typed.steps !== undefined && typed.distanceM !== undefined;
   const strideCm = strideCmOf(distanceM, steps);
   const isSound = !hasBoth || steps + distanceM === 0 || isWithin(strideCm, LIMITS.strideCm);
