@@ -104,7 +104,9 @@ export class PadConnection {
 
   private fail(problem: PadProblem): void {
     const { wantedPad } = this;
-    const status = wantedPad && problem === 'unreachable' ? 'lost' : problem;
+    // A pad that is still waking may connect before it lists its services.
+    const isAway = problem === 'unreachable' || problem === 'unsupported';
+    const status = wantedPad && isAway ? 'lost' : problem;
     const signal = this.begin(status);
     if (wantedPad) delay(RETRY_MS, { signal }).then(() => this.connect(wantedPad, status), noop);
   }

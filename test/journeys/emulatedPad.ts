@@ -34,6 +34,17 @@ export async function emulatePad(page: Page, model: keyof typeof MODELS) {
   const answer = (kind, values) =>
     emulate(`simulate${kind}OperationResponse`, { code: 0, ...values }).catch(() => {});
 
+  async function addService() {
+    const { serviceId } = await emulate('addService', { address, serviceUuid: uuid(service) });
+    const add = (short, properties) =>
+      emulate('addCharacteristic', { serviceId, characteristicUuid: uuid(short), properties });
+    await add(commands, { write: true, writeWithoutResponse: true });
+    await emulate('addDescriptor', {
+      ...(await add(frames, { notify: true })),
+      descriptorUuid: uuid('2902'),
+    });
+  }
+
   const pad = {
     isChosen: true,
     isInReach: true,
@@ -42,6 +53,8 @@ export async function emulatePad(page: Page, model: keyof typeof MODELS) {
     async leave() {
       pad.isInReach = false;
       await emulate('simulateGATTDisconnection', { address });
+      // The emulator drops a device's services with its connection.
+      await addService();
     },
     async remove() {
       await page.close();
@@ -57,14 +70,7 @@ export async function emulatePad(page: Page, model: keyof typeof MODELS) {
     manufacturerData: [],
     knownServiceUuids: [],
   });
-  const { serviceId } = await emulate('addService', { address, serviceUuid: uuid(service) });
-  const add = (short, properties) =>
-    emulate('addCharacteristic', { serviceId, characteristicUuid: uuid(short), properties });
-  await add(commands, { write: true, writeWithoutResponse: true });
-  await emulate('addDescriptor', {
-    ...(await add(frames, { notify: true })),
-    descriptorUuid: uuid('2902'),
-  });
+  await addService();
 
   browser.on('BluetoothEmulation.gattOperationReceived', ({ type }) =>
     answer('GATT', { address, type, code: pad.isInReach ? 0 : 8 }),
