@@ -19,7 +19,6 @@ test('opened 3 hours later, it shows a Summary of 25:00 and awards 94 XP once', 
   await tenMinutesIn(app);
   await app.restart('14:10');
   await app.shows({ 'summary-duration': '25:00', 'summary-xp': '+94 XP' });
-  await app.tap('celebration-dismiss');
   await app.restart();
   await app.tap('summary-done', 'tab-profile');
   await app.shows({ 'total-xp': '94' });
@@ -76,7 +75,7 @@ for (const height of [568, 800]) {
     await app.clockAt('11:20');
     await app.shows({ 'session-clock': '05:00' });
     await app.el('end-session').dblclick({ delay: 60 });
-    await app.tap('celebration-dismiss', 'summary-done', 'tab-stats');
+    await app.tap('summary-done', 'tab-stats');
     await app.shows({ 'stats-xp': '79', 'stats-sessions': '1' });
   });
 }

@@ -22,7 +22,7 @@ import { RunningStrip } from './BlockStrip';
 import { MiniTimer } from './MiniTimer';
 import { GiantFigure, SessionClock } from './SessionClock';
 import { stageName, whatComesNext } from './stageText';
-import type { StatusProps } from './status';
+import { isInSession, type StatusProps } from './status';
 import { mainControl, startControl } from './timerControls';
 
 const OPENING_SIZE = { width: 360, height: 140 };
@@ -30,23 +30,25 @@ const OPENING_SIZE = { width: 360, height: 140 };
 const clockWidthIn = ({ width, height }: WindowSize): number =>
   Math.min(width - 2 * space.inset - space.gap - size.control, height * 1.45);
 
-function StageCaption({ status }: StatusProps): ReactElement {
+function StepsSoFar(): ReactElement {
   const { t } = useTranslation();
+  const count = useLive(live => live.steps) ?? 0;
+  return (
+    <Type variant="caption" testID="session-steps">
+      {t('common.stepCount', { count, steps: useFormats().number(count) })}
+    </Type>
+  );
+}
+
+function StageCaption({ status }: StatusProps): ReactElement {
   const formats = useFormats();
-  const count = useLive(live => live.steps);
   const note = noteText(useLive(live => live.stepsNote));
+  const isWalking = isInSession(status) && status.state === 'running';
   return (
     <Type variant="caption">
-      {stageName(status)}
-      {' · '}
-      {count === null ? (
-        whatComesNext(status, formats)
-      ) : (
-        <Type variant="caption" testID="session-steps">
-          {t('common.stepCount', { count, steps: formats.number(count) })}
-        </Type>
-      )}
-      {note && `, ${note}`}
+      {`${stageName(status)} · `}
+      {isWalking ? <StepsSoFar /> : whatComesNext(status, formats)}
+      {isWalking && note && `, ${note}`}
     </Type>
   );
 }

@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizeToFit } from '../../format/figureWidth';
 import { space } from '../../theme';
@@ -12,9 +12,23 @@ interface Cell {
   largest: number;
 }
 
+const Caption = memo(function Caption({
+  label,
+  note,
+  largest,
+}: Pick<Figure, 'label' | 'note'> & Pick<Cell, 'largest'>): ReactElement {
+  return (
+    <>
+      <Type variant="label" size={clamp(largest * 0.3, useFontSize('label'), 22)} centred>
+        {label}
+      </Type>
+      <FigureNote note={note} />
+    </>
+  );
+});
+
 function LargeFigure({ value, label, note, testID, width, largest }: Figure & Cell): ReactElement {
   const size = sizeToFit(value, width - space.gap, largest);
-  const labelSize = clamp(largest * 0.3, useFontSize('label'), 22);
   return (
     <View accessible style={{ width }}>
       <Type
@@ -26,10 +40,7 @@ function LargeFigure({ value, label, note, testID, width, largest }: Figure & Ce
       >
         {value}
       </Type>
-      <Type variant="label" size={labelSize} centred>
-        {label}
-      </Type>
-      <FigureNote note={note} />
+      <Caption label={label} note={note} largest={largest} />
     </View>
   );
 }

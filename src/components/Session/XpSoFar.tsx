@@ -8,10 +8,19 @@ import { space } from '../../theme';
 import { Card } from '../Layout/Card';
 import { Type } from '../Text/Type';
 
+/** Further off, it counts whole minutes: a second ticking clock would only distract. */
+const BY_THE_SECOND = 5 * 60;
+
 export function BonusCountdown(): ReactElement {
   const { t } = useTranslation();
-  const seconds = useLive(live => live.secToBonus) ?? 0;
-  const time = clockText(seconds).replace(/^0/, '');
+  const seconds =
+    useLive(({ secToBonus }) =>
+      secToBonus > BY_THE_SECOND ? Math.ceil(secToBonus / 60) * 60 : secToBonus,
+    ) ?? 0;
+  const time =
+    seconds > BY_THE_SECOND
+      ? t('common.minutes', { minutes: seconds / 60 })
+      : clockText(seconds).replace(/^0/, '');
   return (
     <Type variant="strong" color="gold" testID="session-bonus" centred>
       {t(seconds > 0 ? 'session.bonusIn' : 'session.bonusEarned', { xp: XP.completionBonus, time })}
