@@ -15,8 +15,11 @@ export type CsvRow = Cell[];
 
 const { t } = i18n;
 
-/** Text that a spreadsheet would run as a formula, or turn into a number, a date or a truth value. */
-const NOT_READ_AS_TEXT = /^\s*[=+\-@＝＋－＠]|^[\d\s.,:/()%$€£-]+(e[+-]?\d+)?$|^(true|false)$/i;
+/** Papa Parse's own pattern misses full-width signs, and text with a line break in it. */
+const FORMULA = /^\s*[=+\-@＝＋－＠]/;
+
+/** A spreadsheet would make 7 of "007", and a date of "3/4". */
+const READ_AS_A_VALUE = /^([\d\s.,:/()%$€£-]+(e[+-]?\d+)?|true|false)$/i;
 
 const MINUTE_PARTS = 1_000_000;
 
@@ -43,7 +46,7 @@ const COLUMNS = {
   start: ({ startedAt, zone }) => localTime(startedAt, zone),
   end: ({ endedAt, zone }) => localTime(endedAt, zone),
   type: sessionName,
-  label: ({ label }) => label,
+  label: ({ label }) => (label && READ_AS_A_VALUE.test(label) ? `'${label}` : label),
   activeMinutes: ({ activeSec }) => minutesOf(activeSec),
   completed: session => t(countsAsCompleted(session) ? 'stats.csv.yes' : 'stats.csv.no'),
   steps: ({ steps }) => steps,
@@ -62,7 +65,5 @@ export const csvRowOf = (data: Records, session: Session): CsvRow =>
 /** Without the byte order mark, Excel would not read the file as UTF-8. */
 export function csvOf(rows: CsvRow[]): string {
   const header = NAMES.map(name => t(`stats.csv.columns.${name}`));
-  return (
-    Papa.BYTE_ORDER_MARK + Papa.unparse([header, ...rows], { escapeFormulae: NOT_READ_AS_TEXT })
-  );
+  return Papa.BYTE_ORDER_MARK + Papa.unparse([header, ...rows], { escapeFormulae: FORMULA });
 }

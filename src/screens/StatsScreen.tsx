@@ -1,6 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useRef } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HistoryPending } from '../components/Feedback/HistoryPending';
 import { layout } from '../components/Layout/layout';
@@ -16,8 +15,7 @@ import { useHistory } from '../hooks/useHistory';
 import { useIsSideways } from '../hooks/useIsSideways';
 import { useListPadding } from '../hooks/useListPadding';
 import { useRecords } from '../hooks/useRecords';
-import { historyOfPeriod, type Period, totalsOfPeriod } from '../rules/history/periods';
-import type { Entry } from '../rules/stats/entries';
+import { historyOfPeriod, totalsOfPeriod } from '../rules/history/periods';
 import { space } from '../theme';
 
 export function StatsScreen(): ReactElement {
@@ -27,15 +25,9 @@ export function StatsScreen(): ReactElement {
   const data = useRecords();
   const load = useHistory(historyOfPeriod(period));
   const totals = load.status === 'ready' ? totalsOfPeriod(data, period) : null;
-  const list = useRef<FlashListRef<Entry>>(null);
   const isSideways = useIsSideways();
   const columnPadding = useListPadding(space.gutter);
   useFocusEffect(useCallback(() => void syncHealth(), [syncHealth]));
-
-  function open(part: Period): void {
-    choice.show(part);
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }
 
   const lead = (
     <View>
@@ -52,13 +44,12 @@ export function StatsScreen(): ReactElement {
           </Scroller>
         )}
         <EntryList
-          ref={list}
           period={period}
           padding={isSideways ? styles.pane : columnPadding}
           header={
             <View style={layout.stack}>
               {!isSideways && lead}
-              {totals && <PeriodDetails period={period} totals={totals} onOpen={open} />}
+              {totals && <PeriodDetails period={period} totals={totals} onOpen={choice.show} />}
             </View>
           }
         />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../hooks/useFormats';
+import { useIsSideways } from '../../hooks/useIsSideways';
 import type { BadgeStanding } from '../../rules/badges/standing';
 import { space } from '../../theme';
 import { Button } from '../Controls/Button';
@@ -25,7 +26,7 @@ export function BadgeSheet({ standing, onShare, onClose }: Props): ReactElement 
   return (
     <Sheet label={title} onClose={onClose}>
       <View testID="badge-sheet" style={styles.badge}>
-        <Medal badge={badge} size={96} unlocked={wonOn !== null} />
+        <Medal badge={badge} size={useIsSideways() ? 52 : 96} unlocked={wonOn !== null} />
         <Type variant="label" centred>
           {t(`badges.metals.${badge.metal}`)} · {t(`badges.kinds.${badge.kind}`)}
         </Type>

@@ -76,7 +76,8 @@ export function BarPlot({ bars, top, chosen }: Props): ReactElement {
               width={percent(BAR_SHARE / bars.length)}
               height={heightOf(steps)}
               rx={2}
-              fill={index === chosen ? colors.text : colors.accentDeep}
+              fill={index === chosen ? colors.text : colors.accent}
+              fillOpacity={index === chosen ? 1 : 0.78}
             />
           ),
       )}

@@ -1,4 +1,3 @@
-import { clamp } from 'es-toolkit';
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { sliderProps } from './sliderProps';
@@ -8,6 +7,7 @@ interface Props {
   count: number;
   index: number;
   valueText: string;
+  /** The index can be past either end. */
   onChoose(index: number): void;
   onOpen(): void;
   children: ReactNode;
@@ -17,12 +17,11 @@ interface Props {
 export function BarSlider(props: Props): ReactElement {
   const { label, count, index, valueText, onChoose, onOpen, children } = props;
   const width = useRef(1);
-  const choose = (wanted: number): void => onChoose(clamp(wanted, 0, count - 1));
   const follow = ({ nativeEvent }: GestureResponderEvent): void =>
-    choose(Math.floor((count * nativeEvent.locationX) / width.current));
+    onChoose(Math.floor((count * nativeEvent.locationX) / width.current));
   return (
     <View
-      {...sliderProps({ step: by => choose(index + by), open: onOpen })}
+      {...sliderProps({ step: by => onChoose(index + by), open: onOpen })}
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={count - 1}
@@ -33,7 +32,7 @@ export function BarSlider(props: Props): ReactElement {
       onStartShouldSetResponder={() => true}
       onResponderGrant={follow}
       onResponderMove={follow}
-      onFocus={() => choose(index)}
+      onFocus={() => onChoose(index)}
       style={styles.slider}
     >
       {children}

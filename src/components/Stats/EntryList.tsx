@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { isWholeMonths, type Period } from '../../rules/history/periods';
 import type { Entry } from '../../rules/stats/entries';
@@ -18,11 +18,15 @@ interface Props {
   period: Period;
   header: ReactElement;
   padding: ViewStyle;
-  ref: Ref<FlashListRef<Entry>>;
 }
 
-export function EntryList({ period, header, padding, ref }: Props): ReactElement {
+export function EntryList({ period, header, padding }: Props): ReactElement {
   const { entries, load, showMore } = usePeriodEntries(period);
+  const list = useRef<FlashListRef<Entry>>(null);
+  useLayoutEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [period.unit],
+  );
   const showsDate = period.unit !== 'day';
   // A day's or a week's overview reads the same months, and stands in for them itself.
   const isPending = load.status !== 'ready' && isWholeMonths(period);
@@ -31,7 +35,7 @@ export function EntryList({ period, header, padding, ref }: Props): ReactElement
       {watchers => (
         <FlashList
           {...watchers}
-          ref={ref}
+          ref={list}
           data={entries}
           keyExtractor={keyOf}
           getItemType={entry => entry.kind}

@@ -1,4 +1,4 @@
-import { compact, uniq } from 'es-toolkit';
+import { clamp, compact, uniq } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -65,8 +65,14 @@ export function StepsChart({ period, onOpen }: Props): ReactElement | null {
 
   const title = t(`stats.chart.${period.unit}`);
   const [name, value] = [barName(bar, index, formats), barValue(bar, formats)];
-  const leadsTo = bar.period && isInReach(reachOf(data, today), bar.period) ? bar.period : null;
-  const open = (): void => void (leadsTo && onOpen(leadsTo));
+  const open = (): void => void (bar.period && onOpen(bar.period));
+
+  function choose(wanted: number): void {
+    const inReach = bars.map(each => isInReach(reachOf(data, today), each.period ?? period));
+    const next = clamp(wanted, inReach.indexOf(true), inReach.lastIndexOf(true));
+    if (next !== chosen) setChoice({ period, index: next });
+  }
+
   return (
     <Card testID="stats-chart">
       <View style={[layout.spread, styles.heading]}>
@@ -75,7 +81,10 @@ export function StepsChart({ period, onOpen }: Props): ReactElement | null {
         </Type>
         <GoalKey goals={goals} />
       </View>
-      <BarReadout bar={chosen === null ? null : { name, value, leadsTo }} onOpen={open} />
+      <BarReadout
+        bar={chosen === null ? null : { name, value, leadsTo: bar.period }}
+        onOpen={open}
+      />
       <View style={styles.chart}>
         <View aria-hidden style={styles.scale}>
           {[top, top / 2, 0].map((mark, place) => (
@@ -90,7 +99,7 @@ export function StepsChart({ period, onOpen }: Props): ReactElement | null {
             count={bars.length}
             index={index}
             valueText={`${name}: ${value}`}
-            onChoose={next => setChoice({ period, index: next })}
+            onChoose={choose}
             onOpen={open}
           >
             <BarPlot bars={bars} top={top} chosen={chosen} />

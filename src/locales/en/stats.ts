@@ -23,7 +23,6 @@ export const stats = {
   stepsOfGoal: '{{steps}} of {{goal}} steps',
   open: { day: 'See day', month: 'See month' },
   entries: { outsideSteps: 'Outside sessions', goalMet: 'Daily goal met' },
-  completed: 'Sessions done',
   empty: 'No activity in this period.',
   emptyAdvice: 'Start a session on the Timer tab, or look at another date.',
   csv: {

@@ -18,11 +18,14 @@ export const PERIOD_UNITS = ['day', 'week', 'month', 'year'] as const;
 
 export type PeriodUnit = (typeof PERIOD_UNITS)[number];
 
-/** A calendar day, week, month or year, with its first and last date. */
-export interface Period {
-  unit: PeriodUnit;
+export interface DateRange {
   first: string;
   last: string;
+}
+
+/** A calendar day, week, month or year. */
+export interface Period extends DateRange {
+  unit: PeriodUnit;
 }
 
 export const dayPeriod = (date: string): Period => ({ unit: 'day', first: date, last: date });
@@ -44,7 +47,7 @@ export function periodAround(unit: PeriodUnit, date: string, firstWeekday: numbe
   return { unit, first: addDays(date, -daysIn), last: addDays(date, 6 - daysIn) };
 }
 
-export const holdsDate = ({ first, last }: Period, date: string): boolean =>
+export const holdsDate = ({ first, last }: DateRange, date: string): boolean =>
   first <= date && date <= last;
 
 export const monthsOfYear = (date: string): string[] =>

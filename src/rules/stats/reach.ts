@@ -1,11 +1,8 @@
 import type { Records } from '../../model/records';
-import type { Period } from '../history/periods';
+import type { DateRange } from '../history/periods';
 
-/** The dates that Stats can show. */
-export type Reach = Pick<Period, 'first' | 'last'>;
-
-/** From the first record to today. After a flight west, a session can be dated later still. */
-export const reachOf = ({ progress }: Records, today: string): Reach => ({
+/** Stats shows from the first record to today. After a flight west, a session can be later still. */
+export const reachOf = ({ progress }: Records, today: string): DateRange => ({
   first: progress.firstDate !== null && progress.firstDate < today ? progress.firstDate : today,
   last:
     progress.lastStreakDate !== null && progress.lastStreakDate > today
@@ -13,10 +10,10 @@ export const reachOf = ({ progress }: Records, today: string): Reach => ({
       : today,
 });
 
-export function nearestDateIn({ first, last }: Reach, date: string): string {
+export function nearestDateIn({ first, last }: DateRange, date: string): string {
   if (date < first) return first;
   return date > last ? last : date;
 }
 
-export const isInReach = (reach: Reach, { first, last }: Period): boolean =>
+export const isInReach = (reach: DateRange, { first, last }: DateRange): boolean =>
   first <= reach.last && reach.first <= last;
