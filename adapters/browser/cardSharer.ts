@@ -1,5 +1,6 @@
 import type { CardImage, CardSharer, ShareOutcome } from '../../src/services/CardSharer';
 import type { Capture } from './captureCard';
+import { snapshotOf } from './cardSnapshot';
 import { download } from './download';
 
 const captures = new WeakMap<HTMLElement, { markup: string; capture: Promise<Capture> }>();
@@ -9,10 +10,11 @@ let isSheetOpen = false;
 function captureOf({ view, ...image }: CardImage): Promise<Capture> {
   // In react-native-web, a View's ref is its element.
   const element = view as unknown as HTMLElement;
-  const markup = new XMLSerializer().serializeToString(element);
+  const markup = element.outerHTML;
   const latest = captures.get(element);
   if (latest?.markup === markup) return latest.capture;
-  const capture = import('./captureCard').then(({ captureCard }) => captureCard(markup, image));
+  const snapshot = snapshotOf(element);
+  const capture = import('./captureCard').then(({ captureCard }) => captureCard(snapshot, image));
   captures.set(element, { markup, capture });
   capture.catch(() => captures.delete(element));
   return capture;

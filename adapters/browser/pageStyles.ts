@@ -18,7 +18,7 @@ async function portableRule({ cssText, parentStyleSheet }: CSSRule): Promise<str
   return cssText.replace(FILE_ADDRESS, font);
 }
 
-/** The page's CSS with its fonts inlined, for an SVG image, which may load no other file. */
+/** The page's CSS with its fonts inlined, for another window or an image that can load no file. */
 export async function pageStyles(): Promise<string> {
   // An extension's sheet cannot be read, and is no part of a card.
   const rules = [...document.styleSheets]

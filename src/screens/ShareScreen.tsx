@@ -15,6 +15,7 @@ import { CardPreview } from '../components/ShareCard/CardPreview';
 import { SendButtons } from '../components/ShareCard/SendButtons';
 import { usePoster } from '../components/ShareCard/usePoster';
 import { posterSentences } from '../format/posters/poster';
+import { useIsSideways } from '../hooks/useIsSideways';
 import { usePhoto } from '../hooks/usePhoto';
 import { useRecords, useToday } from '../hooks/useRecords';
 import { type CardRequest, cardsOnOffer } from '../rules/sharing/cardRequest';
@@ -27,6 +28,7 @@ function CardStudio({ asked }: { asked: CardRequest }): ReactElement {
   const [kind, setKind] = useState(asked.card);
   const [photo, setPhoto] = useState<string | null>(null);
   const card = useRef<View>(null);
+  const isSideways = useIsSideways();
 
   const { load, poster } = usePoster(offers.find(offer => offer.card === kind) ?? asked);
   const { cardShape: shape, cardBackdrop, cardShowsProfile } = data.settings;
@@ -56,6 +58,7 @@ function CardStudio({ asked }: { asked: CardRequest }): ReactElement {
       description={compact([title, author?.name, ...posterSentences(poster)]).join('. ')}
     />
   );
+  const stage = <View style={styles.stage}>{preview ?? placeholder}</View>;
   const buttons = (
     <SendButtons
       card={card}
@@ -71,7 +74,7 @@ function CardStudio({ asked }: { asked: CardRequest }): ReactElement {
   return (
     <Screen
       header={<BackHeader title={t('share.title')} />}
-      lead={<View style={styles.stage}>{preview ?? placeholder}</View>}
+      lead={isSideways && stage}
       footer={!isEmpty && buttons}
     >
       <Segments
@@ -82,6 +85,7 @@ function CardStudio({ asked }: { asked: CardRequest }): ReactElement {
         onChange={setKind}
         testID="card"
       />
+      {!isSideways && stage}
       {!isEmpty && <CardOptions backdrop={backdrop.kind} onPhoto={setPhoto} />}
     </Screen>
   );

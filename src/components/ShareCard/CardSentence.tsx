@@ -4,7 +4,7 @@ import type { PosterBody } from '../../format/posters/poster';
 import { layout } from '../Layout/layout';
 import { useCardUnit } from './cardGrid';
 import { CardRow, CardText } from './CardParts';
-import { type CardPlan, DETAIL_SIZE, HEADLINE_LINE, LINE } from './cardPlan';
+import { type CardPlan, DETAIL_GAP, DETAIL_SIZE, HEADLINE_LINE, LINE } from './cardPlan';
 import { UNIT_SHARE } from './fitHeadline';
 
 export function CardSentence({
@@ -15,7 +15,8 @@ export function CardSentence({
   plan: CardPlan;
 }): ReactElement {
   const { lines, size } = plan.headline;
-  const points = size * useCardUnit();
+  const unit = useCardUnit();
+  const points = size * unit;
   // Margins and not a shorter line, in which a phone would cut the tops off the letters.
   const line: ViewStyle = {
     alignItems: 'baseline',
@@ -50,7 +51,11 @@ export function CardSentence({
       ))}
       {!plan.isTailInline && words(poster.tail)}
       {poster.detail !== undefined && (
-        <CardText size={DETAIL_SIZE} centred={plan.isCentred} style={{ marginTop: 0.12 * points }}>
+        <CardText
+          size={DETAIL_SIZE}
+          centred={plan.isCentred}
+          style={{ marginTop: DETAIL_GAP * unit }}
+        >
           {poster.detail}
         </CardText>
       )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { usePlatformServices } from '../../contexts/ServicesContext';
 import { useActions } from '../../contexts/StoreContext';
+import { useLargeText } from '../../contexts/TextScaleContext';
 import type { CardImage } from '../../services/CardSharer';
 import { Button, ButtonRow } from '../Controls/Button';
 import { showToast } from '../Feedback/Toasts';
@@ -25,6 +26,7 @@ export function SendButtons({ card, image, isReady }: Props): ReactElement {
   const { t } = useTranslation();
   const { cardSharer } = usePlatformServices();
   const { countShare } = useActions();
+  const isLarge = useLargeText();
   const [busyWith, setBusyWith] = useState<Way | null>(null);
 
   // After every render, since these buttons render whenever the card beside them does.
@@ -58,7 +60,7 @@ export function SendButtons({ card, image, isReady }: Props): ReactElement {
           <Button
             kind="secondary"
             icon="content-copy"
-            label={t('share.copy')}
+            label={t(isLarge ? 'share.copyShort' : 'share.copy')}
             testID="card-copy"
             disabled={!isReady}
             onPress={() => send('copy')}
@@ -66,7 +68,7 @@ export function SendButtons({ card, image, isReady }: Props): ReactElement {
           <Button
             kind="secondary"
             icon="tray-arrow-down"
-            label={t('share.save')}
+            label={t(isLarge ? 'common.save' : 'share.save')}
             testID="card-save"
             disabled={!isReady}
             onPress={() => send('save')}

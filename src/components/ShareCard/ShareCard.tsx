@@ -75,7 +75,7 @@ export function ShareCard(props: ShareCardProps): ReactElement {
               ) : (
                 <CardRow gap={0}>
                   {sentence}
-                  <View style={[layout.centre, styles.beside]}>{picture}</View>
+                  {picture}
                 </CardRow>
               )}
               {!isGraphLast && graph}
@@ -97,7 +97,5 @@ const styles = StyleSheet.create({
   card: { backgroundColor: darkTheme.background, overflow: 'hidden' },
   apart: { justifyContent: 'space-between' },
   spaced: { justifyContent: 'space-evenly' },
-  // An emblem may be taller than its sentence.
-  beside: { height: 0 },
   foot: { flex: 1, justifyContent: 'flex-end' },
 });

@@ -8,13 +8,14 @@ import { fitHeadline, type Headline } from './fitHeadline';
 export const LINE = 1.34;
 export const HEADLINE_LINE = 1.06;
 export const DETAIL_SIZE = 14;
+export const DETAIL_GAP = 5;
 export const LABEL_SIZE = 12;
 export const HEADER_HEIGHT = 40;
 export const EMBLEM_GAP = 6;
 
 /** An average letter of a sentence, in ems. */
 const LETTER_EM = 0.53;
-const LEAST_EMBLEM = 84;
+const LEAST_EMBLEM = 80;
 
 /** Story apps cover the top and bottom 84 units, so no text goes there. */
 const MEASURES = {
@@ -87,12 +88,11 @@ export function cardPlan(poster: PosterBody, shape: CardShape, isPlain: boolean)
   const hasTrail = !isPlain || !chart || chart.kind === 'meter';
   const floor = FLOORS[shape][isPlain ? (hasTrail ? 'trail' : 'foot') : 'scenery'];
 
-  const besideSize = isTight ? LEAST_EMBLEM : sizes.emblem;
+  const largestEmblem = isTight ? LEAST_EMBLEM : sizes.emblem;
+  const besideSize = emblem && !isCentred ? largestEmblem : 0;
   const isTailInline = !isStory && chart !== undefined && tail !== undefined;
   const headlineWidth =
-    width -
-    (emblem && !isCentred ? besideSize : 0) -
-    (isTailInline ? (tail.length + 1) * LETTER_EM * sizes.sentence : 0);
+    width - besideSize - (isTailInline ? (tail.length + 1) * LETTER_EM * sizes.sentence : 0);
   const largest = sizes.headline * (isTight || (!isPlain && chart?.kind === 'heatMap') ? 0.78 : 1);
   const headline = fitHeadline(poster, {
     width: headlineWidth,
@@ -102,10 +102,12 @@ export function cardPlan(poster: PosterBody, shape: CardShape, isPlain: boolean)
 
   const chartHeight = chart ? CHART_HEIGHTS[chart.kind][shape][isPlain ? 1 : 0] : 0;
   const sentenceLines = tail && !isTailInline ? 2 : 1;
-  const rows = [
+  const sentenceHeight =
     sentenceLines * LINE * sizes.sentence +
-      headline.lines.length * HEADLINE_LINE * headline.size +
-      (detail ? 2 * LINE * DETAIL_SIZE : 0),
+    headline.lines.length * HEADLINE_LINE * headline.size +
+    (detail ? DETAIL_GAP + 2 * LINE * DETAIL_SIZE : 0);
+  const rows = [
+    Math.max(sentenceHeight, besideSize),
     figures.length > 0 ? LINE * (sizes.figure + LABEL_SIZE) : 0,
     chartHeight,
     isStory ? LINE * LABEL_SIZE : 0,

@@ -18,6 +18,7 @@ export const share = {
   send: 'Send',
   sending: 'Sending…',
   copy: 'Copy image',
+  copyShort: 'Copy',
   save: 'Save image',
   done: { shared: 'Card shared', copied: 'Image copied', saved: 'Image saved' },
   failed: {
