@@ -8,7 +8,7 @@ test('an export is downloaded under its name, and its memory is freed later', as
   URL.revokeObjectURL = jest.fn();
   const click = jest.spyOn(HTMLAnchorElement.prototype, 'click').mockImplementation();
 
-  expect(await backupFiles.save('ambledoro.json', '{}')).toBe('saved');
+  expect(await backupFiles.save('ambledoro.json', '{}', 'application/json')).toBe('saved');
   const [link] = click.mock.contexts;
   expect([link.download, link.href]).toEqual(['ambledoro.json', 'blob:backup']);
   expect(URL.createObjectURL).toHaveBeenCalledWith(

@@ -3,8 +3,8 @@ import { chooseFile } from './chooseFile';
 import { download } from './download';
 
 export const backupFiles: BackupFiles = {
-  async save(fileName, json) {
-    download(new File([json], fileName, { type: 'application/json' }));
+  async save(fileName, text, mimeType) {
+    download(new File([text], fileName, { type: mimeType }));
     return 'saved';
   },
 

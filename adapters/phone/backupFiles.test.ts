@@ -6,7 +6,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => require('../../test/phone/fakes/f
 jest.mock('@react-native-documents/picker', () => require('../../test/phone/fakes/documentPicker'));
 
 const BACKUP = { name: 'ambledoro backup.json', text: '{"name":"Zoë 🍅"}' };
-const save = () => backupFiles.save(BACKUP.name, BACKUP.text);
+const save = () => backupFiles.save(BACKUP.name, BACKUP.text, 'application/json');
 
 beforeEach(() => [fakeDocumentPicker, fakeFileSystem].forEach(fake => fake.reset()));
 

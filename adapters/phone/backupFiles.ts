@@ -25,15 +25,15 @@ async function withLocalCopy<T>(uri: string, inspect: (path: string) => Promise<
 }
 
 export const backupFiles: BackupFiles = {
-  async save(fileName, json) {
+  async save(fileName, text, mimeType) {
     // iOS names the export after its source.
     const source = `${CachesDirectoryPath}/${fileName}`;
     try {
-      await writeFile(source, json, 'utf8');
+      await writeFile(source, text, 'utf8');
       const [saved] = await saveDocuments({
         sourceUris: [encodeURI(`file://${source}`)],
         fileName,
-        mimeType: 'application/json',
+        mimeType,
         copy: true,
       });
       if (saved.error) throw new Error(saved.error);

@@ -6,7 +6,7 @@ export interface PickedFile {
 
 /** Both methods reject when the system fails. */
 export interface BackupFiles {
-  save(fileName: string, json: string): Promise<'saved' | 'cancelled'>;
+  save(fileName: string, text: string, mimeType: string): Promise<'saved' | 'cancelled'>;
   /** Null when the user cancels. */
   pick(): Promise<PickedFile | null>;
 }

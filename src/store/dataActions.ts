@@ -73,7 +73,8 @@ export function dataActions(keeper: StateKeeper): DataActions {
           damagedMonths: await incompleteMonths(archive, data),
         };
       });
-      if ((await backupFiles.save(`ambledoro-backup-${today}.json`, json)) !== 'saved') return null;
+      const fileName = `ambledoro-backup-${today}.json`;
+      if ((await backupFiles.save(fileName, json, 'application/json')) !== 'saved') return null;
       await keeper.change(data => ({
         ...data,
         settings: { ...data.settings, lastBackupOn: today },
