@@ -50,6 +50,18 @@ export async function emulatePad(page: Page, model: keyof typeof MODELS) {
     isInReach: true,
     writes: [] as string[],
     send: (bytes: number[]) => page.evaluate(frame => window.notifyFromPad(frame), bytes),
+    /** The emulated radio ends with the page that used it, so a reload needs this again. */
+    async appear() {
+      await emulate('disable');
+      await emulate('enable', { state: 'powered-on', leSupported: true });
+      await emulate('simulatePreconnectedPeripheral', {
+        address,
+        name,
+        manufacturerData: [],
+        knownServiceUuids: [],
+      });
+      await addService();
+    },
     async leave() {
       pad.isInReach = false;
       await emulate('simulateGATTDisconnection', { address });
@@ -63,15 +75,7 @@ export async function emulatePad(page: Page, model: keyof typeof MODELS) {
     },
   };
 
-  await emulate('enable', { state: 'powered-on', leSupported: true });
-  await emulate('simulatePreconnectedPeripheral', {
-    address,
-    name,
-    manufacturerData: [],
-    knownServiceUuids: [],
-  });
-  await addService();
-
+  await pad.appear();
   browser.on('BluetoothEmulation.gattOperationReceived', ({ type }) =>
     answer('GATT', { address, type, code: pad.isInReach ? 0 : 8 }),
   );

@@ -80,6 +80,7 @@ test('a lost pad comes back by itself, and a reload needs the chooser', async ({
   await app.shows({ 'session-steps': '550' });
 
   await app.restart('10:11');
+  await pad.appear();
   await app.tap('pad-status');
   await app.shows({ 'pad-state': 'Not connected', 'pad-name': 'URTM041' });
   await app.tap('pad-connect', 'pad-done');
