@@ -32,8 +32,8 @@ export function totalsNote({ steps, estimatedSteps }: Totals): string {
 
 /** "Pad session complete", "Pad session ended early" or "Walk added". */
 export function sessionOutcome(session: Session): string {
+  if (session.isAdded) return i18n.t('summary.walkAdded');
   const name = fullSessionName(session);
-  if (session.isAdded) return `${name} ${i18n.t('summary.added')}`;
   return i18n.t(countsAsCompleted(session) ? 'summary.complete' : 'summary.endedEarly', { name });
 }
 

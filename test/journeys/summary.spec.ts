@@ -160,6 +160,15 @@ test('a reward won elsewhere is a banner, which waits for the round and leaves b
   expect(await app.el('reward-banner').count()).toBe(0);
 });
 
+test('a reward that was never scrolled to comes as a banner after Done', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.onboard();
+  await finishStreet(app);
+  await expect(app.el('reward-burst')).toHaveCount(2);
+  await app.tap('summary-done');
+  await app.shows({ 'reward-banner': /New badgeFirst Tomato$/ });
+});
+
 test('a banner of several rewards lists them, each with its card', async ({ app }) => {
   await app.onboard();
   await app.tap('tab-stats', 'add-walk');

@@ -8,7 +8,7 @@ import { ProgressBar } from '../Graphics/ProgressBar';
 import { levelTarget, tomatoCount } from '../Level/levelText';
 import { OpensLevels } from '../Level/OpensLevels';
 import { Type } from '../Text/Type';
-import { Tile, TILE_ART, tileStyles, TileWords } from './Tile';
+import { TILE_ART, tileStyles, TileWords } from './Tile';
 
 /** How far it is to the next level or Golden Tomato. */
 export function LevelTile(): ReactElement {
@@ -16,25 +16,23 @@ export function LevelTile(): ReactElement {
   const formats = useFormats();
   const standing = useLevelStanding();
   return (
-    <Tile>
-      <OpensLevels testID="level-tile" style={tileStyles.button}>
-        <View style={styles.art}>
-          <Emblem level={standing.level} size={TILE_ART} />
-          {standing.goldenTomatoes > 0 && (
-            <Type variant="strong" color="gold">
-              {tomatoCount(standing.goldenTomatoes, formats)}
-            </Type>
-          )}
-        </View>
-        <TileWords
-          title={t('common.xpAmount', { xp: formats.number(standing.xpToNext) })}
-          caption={levelTarget(standing)}
-        />
-        <View style={styles.bar}>
-          <ProgressBar fraction={standing.fraction} height={4} />
-        </View>
-      </OpensLevels>
-    </Tile>
+    <OpensLevels testID="level-tile" style={tileStyles.button}>
+      <View style={styles.art}>
+        <Emblem level={standing.level} size={TILE_ART} />
+        {standing.goldenTomatoes > 0 && (
+          <Type variant="strong" color="gold">
+            {tomatoCount(standing.goldenTomatoes, formats)}
+          </Type>
+        )}
+      </View>
+      <TileWords
+        title={t('common.xpAmount', { xp: formats.number(standing.xpToNext) })}
+        caption={levelTarget(standing)}
+      />
+      <View style={styles.bar}>
+        <ProgressBar fraction={standing.fraction} height={4} />
+      </View>
+    </OpensLevels>
   );
 }
 

@@ -6,7 +6,7 @@ import { Tappable } from '../Controls/Tappable';
 import { Burst } from './Burst';
 import { RewardArt } from './RewardArt';
 import { rewardText } from './rewardText';
-import { Tile, TILE_ART, tileStyles, TileWords } from './Tile';
+import { TILE_ART, tileStyles, TileWords } from './Tile';
 import type { Announce } from './useAnnouncer';
 import { useEntrance } from './useEntrance';
 
@@ -22,18 +22,16 @@ export function RewardTile({ reward, delayMs, announce, onPress }: Props): React
   const { occasion, name } = rewardText(reward, useFormats());
   const { ref, entrance } = useEntrance([reward], announce);
   return (
-    <Tile>
-      <Tappable
-        testID="reward"
-        accessibilityHint={t('rewards.showDetail')}
-        onPress={onPress}
-        style={tileStyles.button}
-      >
-        <Burst entrance={entrance} size={TILE_ART} delayMs={delayMs}>
-          <RewardArt reward={reward} size={TILE_ART} />
-        </Burst>
-        <TileWords ref={ref} title={occasion} caption={name} isWon />
-      </Tappable>
-    </Tile>
+    <Tappable
+      testID="reward"
+      accessibilityHint={t('rewards.showDetail')}
+      onPress={onPress}
+      style={tileStyles.button}
+    >
+      <Burst entrance={entrance} size={TILE_ART} delayMs={delayMs}>
+        <RewardArt reward={reward} size={TILE_ART} />
+      </Burst>
+      <TileWords ref={ref} title={occasion} caption={name} isWon />
+    </Tappable>
   );
 }

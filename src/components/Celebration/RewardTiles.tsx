@@ -7,6 +7,7 @@ import { deferred } from '../Navigation/deferred';
 import { LevelTile } from './LevelTile';
 import { RewardTile } from './RewardTile';
 import { StreakTile } from './StreakTile';
+import { TilePlaces } from './Tile';
 import { useAnnouncer } from './useAnnouncer';
 
 const RewardSheet = deferred(async () => (await import('./RewardSheet')).RewardSheet);
@@ -38,25 +39,27 @@ export function RewardTiles({ rewards, flame }: RewardTilesProps): ReactElement 
   );
   return (
     <>
-      {hasFlame && (
-        <StreakTile
-          streak={streak}
-          ignites={flame.ignites}
-          rewards={ofFlame}
-          announce={announce}
-          onPress={() => setOpened(ofFlame[0] ?? 'streak')}
-        />
-      )}
-      {others.map((reward, index) => (
-        <RewardTile
-          key={reward.key}
-          reward={reward}
-          delayMs={(index % STAGGERED_TILES) * STAGGER_MS}
-          announce={announce}
-          onPress={() => setOpened(reward)}
-        />
-      ))}
-      {!others.some(({ kind }) => kind === 'level' || kind === 'goldenTomato') && <LevelTile />}
+      <TilePlaces>
+        {hasFlame && (
+          <StreakTile
+            streak={streak}
+            ignites={flame.ignites}
+            rewards={ofFlame}
+            announce={announce}
+            onPress={() => setOpened(ofFlame[0] ?? 'streak')}
+          />
+        )}
+        {others.map((reward, index) => (
+          <RewardTile
+            key={reward.key}
+            reward={reward}
+            delayMs={(index % STAGGERED_TILES) * STAGGER_MS}
+            announce={announce}
+            onPress={() => setOpened(reward)}
+          />
+        ))}
+        {!others.some(({ kind }) => kind === 'level' || kind === 'goldenTomato') && <LevelTile />}
+      </TilePlaces>
       {opened === 'streak' && <StreakSheet onClose={close} />}
       {opened && opened !== 'streak' && <RewardSheet rewards={[opened]} onClose={close} />}
     </>

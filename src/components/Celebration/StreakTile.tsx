@@ -9,7 +9,7 @@ import { Flame } from '../Art/Flame';
 import { Tappable } from '../Controls/Tappable';
 import { Burst } from './Burst';
 import { rewardText } from './rewardText';
-import { Tile, TILE_ART, tileStyles, TileWords } from './Tile';
+import { TILE_ART, tileStyles, TileWords } from './Tile';
 import type { Announce } from './useAnnouncer';
 import { useEntrance } from './useEntrance';
 import { useIsScreenWatched } from './useIsWatched';
@@ -52,24 +52,22 @@ export function StreakTile({ streak, ignites, rewards, announce, onPress }: Prop
   }
 
   return (
-    <Tile>
-      <Tappable testID="summary-streak" onPress={onPress} style={tileStyles.button}>
-        <Burst entrance={entrance} size={TILE_ART}>
-          <Flame
-            tier={tierOf(streak.days)}
-            lit={isLit}
-            size={TILE_ART}
-            visible={useIsScreenWatched()}
-            testID="summary-flame"
-          />
-        </Burst>
-        <TileWords
-          ref={ref}
-          title={t('rewards.streakDays', { days: formats.number(streak.days) })}
-          caption={caption()}
-          isWon={rewards.length > 0}
+    <Tappable testID="summary-streak" onPress={onPress} style={tileStyles.button}>
+      <Burst entrance={entrance} size={TILE_ART}>
+        <Flame
+          tier={tierOf(streak.days)}
+          lit={isLit}
+          size={TILE_ART}
+          visible={useIsScreenWatched()}
+          testID="summary-flame"
         />
-      </Tappable>
-    </Tile>
+      </Burst>
+      <TileWords
+        ref={ref}
+        title={t('rewards.streakDays', { days: formats.number(streak.days) })}
+        caption={caption()}
+        isWon={rewards.length > 0}
+      />
+    </Tappable>
   );
 }

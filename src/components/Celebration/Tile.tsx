@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { Children, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLargeText } from '../../contexts/TextScaleContext';
 import { radius } from '../../theme';
@@ -6,9 +6,10 @@ import { Type, useFontSize } from '../Text/Type';
 
 export const TILE_ART = 50;
 
-/** One place on the shelf: a third of a row, or half of one for large text. */
-export function Tile({ children }: { children: ReactNode }): ReactElement {
-  return <View style={{ width: useLargeText() ? '50%' : '33.3%' }}>{children}</View>;
+/** Gives each tile a third of a row. Large text needs a half, and so do four, to leave none alone. */
+export function TilePlaces({ children }: { children: ReactNode }): ReactNode {
+  const width = useLargeText() || Children.toArray(children).length === 4 ? '48%' : '33.3%';
+  return Children.map(children, tile => tile && <View style={{ width }}>{tile}</View>);
 }
 
 interface WordsProps {

@@ -6,6 +6,7 @@ export const summary = {
   rounds_other: '{{count}} rounds complete',
   walk: 'Walk',
   added: 'added',
+  walkAdded: 'Walk added',
   short: 'ended early',
   times: '{{from}} to {{to}}',
   pausedFor: 'paused for {{time}}',

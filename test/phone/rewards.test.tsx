@@ -1,0 +1,38 @@
+import { launchApp } from './mountApp';
+
+async function listeningApp() {
+  const app = await launchApp();
+  const speech = jest.spyOn(require('react-native').AccessibilityInfo, 'announceForAccessibility');
+  await app.onboard();
+  const heard = () => speech.mock.calls.flat().filter(text => text.includes('New badge'));
+  return { app, heard };
+}
+
+test('rewards won with the phone locked are spoken together at the next look, and once', async () => {
+  const { app, heard } = await listeningApp();
+  await app.tap('start-session');
+  await app.walkLocked(25, 4000);
+  await app.pass(10);
+  await app.pass(1);
+  expect(heard()).toEqual([]);
+
+  await app.unlock();
+  await app.pass(1);
+  await app.walkLocked(1, 0);
+  await app.unlock();
+  await app.pass(1);
+  expect(heard()).toEqual(['Route finished: Golden Gate Bridge. New badge: First Tomato.']);
+});
+
+test('an added walk’s reward is a spoken banner, whose detail leads to a card', async () => {
+  const { app, heard } = await listeningApp();
+  for (const id of ['tab-stats', 'add-walk', 'confirm']) await app.tap(id);
+  await app.pass(1);
+  expect(heard()).toEqual(['New badge: First Tomato.']);
+
+  await app.tap('reward-banner');
+  await app.pass(10);
+  await app.tap('reward-share');
+  expect(app.screen.getByTestId('card-send')).toBeOnTheScreen();
+  expect(app.screen.queryByTestId('reward-banner')).toBeNull();
+});
