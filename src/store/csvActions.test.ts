@@ -25,8 +25,8 @@ test('each kept session is one row, on the clock of the place where it was walke
   await app.sleep(600);
   await app.do('addWalk', { date: '2027-01-01', startTime: '12:00', minutes: 30, steps: 3000 });
 
-  const { name, text, report } = await exportedCsv(app);
-  expect(name).toBe('ambledoro-sessions-2027-01-01.csv');
+  const { name, type, text, report } = await exportedCsv(app);
+  expect([name, type]).toEqual(['ambledoro-sessions-2027-01-01.csv', 'text/csv']);
   expect(report).toEqual({ sessionCount: 4, damagedMonths: [] });
   expect(text.split('\r\n')).toEqual([
     HEADER,

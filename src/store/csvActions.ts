@@ -14,7 +14,7 @@ export const csvActions = (keeper: StateKeeper): CsvActions => ({
       writeCsv(keeper.archive, keeper.current.data, onProgress),
     );
     const fileName = `ambledoro-sessions-${keeper.current.today}.csv`;
-    const answer = await keeper.services.backupFiles.save(fileName, text);
+    const answer = await keeper.services.backupFiles.save(fileName, text, 'text/csv');
     return answer === 'saved' ? report : null;
   },
 });
