@@ -1,5 +1,6 @@
 /** Data that a release has stored must open in every later one. Add fixtures; never change one. */
 import { readFileSync } from 'node:fs';
+import { SimulatedPad } from '../../dev/SimulatedPad';
 import { openApp } from '../../test/standIns/testApp';
 import { FORMAT } from './records';
 
@@ -86,4 +87,53 @@ describe('a format 1 store that is cut off', () => {
     await expectFormatOneData(app);
     expect(app.data.settings.rounds).toBe(4);
   });
+});
+
+async function expectFormatTwoData(app) {
+  await app.do('loadHistory', { months: ['2026-12'] });
+  expect(app.state.notice).toBeNull();
+  expect(app.data).toMatchObject({
+    profile: { displayName: 'Pad Walker 🍅' },
+    settings: { dailyStepGoal: 8000, units: 'mi', rounds: 4, autoStartsRounds: true },
+    progress: { totalXp: 969, level: 3, streakDays: 7, shareCount: 1, firstDate: '2026-12-30' },
+    daysOff: { timeOff: ['2027-01-01'] },
+    timer: { label: 'Mail' },
+  });
+  const sessions = [...app.sessions('2027-01'), ...app.sessions('2026-12')];
+  expect(sessions.map(each => [each.label, each.stepsOrigin, each.steps, each.xpAwarded])).toEqual([
+    ['Mail', 'pad', 2750, 97],
+    ['Mail', 'pad', 2750, 97],
+    ['Mail', 'desk', 478, 34],
+    ['Mail', 'edited', 600, 36],
+    ['Mail', 'health', 2500, 95],
+    ['Mail', 'estimate', 3840, 138],
+    ['Park', 'edited', 3000, 110],
+    ['Report', 'estimate', 2880, 108],
+    ['Report', 'seated', 0, 70],
+    [null, 'estimate', 480, 34],
+    ['Report', 'seated', 0, 70],
+  ]);
+  expect(sessions.slice(5, 8)).toMatchObject([
+    { activeSec: 2400, uncut: { activeSec: 14_400 } },
+    { isAdded: true, distanceM: 2000 },
+    { overtimeMin: 5 },
+  ]);
+}
+
+test('a format 2 store opens whole, in round 2 of its block', async () => {
+  const app = await openApp({
+    at: '11:00',
+    records: JSON.parse(fixture('format-2/store')),
+    padRadio: new SimulatedPad('kingsmith'),
+  });
+  await expectFormatTwoData(app);
+  expect(app.data.timer.block).toMatchObject({ round: 2, rounds: 4 });
+  expect(app.live).toMatchObject({ clockSec: 900, steps: 1100 });
+});
+
+test('a format 2 backup restores whole, with its photo', async () => {
+  const app = await openApp({ at: '11:00' });
+  await app.restore(fixture('format-2/backup'));
+  await expectFormatTwoData(app);
+  expect(await app.photoFiles.read(app.data.profile.avatarUri)).toMatch(/^\/9j\//);
 });

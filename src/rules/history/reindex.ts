@@ -65,8 +65,8 @@ function withLostMonths(rebuilt: HistoryIndex, kept: KeptIndex): HistoryIndex {
   const lost = pickBy(kept.digests, ({ totals }, name) =>
     holdMore(totals, rebuilt.digests[name]?.totals),
   ) as Year;
-  const names = union(Object.keys(lost), kept.damagedMonths);
-  const runs = names
+  const names = Object.keys(lost);
+  const runs = union(names, kept.damagedMonths)
     .flatMap(name => countedDays(kept.runs, name))
     .reduce((marked, day) => markDay(marked, day, true), rebuilt.runs);
   const standing = mapValues(lost, (digest, name) =>

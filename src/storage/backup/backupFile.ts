@@ -2,8 +2,9 @@ import { attempt } from 'es-toolkit';
 import * as z from 'zod/mini';
 import { instant } from '../../model/fields';
 import type { CoreRecords } from '../../model/records';
+import { yearOf } from '../../rules/time/calendar';
 import type { PickedFile } from '../../services/BackupFiles';
-import { FORMAT, formatSchema, isSetAside } from '../records';
+import { FORMAT, formatSchema, isSetAside, yearKey } from '../records';
 
 export const MAX_BACKUP_MB = 100;
 
@@ -57,6 +58,10 @@ export const asBackedUp = <Data extends CoreRecords>(data: Data, date: string): 
   settings: { ...data.settings, pad: null, lastBackupOn: date },
   timer: { ...data.timer, block: null, open: null, closing: [], summary: null },
 });
+
+/** A damaged month's totals are then only in the lifetime ones. */
+export const hasLostItsYear = (month: string, damagedKeys: string[]): boolean =>
+  damagedKeys.includes(yearKey(yearOf(month)));
 
 function parseJson(fileText: string): unknown {
   // Trimming also drops a byte-order mark.

@@ -8,7 +8,7 @@ import { type AppData, type CoreRecords, coreSchema } from '../../model/records'
 import { NO_TOTALS } from '../../rules/history/totals';
 import { nameLength, tidyName } from '../../rules/input/displayName';
 import { countedRuns } from '../../rules/streak/runs';
-import { dateOf, yearOf } from '../../rules/time/calendar';
+import { dateOf } from '../../rules/time/calendar';
 import type { PickedFile } from '../../services/BackupFiles';
 import { migrate } from '../migrations';
 import { rebuildRecords } from '../rebuildRecords';
@@ -22,9 +22,15 @@ import {
   recordsOf,
   schemaOf,
   type Texts,
-  yearKey,
 } from '../records';
-import { asBackedUp, type BackupFile, BackupRefusal, checked, openBackupFile } from './backupFile';
+import {
+  asBackedUp,
+  type BackupFile,
+  BackupRefusal,
+  checked,
+  hasLostItsYear,
+  openBackupFile,
+} from './backupFile';
 import { impossibleValueIn } from './impossibleValues';
 
 /** A name edited in the file must fit a card, as a typed one does. */
@@ -91,7 +97,7 @@ export async function readBackup(picked: PickedFile, onProgress: OnProgress): Pr
   // A file's totals are believed only for history that it shows to have been lost.
   const damaged = damagedAmong(Object.keys(setAside));
   const damagedMonths = monthsAmong(damaged);
-  const hasLostItsYear = damagedMonths.some(name => damaged.includes(yearKey(yearOf(name))));
+  const lacksDigests = damagedMonths.some(name => hasLostItsYear(name, damaged));
   const { data, texts } = await rebuildRecords(
     asBackedUp(claimed, exportedOn),
     {
@@ -99,7 +105,7 @@ export async function readBackup(picked: PickedFile, onProgress: OnProgress): Pr
       readMonths: names => Object.fromEntries(names.map(name => [name, readMonth(file, name)])),
       believed: {
         digests: pick(digests, damagedMonths),
-        totals: hasLostItsYear ? claimed.progress.totals : NO_TOTALS,
+        totals: lacksDigests ? claimed.progress.totals : NO_TOTALS,
         damagedMonths,
       },
     },

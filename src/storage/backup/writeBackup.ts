@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import { inBatches, type OnProgress } from '../../async/inBatches';
 import { instant } from '../../model/fields';
 import type { AppData } from '../../model/records';
+import { EMPTY_MONTH } from '../../rules/history/lookup';
 import { holdMore } from '../../rules/history/reindex';
 import { totalsOfDays } from '../../rules/history/totals';
 import { dateOf, yearOf } from '../../rules/time/calendar';
@@ -17,7 +18,7 @@ import {
   recordsOf,
   schemaOf,
 } from '../records';
-import { APP, asBackedUp } from './backupFile';
+import { APP, asBackedUp, hasLostItsYear } from './backupFile';
 
 interface Contents {
   data: AppData;
@@ -51,11 +52,12 @@ export async function writeBackup(
 
 /** The months that were set aside, but for those that a restore has since made whole. */
 export async function incompleteMonths(archive: Archive, data: AppData): Promise<string[]> {
-  const names = monthsAmong(damagedAmong(await archive.keys())).sort();
+  const damaged = damagedAmong(await archive.keys());
+  const names = monthsAmong(damaged).sort();
   const [stored, digests] = [await scanMonths(archive, names), await scanDigests(archive)];
   return names.filter(name => {
-    const month = data.months[name] ?? stored[name];
+    const month = data.months[name] ?? stored[name] ?? EMPTY_MONTH;
     const kept = (data.years[yearOf(name)] ?? digests)[name];
-    return !month || !kept || holdMore(kept.totals, totalsOfDays(month));
+    return hasLostItsYear(name, damaged) || (kept && holdMore(kept.totals, totalsOfDays(month)));
   });
 }
