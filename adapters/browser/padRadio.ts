@@ -11,7 +11,7 @@ const isNotFound = (error: unknown): boolean => (error as Error).name === 'NotFo
 
 /** Chrome names a cancel, a missing adapter and a blocked permission alike. */
 async function problemBehind(error: Error): Promise<PadProblem> {
-  if (!isNotFound(error) || /disabled|denied|blocked/.test(error.message)) return 'refused';
+  if (!isNotFound(error) || /disabled|denied/.test(error.message)) return 'refused';
   return (await navigator.bluetooth.getAvailability()) ? 'notFound' : 'unavailable';
 }
 

@@ -36,7 +36,10 @@ export const pad = {
       title: 'Looking for pads…',
       detail: 'Keep the pad switched on and its maker’s app closed.',
     },
-    choosing: { title: 'Which one is yours?', detail: 'Tap your pad to connect.' },
+    choosing: {
+      title: 'Which one is yours?',
+      detail: 'Tap your pad. If it is not here, close its maker’s app and search again.',
+    },
     connecting: { title: 'Connecting…', detail: 'This takes a few seconds.' },
     connected: {
       title: 'Connected',
@@ -60,7 +63,8 @@ export const pad = {
     off: { title: 'Bluetooth is off', detail: 'Switch Bluetooth on, then try again.' },
     refused: {
       title: 'Bluetooth is not allowed',
-      detail: 'Allow Ambledoro to use Bluetooth or nearby devices in settings, then try again.',
+      detail:
+        'Allow it in settings, then try again. Android calls it Nearby devices, or Location on older phones.',
     },
     notFound: {
       title: 'No pad found',
