@@ -27,7 +27,7 @@ export function sparkle(center: Point, radius: number, color: string): Shape<'sp
   };
 }
 
-/** A gradient and not a blur, since a card's capture drops SVG filters. */
+/** A gradient and not a blur, so that the Rive files can draw it too. */
 export function glow(
   center: Point,
   radius: number,

@@ -5,7 +5,7 @@ import { fonts } from '../../theme';
 import { ArtFrame, type ArtProps } from './ArtFrame';
 import { Picture } from './Picture';
 
-/** A level's tomato. Its number is laid on top, since SVG text loses its font in a card's capture. */
+/** A level's tomato, with its number laid on top. */
 export function Emblem({ level, size, testID }: ArtProps & { level: number }): ReactElement {
   const { drawing, ink } = emblemArt(level);
   return (

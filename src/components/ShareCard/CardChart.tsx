@@ -31,7 +31,6 @@ function draw(chart: PosterChart, plan: CardPlan): Chart & { labelSize: number }
   }
 }
 
-/** Labels are laid over the drawing, since SVG text loses its font in a capture. */
 export function CardChart({ chart, plan }: { chart: PosterChart; plan: CardPlan }): ReactElement {
   const unit = useCardUnit();
   const [width, height] = [chartWidth(chart, plan), plan.chartHeight];

@@ -24,11 +24,8 @@ function sessionPoster(facts: SessionFacts, formats: Formats): PosterBody {
   const when = rounds && rounds > 1 ? t('share.inRounds', { count: rounds }) : '';
   const words = effortWords(totals, when, xp, formats);
   if (!isBreak) return words;
-  const active = activeSec >= 60 && {
-    value: formats.duration(activeSec),
-    label: t('share.labels.active'),
-  };
-  const { steps } = effortFigures(totals, formats);
+  const { steps, focus } = effortFigures({ ...totals, focusSec: activeSec }, formats);
+  const active = focus && { ...focus, label: t('share.labels.active') };
   return { ...words, tail: t('share.onBreak'), figures: compact([steps, active, xp]) };
 }
 

@@ -1,10 +1,10 @@
 import type { Totals } from '../../model/history';
 import type { Records } from '../../model/records';
 import { keptSessions } from '../history/lookup';
+import type { DateRange } from '../history/periods';
 import { NO_TOTALS, sumTotals, swapPart } from '../history/totals';
 import { type MarkedDay, markedDays } from '../streak/dayMarks';
 import { type Chain, streakOf } from '../streak/streak';
-import type { DateRange } from '../streak/timeOff';
 import { addDays, dateOfDay } from '../time/calendar';
 import { walkedIn } from './effort';
 import { lifetimeUpTo } from './lifetimeUpTo';
