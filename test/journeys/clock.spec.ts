@@ -70,11 +70,14 @@ for (const height of [568, 800]) {
   }) => {
     await page.setViewportSize({ width: 320, height });
     await app.onboard();
-    await app.clockAt('11:00');
+    // On a clock that stands still, the two taps are close together however slow the machine is.
+    await page.clock.pauseAt(timeOf('11:00'));
     await app.el('start-session').dblclick({ delay: 60 });
-    await app.clockAt('11:20');
+    await app.shows({ 'session-clock': '25:00' });
+    await page.clock.fastForward('20:00');
     await app.shows({ 'session-clock': '05:00' });
     await app.el('end-session').dblclick({ delay: 60 });
+    await page.clock.resume();
     await app.tap('summary-done', 'tab-stats');
     await app.shows({ 'stats-xp': '79', 'stats-sessions': '1' });
   });

@@ -21,7 +21,8 @@ test('Done returns to the Timer, and each other tab keeps its edits, period and 
   app,
   page,
 }) => {
-  await app.onboard();
+  await app.onboard({ at: '2026-12-31T23:30Z' });
+  await page.clock.fastForward('01:00:00');
   await app.tap('tab-profile');
   await app.el('name-input').fill('Unsaved');
   await app.tap('tab-stats', 'stats-month', 'stats-previous', 'tab-badges');

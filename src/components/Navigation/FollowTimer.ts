@@ -7,7 +7,7 @@ import { useLayoutEffect } from 'react';
 import { useAppStore } from '../../contexts/StoreContext';
 import { i18n } from '../../locales/i18n';
 import type { AppState, StateStore } from '../../store/state';
-import { isTyping } from '../Controls/typing';
+import { endTyping, isTyping } from '../Controls/typing';
 import { showToast } from '../Feedback/Toasts';
 import type { StackRoutes } from './routes';
 
@@ -51,7 +51,11 @@ export function FollowTimer({ navigation }: { navigation: Navigation }): null {
   const { state } = useAppStore();
   useLayoutEffect(() => {
     const follow = follower(state, navigation);
-    const stops = [state.subscribe(follow), navigation.addListener('state', follow)];
+    function onLeavingScreen(): void {
+      endTyping();
+      follow();
+    }
+    const stops = [state.subscribe(follow), navigation.addListener('state', onLeavingScreen)];
     return () => stops.forEach(stop => stop());
   }, [state, navigation]);
   return null;

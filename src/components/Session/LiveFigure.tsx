@@ -28,7 +28,9 @@ export function LiveFigure<Extra>({ kind, as: Shape, extra }: Props<Extra>): Rea
   const { t } = useTranslation();
   const formats = useFormats();
   const value = useLive((live, { pad }) => VALUES[kind](live, formats, pad.kmh)) ?? '';
-  const stepsNote = useLive(live => live.stepsNote);
+  const stepsNote = useLive((live, { pad }) =>
+    kind === 'speed' && pad.kmh !== null ? 'fromPad' : live.stepsNote,
+  );
   const labels = {
     steps: t('common.steps'),
     distance: formats.distanceUnit,

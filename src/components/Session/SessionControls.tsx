@@ -54,7 +54,6 @@ export function SessionControls({ status, room }: LayoutProps): ReactElement {
       {isInSession(status) ? (
         <Control
           room={room}
-          key="discard"
           kind="danger"
           icon="trash-can-outline"
           label={t('session.discard')}

@@ -39,7 +39,7 @@ export function SessionExtras({ status, room }: LayoutProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  extras: { width: '100%', maxWidth: 800, alignSelf: 'center', gap: space.tight, paddingBottom: 2 },
+  extras: { width: '100%', maxWidth: 920, alignSelf: 'center', gap: space.tight, paddingBottom: 2 },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -13,7 +13,7 @@ export const session = {
   roundDone: 'Round {{round}} of {{rounds}} done',
   roundAt: 'Round {{round}} at {{time}}',
   readyFor: 'Ready for round {{round}}',
-  startRound: 'Start round {{round}}',
+  startRound: 'Start round\u00a0{{round}}',
   rest: 'Rest',
   breakOver: 'Break over',
   endsBlock: 'The block ends here too. Finished rounds are kept.',
