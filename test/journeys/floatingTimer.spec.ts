@@ -37,6 +37,23 @@ test('the floating timer follows a block with the session hidden, and starts the
   await app.shows({ 'session-title': 'Round 1 of 2 · 25 min' });
 });
 
+test('it ticks while the tab is hidden, and the tab’s timers and frames stand still', async ({
+  app,
+  page,
+}) => {
+  await app.onboard();
+  await app.clockAt('11:00');
+  await app.tap('start-session');
+  const floating = await float(app);
+  await page.evaluate(() => Object.defineProperty(document, 'hidden', { value: true }));
+  await page.clock.runFor(1000);
+  await page.evaluate(() => void (window.setTimeout = window.requestAnimationFrame = () => 0));
+  await app.clockAt('11:00:30');
+  await floating.shows({ 'session-clock': '24:30' });
+  await app.clockAt('11:25');
+  await floating.shows({ 'float-figure': '+94 XP' });
+});
+
 test('Float closes its window again, and knows when the user did', async ({ app }) => {
   await app.onboard();
   await app.tap('start-session');

@@ -76,3 +76,18 @@ test('on a tab, the Summary waits until the typing stops', async ({ app }) => {
   await app.clockAt('11:25:10');
   await app.shows({ 'summary-xp': '+94 XP' });
 });
+
+test('a dialog holds the Summary back, and a sheet gives way to it', async ({ app }) => {
+  await startAndHide(app);
+  await app.tap('tab-stats', 'add-walk');
+  await app.el('minutes-input').fill('40');
+  await app.clockAt('11:25');
+  await app.says('Your session is over');
+  await expect(app.el('minutes-input')).toBeFocused();
+  await app.page.keyboard.press('Escape');
+  await app.tap('start-another', 'hide-session', 'tab-badges', 'badge-tile');
+  await expect(app.el('sheet-close')).toBeVisible();
+  await app.clockAt('11:50');
+  await app.shows({ 'summary-xp': '+94 XP' });
+  await expect(app.el('sheet-close')).toHaveCount(0);
+});

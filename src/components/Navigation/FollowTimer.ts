@@ -9,6 +9,7 @@ import { i18n } from '../../locales/i18n';
 import type { AppState, StateStore } from '../../store/state';
 import { endTyping, isTyping } from '../Controls/typing';
 import { showToast } from '../Feedback/Toasts';
+import { isDialogOpen } from '../Overlays/openDialogs';
 import type { StackRoutes } from './routes';
 
 type Navigation = NavigationContainerRef<StackRoutes>;
@@ -25,7 +26,8 @@ function moveTo(route: TimerRoute, top: string | undefined): StackActionType | '
   if (top === 'ActiveSession' || top === 'Summary') {
     return route ? StackActions.replace(route) : StackActions.popTo('Tabs', { screen: 'timer' });
   }
-  if (top !== 'Tabs' || (route === 'Summary' && isTyping())) return 'wait';
+  const isInForm = isTyping() || isDialogOpen();
+  if (top !== 'Tabs' || (route === 'Summary' && isInForm)) return 'wait';
   return route ? StackActions.push(route) : 'stay';
 }
 
