@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { Button, type ButtonKind } from '../Controls/Button';
 import { Card } from '../Layout/Card';
 import { layout } from '../Layout/layout';
 import { Scroller } from '../Layout/Scroller';
+import { noteOpenDialog } from './openDialogs';
 import { Overlay, type OverlayProps } from './Overlay';
 import { Scrim } from './Scrim';
 import { Type } from '../Text/Type';
@@ -14,6 +15,7 @@ import { Type } from '../Text/Type';
 /** A card above a dimmed screen, clear of the keyboard. */
 export function Popup({ children, ...overlay }: OverlayProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  useEffect(noteOpenDialog, []);
   return (
     <Overlay {...overlay}>
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>

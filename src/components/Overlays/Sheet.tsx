@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,6 +27,9 @@ interface Props extends OverlayProps, Pick<SheetChrome, 'title' | 'glow'> {
 export function Sheet({ label, title, glow, onClose, footer, children }: Props): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  // A Summary can cover the sheet's screen with no tap.
+  const screen = useContext(NavigationContext);
+  useEffect(() => screen?.addListener('blur', onClose), [screen, onClose]);
   const isPinned = usePinsFooter() && Boolean(footer);
   const [edges] = useState(watchScrollEdges);
   const surface = { backgroundColor: colors.background, borderColor: colors.border };
