@@ -2,6 +2,7 @@ import { type ReactElement, useDeferredValue, useEffect, useState } from 'react'
 import { Screen, ScreenFrame } from '../components/Layout/Screen';
 import type { EditFocus } from '../components/Mending/EditDialog';
 import { deferred } from '../components/Navigation/deferred';
+import { StrideOffer } from '../components/Pad/StrideOffer';
 import { CountedEarlierNote } from '../components/Streak/CountedEarlierNote';
 import { DaysOffOffer } from '../components/Streak/DaysOffOffer';
 import { FewStepsOffer } from '../components/Summary/FewStepsOffer';
@@ -63,6 +64,7 @@ export function SummaryScreen(): ReactElement {
           <DaysOffOffer />
           <CountedEarlierNote sessions={sessions} />
           <FewStepsOffer sessions={sessions} onEdit={() => edit('steps')} />
+          <StrideOffer sessions={sessions} />
           <SummaryDetails sessions={sessions} totals={totals} litStreak={summary.litStreak} />
         </>
       )}

@@ -9,7 +9,6 @@ import type { OutingTotals } from '../../rules/summary/outing';
 import { RewardShelf } from '../Celebration/RewardShelf';
 import { layout } from '../Layout/layout';
 import { deferred } from '../Navigation/deferred';
-import { StrideOffer } from '../Pad/StrideOffer';
 import { SessionRow } from '../Session/SessionRow';
 import { Type } from '../Text/Type';
 import { XpBreakdown } from './XpBreakdown';
@@ -42,7 +41,6 @@ export function SummaryDetails({ sessions, totals, litStreak }: Props): ReactEle
           <RewardShelf rewards={rewards} flame={{ ignites: litStreak }} />
         </View>
       </View>
-      <StrideOffer sessions={sessions} />
       {sessions.length > 1 && (
         <>
           <Type variant="label" role="heading">

@@ -14,7 +14,7 @@ export type Problem =
   | { kind: 'overlap'; other: SessionBasics & Partial<Pick<Session, 'endedAt' | 'isAdded'>> }
   | { kind: 'tooManySteps'; most: number };
 
-export interface Surroundings extends Pick<History, 'months'> {
+interface Surroundings extends Pick<History, 'months'> {
   open: SessionBasics | null;
   now: Moment;
 }
