@@ -1,5 +1,6 @@
+import type { DateRange } from '../rules/history/periods';
 import { dismissGap, markGapOff } from '../rules/streak/gap';
-import { type DateRange, setTimeOff } from '../rules/streak/timeOff';
+import { setTimeOff } from '../rules/streak/timeOff';
 import { dateOf } from '../rules/time/calendar';
 import type { StateKeeper } from './StateKeeper';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useColors } from '../../contexts/ThemeContext';
 import { useFormats } from '../../hooks/useFormats';
-import type { DayMark, MarkedDay } from '../../rules/streak/dayMarks';
+import type { MarkedDay } from '../../rules/streak/dayMarks';
 import { size, type ThemeColor } from '../../theme';
 import { Tappable, type TappableProps } from '../Controls/Tappable';
 import { layout } from '../Layout/layout';
@@ -15,15 +15,6 @@ const BAND = 38;
 const DISC = 32;
 /** Two digits of this size still fit the disc. */
 const LARGEST_NUMBER = 19;
-
-const INKS: Record<DayMark, ThemeColor> = {
-  counted: 'onStreak',
-  timeOff: 'onEmber',
-  dayOff: 'onEmber',
-  missed: 'secondary',
-  open: 'text',
-  blank: 'faint',
-};
 
 export interface Band {
   color: ThemeColor;
@@ -38,6 +29,14 @@ interface Props extends TappableProps {
   isAsked: boolean;
   /** Its place in the range that the user is picking. */
   chosen: 'end' | 'within' | null;
+}
+
+function inkOf({ day, isAsked, chosen }: Pick<Props, 'day' | 'isAsked' | 'chosen'>): ThemeColor {
+  if (chosen === 'end') return 'onButton';
+  if (day.mark === 'counted') return 'onStreak';
+  if (chosen || isAsked || day.mark === 'open') return 'text';
+  if (day.band || day.mark === 'timeOff') return 'onEmber';
+  return day.mark === 'missed' || day.isToday ? 'secondary' : 'faint';
 }
 
 function useSpokenName({ day, chosen }: Pick<Props, 'day' | 'chosen'>): string {
@@ -58,8 +57,7 @@ export function CalendarDay({ day, band, isAsked, chosen, ...rest }: Props): Rea
   const { mark, isToday } = day;
   const isPicked = chosen === 'end';
   const disc = isPicked ? colors.button : mark === 'counted' && colors.streak;
-  const plainInk = isAsked || (chosen && !disc) ? 'text' : INKS[mark];
-  const ink = isPicked ? 'onButton' : plainInk;
+  const ink = inkOf({ day, isAsked, chosen });
   return (
     <Tappable
       aria-label={useSpokenName({ day, chosen })}
@@ -82,7 +80,9 @@ export function CalendarDay({ day, band, isAsked, chosen, ...rest }: Props): Rea
           style={[
             styles.disc,
             styles.broken,
-            { borderColor: isAsked ? colors.flameTip : colors.outline },
+            isAsked
+              ? { borderColor: colors.flameTip, borderWidth: 2 }
+              : { borderColor: colors.outline },
           ]}
         />
       )}
@@ -121,7 +121,7 @@ const styles = StyleSheet.create({
   },
   disc: circle(DISC),
   inRing: circle(DISC - 2),
-  broken: { borderWidth: 1.5, borderStyle: 'dashed' },
+  broken: { borderWidth: 1, borderStyle: 'dashed' },
   ring: { ...circle(BAND), borderWidth: 2 },
   dash: { position: 'absolute', bottom: 11, width: 10, height: 2, borderRadius: 1 },
 });

@@ -48,7 +48,7 @@ export function StreakHero({ streak }: { streak: Streak }): ReactElement {
           t('streak.yourBest', { best: t('streak.dayCount', { count: best, days: number(best) }) }),
         ];
   return (
-    <View style={styles.hero}>
+    <View style={[styles.hero, days > 0 && styles.headroom]}>
       <View style={[layout.centre, useIsSideways() && styles.sideBySide]}>
         <Flame tier={tier} lit={todayCounts} size={flameSize} testID="sheet-flame" />
         <View aria-live="polite" style={layout.shrink}>
@@ -69,7 +69,8 @@ export function StreakHero({ streak }: { streak: Streak }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  hero: { gap: 6 },
   // The flame leaps above its frame as it catches.
-  hero: { gap: 6, paddingTop: 8 },
+  headroom: { paddingTop: 8 },
   sideBySide: { flexDirection: 'row', gap: space.gap },
 });

@@ -1,10 +1,10 @@
 import { chunk } from 'es-toolkit';
 import type { Records } from '../../model/records';
-import { monthPeriod } from '../history/periods';
+import { type DateRange, monthPeriod } from '../history/periods';
 import { dateOfDay, dayNumber, monthOf, weekdayOfDay } from '../time/calendar';
 import { type MarkedDay, markedDays } from './dayMarks';
 import { countedRuns } from './runs';
-import { type DateRange, markableDates } from './timeOff';
+import { markableDates } from './timeOff';
 
 /** A month as weeks of seven cells. Cells outside the month are null. */
 export function calendarWeeks(

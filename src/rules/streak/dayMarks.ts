@@ -1,9 +1,9 @@
 import type { Records } from '../../model/records';
+import type { DateRange } from '../history/periods';
 import { datesBetween, dayNumber } from '../time/calendar';
 import { isDayOff, isTimeOff } from './daysOff';
 import { countedRuns, isCounted } from './runs';
 import { chainsOf, firstUndecidedDay, streakOf } from './streak';
-import type { DateRange } from './timeOff';
 
 /** An "open" day can still be counted. A "blank" one is ahead, or before the first counted day. */
 export type DayMark = 'counted' | 'timeOff' | 'dayOff' | 'missed' | 'open' | 'blank';

@@ -2,17 +2,9 @@ import { difference, union } from 'es-toolkit';
 import type { DaysOff } from '../../model/daysOff';
 import type { AppData } from '../../model/records';
 import { type Outcome, outcome } from '../events';
+import { type DateRange, holdsDate } from '../history/periods';
 import { firstMendableDate } from '../mending/problems';
 import { addDays, addMonths, datesBetween, dayNumber, monthOf } from '../time/calendar';
-
-/** Both ends are included. */
-export interface DateRange {
-  first: string;
-  last: string;
-}
-
-export const holdsDate = ({ first, last }: DateRange, date: string): boolean =>
-  first <= date && date <= last;
 
 /** The dates on which time off can be marked or taken off: from two weeks back to a year ahead. */
 export function markableDates(today: string): DateRange {
