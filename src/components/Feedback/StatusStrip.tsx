@@ -40,7 +40,7 @@ function Strip({ icon, tint, text, detail, testID, children }: StripProps): Reac
     <View testID={testID} style={[styles.strip, frame]}>
       <View style={[layout.column, layout.row, styles.row]}>
         {!isBrief && <Icon name={icon} color={tint} />}
-        <View role="alert" style={layout.fill}>
+        <View role="alert" style={[layout.fill, styles.words]}>
           <Type variant={isBrief ? 'caption' : 'strong'} color="text">
             {text}
           </Type>
@@ -107,6 +107,7 @@ export function StatusStrip({ children }: { children: ReactNode }): ReactElement
 
 const styles = StyleSheet.create({
   strip: { borderBottomWidth: 2, zIndex: 1 },
-  row: { gap: 8, paddingLeft: space.gap, paddingVertical: 2 },
+  row: { gap: 8, paddingLeft: space.gap },
+  words: { paddingVertical: 6 },
   button: { minHeight: size.target, minWidth: size.target, paddingHorizontal: space.gap },
 });

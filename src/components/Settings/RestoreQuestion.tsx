@@ -21,7 +21,12 @@ export function RestoreQuestion({ backup, isFirstUse, onConfirm, onClose }: Prop
   const formats = useFormats();
   const zone = useAppState(state => state.region.zone);
   const { profile, progress, awards } = backup.core;
-  const { sessionsKept } = progress.totals;
+  const { sessionsKept, sessionsCompleted } = progress.totals;
+  const endedEarly = sessionsKept - sessionsCompleted;
+  const completed = t('backup.question.sessions', {
+    count: sessionsCompleted,
+    sessions: formats.number(sessionsCompleted),
+  });
   const holds = t(backup.photo ? 'backup.question.holdsPhoto' : 'backup.question.holds', {
     name: profile.displayName,
     date: formats.date(dateOf({ at: backup.exportedAt, zone }), 'date'),
@@ -39,10 +44,9 @@ export function RestoreQuestion({ backup, isFirstUse, onConfirm, onClose }: Prop
     >
       <Type variant="heading" testID="backup-contents">
         {[
-          t('backup.question.sessions', {
-            count: sessionsKept,
-            sessions: formats.number(sessionsKept),
-          }),
+          endedEarly > 0
+            ? t('backup.question.andEndedEarly', { completed, more: formats.number(endedEarly) })
+            : completed,
           t('common.xpAmount', { xp: formats.number(progress.totalXp) }),
           t('common.badgeCount', { count: unlockedBadges(awards).length }),
           t('backup.question.bestStreak', {

@@ -51,6 +51,7 @@ export const backup = {
     holdsPhoto: 'It was exported on {{date}}, with a photo, for {{name}}.',
     sessions_one: '{{sessions}} session',
     sessions_other: '{{sessions}} sessions',
+    andEndedEarly: '{{completed}}, and {{more}} more ended early',
     bestStreak_one: 'Best streak: {{days}} day',
     bestStreak_other: 'Best streak: {{days}} days',
     differs:

@@ -3,7 +3,7 @@ const HEALTH_FALLBACK = 'Health data unavailable, using built-in tracker';
 export const notices = {
   saveFailed: {
     text: "Couldn't save, try again",
-    detail: 'Nothing is lost while the app stays open.',
+    detail: 'Nothing is lost while the app is open.',
   },
   readFailed: { text: "Couldn't read your history", detail: 'Nothing was changed.' },
   damaged: {
@@ -14,7 +14,7 @@ export const notices = {
     text: "The other tab couldn't save its last changes",
     detail: 'To keep them, export a backup there and restore it here.',
   },
-  update: { text: 'A new version is ready', action: 'Update', later: 'Update later' },
+  update: { text: 'New version ready', action: 'Update', later: 'Update later' },
   healthUnavailable: {
     text: HEALTH_FALLBACK,
     detail: 'It needs Apple Health or an up-to-date Health Connect.',

@@ -13,7 +13,7 @@ import { dayOf, EMPTY_MONTH } from './lookup';
 import { NO_TOTALS, sumTotals } from './totals';
 
 /** The figures that are kept beside the months, so that a launch need not read them all. */
-export interface HistoryIndex {
+interface HistoryIndex {
   digests: Year;
   runs: Run[];
   firstDate: string | null;

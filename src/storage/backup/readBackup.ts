@@ -89,7 +89,7 @@ const headlineOf = (data: AppData): unknown[] => [
 export async function readBackup(picked: PickedFile, onProgress: OnProgress): Promise<Backup> {
   const file = await openBackupFile(picked);
   const { exportedAt, photo, setAside } = file;
-  const monthNames = monthsAmong(Object.keys(file.records));
+  const monthNames = monthsAmong(Object.keys(file.records)).sort();
   const { data: claimed, digests } = readClaims(file, monthNames);
   const exportedOn =
     claimed.settings.lastBackupOn ?? dateOf({ at: exportedAt, zone: claimed.healthSync.zone });

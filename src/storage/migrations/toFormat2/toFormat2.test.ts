@@ -1,4 +1,4 @@
-import { mapValues, omit } from 'es-toolkit';
+import { mapValues, noop, omit } from 'es-toolkit';
 import { readFileSync } from 'node:fs';
 import { openApp, walkOf } from '../../../../test/standIns/testApp';
 import { monthSchema } from '../../../model/history';
@@ -10,7 +10,7 @@ import { migrate } from '..';
 const STORE = JSON.parse(readFileSync('test/fixtures/format-1/store.json', 'utf8'));
 
 /** Opens the format 1 store, after a change to its records. */
-function upgrade(change = _ => {}, options = {}) {
+function upgrade(change = noop, options = {}) {
   const records = mapValues(STORE, text => JSON.parse(text));
   change(records);
   return openApp({
