@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HistoryPending } from '../components/Feedback/HistoryPending';
 import { layout } from '../components/Layout/layout';
@@ -25,6 +25,8 @@ export function StatsScreen(): ReactElement {
   const data = useRecords();
   const load = useHistory(historyOfPeriod(period));
   const totals = load.status === 'ready' ? totalsOfPeriod(data, period) : null;
+  // The rows cost the most to draw and are mostly out of view, so the overview does not wait.
+  const listedPeriod = useDeferredValue(period);
   const isSideways = useIsSideways();
   const columnPadding = useListPadding(space.gutter);
   useFocusEffect(useCallback(() => void syncHealth(), [syncHealth]));
@@ -44,7 +46,7 @@ export function StatsScreen(): ReactElement {
           </Scroller>
         )}
         <EntryList
-          period={period}
+          period={listedPeriod}
           padding={isSideways ? styles.pane : columnPadding}
           header={
             <View style={layout.stack}>

@@ -11,18 +11,18 @@ import {
 } from '../rules/history/periods';
 import { sumTotals } from '../rules/history/totals';
 import { barsOf } from '../rules/stats/bars';
-import { entriesOfMonth } from '../rules/stats/entries';
+import { listing } from '../rules/stats/entries';
 import { focusShares } from '../rules/stats/focusShares';
 import { reachOf } from '../rules/stats/reach';
 import { xpGainedBy } from '../rules/experience/sessionXp';
-import { addDays, datesBetween, monthOf } from '../rules/time/calendar';
+import { addDays, datesBetween } from '../rules/time/calendar';
 
 const around = (app, unit) => periodAround(unit, app.state.today, 1);
 
 const rowsOf = ({ data }, date) =>
-  entriesOfMonth(data, monthOf(date))
-    .filter(entry => entry.date === date)
-    .map(({ kind, session, xp = xpGainedBy(data, session) }) => ({ kind, xp }));
+  listing(data, dayPeriod(date), 1).entries.map(
+    ({ kind, session, xp = xpGainedBy(data, session) }) => ({ kind, xp }),
+  );
 
 async function walkAs(app, label, ...walk) {
   await app.do('chooseLabel', label);

@@ -1,7 +1,14 @@
 import { useMemo, useState } from 'react';
 import { useFormats } from '../../hooks/useFormats';
+import { useHistory } from '../../hooks/useHistory';
 import { useRecords, useToday } from '../../hooks/useRecords';
-import { holdsDate, type Period, periodAround, type PeriodUnit } from '../../rules/history/periods';
+import {
+  historyOfPeriod,
+  holdsDate,
+  type Period,
+  periodAround,
+  type PeriodUnit,
+} from '../../rules/history/periods';
 import { nearestDateIn, reachOf } from '../../rules/stats/reach';
 import { addDays } from '../../rules/time/calendar';
 
@@ -27,6 +34,12 @@ export function usePeriodChoice(): PeriodChoice {
   const date = nearestDateIn(reach, pickedDate ?? today);
   const period = useMemo(() => periodAround(unit, date, firstWeekday), [unit, date, firstWeekday]);
 
+  const neighbour = (by: 1 | -1): Period =>
+    periodAround(unit, addDays(by < 0 ? period.first : period.last, by), firstWeekday);
+  const hasPrevious = reach.first < period.first;
+  // Read ahead, so that paging back never waits.
+  useHistory(hasPrevious ? historyOfPeriod(neighbour(-1)) : { months: [] });
+
   function show(next: Period): void {
     setUnit(next.unit);
     setPickedDate(holdsDate(next, today) ? null : next.last);
@@ -35,11 +48,10 @@ export function usePeriodChoice(): PeriodChoice {
   return {
     period,
     holdsToday: holdsDate(period, today),
-    hasPrevious: reach.first < period.first,
+    hasPrevious,
     hasNext: period.last < reach.last,
     setUnit,
-    page: by =>
-      show(periodAround(unit, addDays(by < 0 ? period.first : period.last, by), firstWeekday)),
+    page: by => show(neighbour(by)),
     show,
     showToday: () => setPickedDate(null),
   };

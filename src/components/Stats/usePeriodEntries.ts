@@ -1,15 +1,8 @@
-import { takeWhile } from 'es-toolkit';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { type HistoryLoad, useHistory } from '../../hooks/useHistory';
 import { useRecords } from '../../hooks/useRecords';
-import {
-  hasActivity,
-  holdsDate,
-  monthsOfPeriod,
-  type Period,
-  totalsOfMonth,
-} from '../../rules/history/periods';
-import { entriesOfMonth, type Entry } from '../../rules/stats/entries';
+import type { Period } from '../../rules/history/periods';
+import { type Entry, listing } from '../../rules/stats/entries';
 
 interface PeriodEntries {
   entries: Entry[];
@@ -22,18 +15,16 @@ export function usePeriodEntries(period: Period): PeriodEntries {
   const data = useRecords();
   const [paging, setPaging] = useState({ period, pages: 1 });
   const pages = paging.period === period ? paging.pages : 1;
-  const months = monthsOfPeriod(period)
-    .filter(month => hasActivity(totalsOfMonth(data, month)))
-    .reverse();
-  const wanted = period.unit === 'year' ? months.slice(0, pages) : months;
-  const load = useHistory({ months: wanted });
+  const { entries, months, hasMore } = useMemo(
+    () => listing(data, period, pages),
+    [data, period, pages],
+  );
+  const load = useHistory({ months });
   return {
-    entries: takeWhile(wanted, month => month in data.months)
-      .flatMap(month => entriesOfMonth(data, month))
-      .filter(({ date }) => holdsDate(period, date)),
+    entries,
     load,
     showMore() {
-      if (load.status === 'ready' && wanted.length < months.length) {
+      if (load.status === 'ready' && hasMore) {
         setPaging({ period, pages: pages + 1 });
       }
     },

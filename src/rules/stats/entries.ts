@@ -1,10 +1,17 @@
-import { compact, groupBy, sumBy } from 'es-toolkit';
+import { compact, groupBy, sumBy, takeWhile } from 'es-toolkit';
 import type { DailySummary } from '../../model/history';
 import type { Records } from '../../model/records';
 import type { Session } from '../../model/session';
 import { XP } from '../experience/xp';
 import { outsideXpOf } from '../history/day';
 import { keptSessions, monthAt } from '../history/lookup';
+import {
+  hasActivity,
+  holdsDate,
+  monthsOfPeriod,
+  type Period,
+  totalsOfMonth,
+} from '../history/periods';
 
 /** What a day earned outside its sessions. */
 export interface DayEntry {
@@ -27,8 +34,7 @@ function dayEntries(day: DailySummary): DayEntry[] {
   ]);
 }
 
-/** Newest first. */
-export function entriesOfMonth(data: Records, month: string): Entry[] {
+function entriesOfMonth(data: Records, month: string): Entry[] {
   const sessions = groupBy(
     keptSessions(data, month).map((session): Entry => ({
       kind: 'session',
@@ -40,4 +46,23 @@ export function entriesOfMonth(data: Records, month: string): Entry[] {
   return [...monthAt(data, month).days]
     .reverse()
     .flatMap(day => [...(sessions[day.date] ?? []), ...dayEntries(day)]);
+}
+
+interface Listing {
+  /** Newest first, as far as its months are in memory. */
+  entries: Entry[];
+  months: string[];
+  hasMore: boolean;
+}
+
+/** A period's rows. A year has a page for each month with any. */
+export function listing(data: Records, period: Period, pages: number): Listing {
+  const active = monthsOfPeriod(period)
+    .filter(month => hasActivity(totalsOfMonth(data, month)))
+    .reverse();
+  const months = period.unit === 'year' ? active.slice(0, pages) : active;
+  const entries = takeWhile(months, month => month in data.months)
+    .flatMap(month => entriesOfMonth(data, month))
+    .filter(({ date }) => holdsDate(period, date));
+  return { entries, months, hasMore: months.length < active.length };
 }
