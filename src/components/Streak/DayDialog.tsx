@@ -12,11 +12,12 @@ import {
   dayPeriod,
   hasActivity,
   historyOfPeriod,
+  holdsDate,
   totalsOfPeriod,
 } from '../../rules/history/periods';
 import { isTimeOff } from '../../rules/streak/daysOff';
 import type { MarkedDay } from '../../rules/streak/dayMarks';
-import { holdsDate, markableDates } from '../../rules/streak/timeOff';
+import { markableDates } from '../../rules/streak/timeOff';
 import { dayNumber } from '../../rules/time/calendar';
 import { Button } from '../Controls/Button';
 import { HistoryPending } from '../Feedback/HistoryPending';
