@@ -86,12 +86,3 @@ export const lacksSession = (data: Records, day: number): boolean =>
 /** What one completed session today would make the streak. */
 export const streakIfCounted = (data: Records, today: string): number =>
   streakOf(withRuns(data, markDay(countedRuns(data), dayNumber(today), true)), today).days;
-
-/** The streak as it stood on a past date. */
-export function streakAsOf(data: Records, date: string): Streak {
-  const day = dayNumber(date);
-  const runs = countedRuns(data)
-    .filter(([first]) => first <= day)
-    .map((run): Run => (run[1] > day ? [run[0], day] : run));
-  return streakOf(withRuns(data, runs), date);
-}
