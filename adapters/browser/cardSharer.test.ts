@@ -94,4 +94,6 @@ test('an image drawn ahead is used only while the card is unchanged', async () =
   card.view.textContent = 'other figures';
   await cardSharer.save(card);
   expect(captureCard.mock.lastCall[0].markup).toContain('other figures');
+  await cardSharer.save({ ...card, name: 'tomorrow' });
+  expect(captureCard.mock.lastCall[1].name).toBe('tomorrow');
 });

@@ -3,19 +3,19 @@ import type { Capture } from './captureCard';
 import { snapshotOf } from './cardSnapshot';
 import { download } from './download';
 
-const captures = new WeakMap<HTMLElement, { markup: string; capture: Promise<Capture> }>();
+const captures = new WeakMap<HTMLElement, { key: string; capture: Promise<Capture> }>();
 let isSheetOpen = false;
 
 /** Kept while the card is unchanged, since a browser opens its sheet only just after a tap. */
 function captureOf({ view, ...image }: CardImage): Promise<Capture> {
   // In react-native-web, a View's ref is its element.
   const element = view as unknown as HTMLElement;
-  const markup = element.outerHTML;
+  const key = image.name + element.outerHTML;
   const latest = captures.get(element);
-  if (latest?.markup === markup) return latest.capture;
+  if (latest?.key === key) return latest.capture;
   const snapshot = snapshotOf(element);
   const capture = import('./captureCard').then(({ captureCard }) => captureCard(snapshot, image));
-  captures.set(element, { markup, capture });
+  captures.set(element, { key, capture });
   capture.catch(() => captures.delete(element));
   return capture;
 }

@@ -42,7 +42,7 @@ export function CardSentence({
             {text}
           </CardText>
           {poster.unit !== undefined && text === lines.at(-1) && (
-            <CardText variant="display" size={UNIT_SHARE * size}>
+            <CardText variant="display" size={Math.max(UNIT_SHARE * size, plan.sentenceSize)}>
               {poster.unit}
             </CardText>
           )}

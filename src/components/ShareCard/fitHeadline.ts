@@ -1,4 +1,4 @@
-import { maxBy, range } from 'es-toolkit';
+import { maxBy, rangeRight } from 'es-toolkit';
 import { figureWidth } from '../../format/figureWidth';
 import type { PosterBody } from '../../format/posters/poster';
 
@@ -29,12 +29,12 @@ export function fitHeadline({ headline, unit }: PosterBody, room: Room): Headlin
   });
   if (!/[a-z]/.test(headline)) return fit([headline], room.largest);
 
-  const words = headline.split(' ');
-  const splits = range(1, words.length).map(at => [
-    words.slice(0, at).join(' '),
-    words.slice(at).join(' '),
-  ]);
+  // The latest break that fits reads best, but not one inside "du Mont Blanc".
+  const words = headline.split(/(?<! [a-z]+ \S+) /);
+  const splits = rangeRight(1, words.length).map(at =>
+    fit([words.slice(0, at).join(' '), words.slice(at).join(' ')], room.largestOnTwoLines),
+  );
   const whole = fit([headline], WORDS_SHARE * room.largest);
-  const split = fit(maxBy(splits, sizeOf) ?? [headline], room.largestOnTwoLines);
+  const split = maxBy(splits, ({ size }) => size) ?? whole;
   return split.size > 1.2 * whole.size ? split : whole;
 }
