@@ -25,8 +25,6 @@ export async function shareOfPixels(png: Buffer, passes: (rgb: number[]) => bool
 
 export const isColoured = rgb => Math.max(...rgb) - Math.min(...rgb) > 60;
 
-export const isBright = rgb => Math.max(...rgb) > 110;
-
 /** Takes what is on the screen there, without waiting for it to hold still. */
 export const snapshot = async (element: Locator) =>
   element.page().screenshot({ clip: await element.boundingBox() });
