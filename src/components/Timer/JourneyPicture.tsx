@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { clamp } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,7 @@ import { useAppState } from '../../contexts/StoreContext';
 import { routeName, routeProgress } from '../../format/journeyText';
 import { useFormats } from '../../hooks/useFormats';
 import { useStack } from '../../hooks/useStack';
-import { type JourneyPlace, journeyPlace } from '../../rules/journey/journey';
+import { journeyPlace } from '../../rules/journey/journey';
 import { radius, space } from '../../theme';
 import { Tappable } from '../Controls/Tappable';
 import { Landscape } from '../Journey/Landscape';
@@ -22,15 +21,6 @@ const RoutesSheet = deferred(async () => (await import('../Journey/RoutesSheet')
 const USUAL_TEXT_DEPTH = 54;
 const MARGIN = 8;
 
-function Routes({ place, onClose }: { place: JourneyPlace; onClose(): void }): ReactElement | null {
-  const stack = useStack();
-  function share(value: number): void {
-    onClose();
-    stack.navigate('Share', { card: 'milestone', achievement: { kind: 'route', value } });
-  }
-  return useIsFocused() ? <RoutesSheet place={place} onClose={onClose} onShare={share} /> : null;
-}
-
 /** The user's place on the journey, with today's steps on it. A tap lists the routes. */
 export function JourneyPicture({ width, height }: { width: number; height: number }): ReactElement {
   const { t } = useTranslation();
@@ -38,6 +28,12 @@ export function JourneyPicture({ width, height }: { width: number; height: numbe
   const place = journeyPlace(useAppState(state => state.data.progress.totals.distanceM));
   const [textDepth, setTextDepth] = useState(USUAL_TEXT_DEPTH);
   const [isOpen, setOpen] = useState(false);
+  const stack = useStack();
+  const close = (): void => setOpen(false);
+  function share(value: number): void {
+    close();
+    stack.navigate('Share', { card: 'milestone', achievement: { kind: 'route', value } });
+  }
   return (
     <>
       <Tappable
@@ -74,7 +70,7 @@ export function JourneyPicture({ width, height }: { width: number; height: numbe
           </View>
         </OnPicture>
       </Tappable>
-      {isOpen && <Routes place={place} onClose={() => setOpen(false)} />}
+      {isOpen && <RoutesSheet place={place} onClose={close} onShare={share} />}
     </>
   );
 }
