@@ -116,6 +116,27 @@ test.describe('with a touch screen', () => {
   });
 });
 
+test('with health data, a day’s rows add up to its XP', async ({ app, page }) => {
+  await app.open({ site: 'stand-ins' });
+  const walks = [
+    { from: timeOf('11:00'), to: timeOf('13:00'), steps: 9000 },
+    { from: timeOf('08:00'), to: timeOf('08:10'), steps: 1000 },
+  ];
+  await app.tap('onboarding-next', 'onboarding-next');
+  await page.evaluate(script => Object.assign(window.standIns.health, script), {
+    access: 'ready',
+    walks,
+  });
+  await app.tap('source-health', 'onboarding-next');
+  await page.clock.fastForward('04:00:00');
+  await app.tap('tab-stats');
+  await expect(app.el('day-row')).toHaveText([
+    /Outside sessions\+50 XP10,000/,
+    /Daily goal met\+50 XP/,
+  ]);
+  await app.shows({ 'stats-xp': '100' });
+});
+
 test('a walk is added to the day in view, up to 14 days back', async ({ app }) => {
   await openStats(app, { days: 20, restsOn: daysAgo => daysAgo === 14 });
   await app.tap(...Array(14).fill('stats-previous'));

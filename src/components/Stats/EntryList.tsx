@@ -23,6 +23,7 @@ interface Props {
 export function EntryList({ period, header, padding }: Props): ReactElement {
   const { entries, load, showMore } = usePeriodEntries(period);
   const list = useRef<FlashListRef<Entry>>(null);
+  // Another unit starts from the top. Paging stays put, so that the arrows do too.
   useLayoutEffect(
     () => list.current?.scrollToOffset({ offset: 0, animated: false }),
     [period.unit],

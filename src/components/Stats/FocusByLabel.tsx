@@ -34,7 +34,9 @@ export function FocusByLabel({ shares }: { shares: FocusShare[] }): ReactElement
             >
               {label ?? t('stats.labels.none')}
             </Type>
-            <Type color="secondary">{duration(focusSec)}</Type>
+            <Type color="secondary" style={styles.time}>
+              {duration(focusSec)}
+            </Type>
           </View>
           <ProgressBar
             fraction={focusSec / totalSec}
@@ -59,5 +61,6 @@ export function FocusByLabel({ shares }: { shares: FocusShare[] }): ReactElement
 const styles = StyleSheet.create({
   card: { gap: space.tight },
   share: { gap: 3 },
+  time: { marginLeft: 'auto' },
   more: { alignSelf: 'center', marginBottom: -8 },
 });
