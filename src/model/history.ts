@@ -22,8 +22,10 @@ const dailySummary = z.object({
   strideCm: intWithin(LIMITS.strideCm),
   /** The day's own session in which its steps passed the goal, if they did in one. */
   goalSessionId: z.nullable(z.string()),
-  /** The health store's steps outside every session's window, by hour. */
-  outside: z.array(z.object({ from: instant, hour: hourOfDay, steps: count })),
+  /** The health store's steps outside every session's window. With no `to`, it is a whole hour's. */
+  outside: z.array(
+    z.object({ from: instant, to: z.optional(instant), hour: hourOfDay, steps: count }),
+  ),
 });
 
 /** Both lists are in order of time. */

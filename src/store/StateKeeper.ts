@@ -113,13 +113,13 @@ export class StateKeeper {
         return { saving: false };
       }
       const before = this.current.data;
-      await this.catchUp();
+      const isCaughtUp = await this.catchUp();
       const { data: caughtUp, now } = this.current;
-      await this.apply(rule, options);
+      const isApplied = isCaughtUp && (await this.apply(rule, options));
       const mayWait = options.deferSave && Math.abs(now - this.savedAt) < MINUTE_MS;
-      if ((mayWait ? caughtUp : this.current.data) === before) return { saving: true };
+      if ((mayWait ? caughtUp : this.current.data) === before) return { saving: isApplied };
       this.savedAt = now;
-      return { saving: save() };
+      return { saving: save().then(isSaved => isSaved && isApplied) };
     });
     return saving;
   }
@@ -181,7 +181,8 @@ export class StateKeeper {
     }
   }
 
-  private async catchUp(): Promise<void> {
+  /** Resolves to false if a session that is over could not be filed. No rule may act on it then. */
+  private async catchUp(): Promise<boolean> {
     const { at, setBackMs } = this.readClock();
     const region = keepIfEqual(this.current.region, this.services.device.region());
     const today = dateOf({ at, zone: region.zone });
@@ -190,9 +191,13 @@ export class StateKeeper {
     if (this.current.inForeground) await this.apply(noteLook);
     // After a kill, only the last saved reading can show that the clock went back.
     await this.apply(data => followClockBack(data, setBackMs || data.timer.seenAt - at));
-    await this.apply((data, now) => advanceBlock(data, now, mayHaveSensor(this.current)), {
-      repeats: true,
-    });
+    const isCaughtUp = await this.apply(
+      (data, now) => advanceBlock(data, now, mayHaveSensor(this.current)),
+      {
+        repeats: true,
+      },
+    );
     if (today !== this.openedDay && (await this.apply(openDay))) this.openedDay = today;
+    return isCaughtUp;
   }
 }
