@@ -9,6 +9,7 @@ import { finish } from '../src/rules/session/finished';
 import { freshData } from '../src/rules/settings/freshData';
 import { recordReading } from '../src/rules/steps/sensor';
 import { archiveOldRuns } from '../src/rules/streak/runs';
+import { withTimeOff } from '../src/rules/streak/timeOff';
 import {
   dateOf,
   dateOfDay,
@@ -33,6 +34,8 @@ export interface DemoOptions {
   sessionsPerDay?: number;
   /** Picks the days with no session, by how many days ago they were. */
   restsOn?(daysAgo: number): boolean;
+  /** Picks more days with no session, which are marked as time off and so keep the streak. */
+  isOffOn?(daysAgo: number): boolean;
 }
 
 const TYPES = ['pad', 'quick', 'pad', 'street'] as const;
@@ -68,7 +71,7 @@ function demoSession(data: AppData, day: number, index: number, zone: string): S
 }
 
 /** A made-up history, filed by the app's own rules. */
-export function demoData({ now, days, sessionsPerDay, restsOn }: DemoOptions): AppData {
+export function demoData({ now, days, sessionsPerDay, restsOn, isOffOn }: DemoOptions): AppData {
   const { zone } = now;
   const today = dayNumber(dateOf(now));
   const evening = (day: number): Moment => ({
@@ -79,6 +82,10 @@ export function demoData({ now, days, sessionsPerDay, restsOn }: DemoOptions): A
   for (const day of range(today - days, today)) {
     if (restsOn?.(today - day)) continue;
     const date = dateOfDay(day);
+    if (isOffOn?.(today - day)) {
+      data = withTimeOff(data, [date], true).data;
+      continue;
+    }
     const sessions = range(sessionsPerDay ?? 2 + Math.floor(scatter(day) * 5)).map(index =>
       demoSession(data, day, index, zone),
     );
