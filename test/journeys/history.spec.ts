@@ -147,7 +147,6 @@ test('a walk is added to the day in view, up to 14 days back', async ({ app }) =
     'stats-focus': '30 min',
     'session-row': /added.*108 XP/,
   });
-  await app.dismissRewards();
   await app.tap('stats-previous');
   await app.shows({ 'stats-title': /23 Dec/ });
   await expect(app.el('add-walk')).toHaveCount(0);

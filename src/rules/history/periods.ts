@@ -65,20 +65,17 @@ export const digestAt = (data: Records, dateOrMonth: string): MonthDigest | unde
 export const totalsOfMonth = (data: Records, month: string): Totals =>
   digestAt(data, month)?.totals ?? NO_TOTALS;
 
-/** What `totalsBetween` reads: the two end months in full, and only totals for those between. */
+/** The two end months in full, and only the digests of those between. */
 export const historyBetween = (first: string, last: string): HistoryRequest => ({
   months: uniq([monthOf(first), monthOf(last)]),
   years: range(Number(yearOf(first)), Number(yearOf(last)) + 1).map(String),
 });
 
+/** For a few days, whose months are in memory. */
 export function totalsBetween(data: Records, first: string, last: string): Totals {
-  const ends = historyBetween(first, last).months.map(month =>
-    totalsOfDays(monthAt(data, month), date => first <= date && date <= last),
-  );
-  const between = Object.values(data.years)
-    .flatMap(year => Object.entries(year))
-    .filter(([month]) => monthOf(first) < month && month < monthOf(last));
-  return sumTotals([...ends, ...between.map(([, digest]) => digest.totals)]);
+  const months = uniq(datesBetween(first, last).map(monthOf));
+  const includes = (date: string): boolean => holdsDate({ first, last }, date);
+  return sumTotals(months.map(month => totalsOfDays(monthAt(data, month), includes)));
 }
 
 /** What a session's figures read: its own day, and the next one in case it crossed midnight. */
@@ -101,7 +98,7 @@ export const hasActivity = ({ steps, sessionsKept }: Totals): boolean => steps +
 export const indexInMonth = (date: string): number => Number(date.slice(8)) - 1;
 
 /** The steps of each of a period's days. */
-export const dailySteps = (data: Records, { first, last }: Period): number[] =>
+const dailySteps = (data: Records, { first, last }: Period): number[] =>
   datesBetween(first, last).map(date => digestAt(data, date)?.stepsByDay[indexInMonth(date)] ?? 0);
 
 /** Steps per hour of a day, per day of a week or month, or per month of a year. */
