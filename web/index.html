@@ -15,6 +15,11 @@
     <link rel="preload" href="../assets/fonts/Manrope-Medium.ttf" as="font" crossorigin />
     <link rel="preload" href="../assets/fonts/Manrope-Bold.ttf" as="font" crossorigin />
     <link rel="preload" href="../assets/fonts/Manrope-ExtraBold.ttf" as="font" crossorigin />
+    <script>
+      // The first use of a time zone or of the database is slow. Here it overlaps with loading the app.
+      indexedDB.databases();
+      new Intl.DateTimeFormat();
+    </script>
     <link rel="stylesheet" href="./page.css" />
     <script type="module" src="./main.tsx"></script>
   </head>
@@ -24,9 +29,5 @@
       <img src="/favicon.svg" alt="Ambledoro" width="96" height="96" />
       <noscript>Ambledoro needs JavaScript.</noscript>
     </div>
-    <script>
-      // The first use of a time zone is slow. Here it overlaps with loading the app.
-      new Intl.DateTimeFormat();
-    </script>
   </body>
 </html>

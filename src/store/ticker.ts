@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
 import { stageClock } from '../rules/session/stages';
 import { MINUTE_MS, SECOND_MS } from '../rules/time/calendar';
-import { BY_VALUE } from './state';
+import { BY_VALUE, mayHaveSensor } from './state';
 import type { StateKeeper } from './StateKeeper';
 
 /** It divides a minute, so that a reading falls on the end of each. */
@@ -14,7 +14,7 @@ export function keepTicking(keeper: StateKeeper, readSensor: () => Promise<void>
   async function tick(): Promise<void> {
     await keeper.tick();
     const { timerStatus, now } = keeper.current;
-    if (timerStatus?.state !== 'running') return;
+    if (timerStatus?.state !== 'running' || !mayHaveSensor(keeper.current)) return;
     if (stageClock(timerStatus, now).clockSec % SENSOR_READ_SEC === 0) await readSensor();
   }
 

@@ -1,10 +1,9 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import type { ComponentProps, ReactElement } from 'react';
 import { useColors } from '../../contexts/ThemeContext';
 import type { ThemeColor } from '../../theme';
-import { untranslatedRef } from './pageTranslation';
+import { Glyph } from './Glyph';
 
-export type IconName = ComponentProps<typeof MaterialDesignIcons>['name'];
+export type IconName = ComponentProps<typeof Glyph>['name'];
 
 interface Props {
   name: IconName;
@@ -13,15 +12,6 @@ interface Props {
 }
 
 export function Icon({ name, size = 20, color = 'text' }: Props): ReactElement {
-  const box = { width: size, height: size, lineHeight: size };
-  return (
-    <MaterialDesignIcons
-      ref={untranslatedRef}
-      aria-hidden
-      name={name}
-      size={size}
-      color={useColors()[color]}
-      style={box}
-    />
-  );
+  const box = { width: size, height: size, fontSize: size, lineHeight: size };
+  return <Glyph aria-hidden name={name} style={{ ...box, color: useColors()[color] }} />;
 }

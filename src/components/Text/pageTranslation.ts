@@ -1,8 +1,4 @@
-import type { ReactNode, Ref } from 'react';
-import type { Text } from 'react-native';
+import type { ReactNode } from 'react';
 
-// Only a browser translates a page.
-
+/** Only a browser translates a page. */
 export const translationProof = (children: ReactNode): ReactNode => children;
-
-export const untranslatedRef: Ref<Text> = null;

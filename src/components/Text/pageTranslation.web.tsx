@@ -18,7 +18,3 @@ export function translationProof(children: ReactNode): ReactNode {
   const parts = Children.toArray(children);
   return parts.every(isText) ? parts.join('') : Children.map(children, wrapText);
 }
-
-export function untranslatedRef(element: HTMLElement | null): void {
-  if (element) element.translate = false;
-}
