@@ -15,14 +15,16 @@ const adapters = {
   message: 'src/ reaches a platform only through the interfaces in src/services.',
 };
 const impure = {
-  regex: '^(react|expo|@react|zustand|i18next)|/(store|hooks|contexts|components|screens|locales)/',
+  regex:
+    '^(react|expo|@react|zustand|i18next)|/(store|storage|hooks|contexts|components|screens|locales)/',
   message: 'Rules are pure functions.',
 };
 const typesOnly = {
-  regex: '/(storage|services)/',
+  regex: '/services/',
   allowTypeImports: true,
-  message: 'Rules may name stored types, but never touch storage or a service.',
+  message: 'Rules may name a service’s types, but never call it.',
 };
+const outsideModel = { regex: '^\\.\\./', message: 'The model imports nothing else of ours.' };
 const forbid = (...patterns) => ({
   '@typescript-eslint/no-restricted-imports': ['error', { patterns }],
 });
@@ -63,6 +65,7 @@ export default defineConfig(
       ],
     },
   },
+  { files: ['src/model/**'], ignores: tests, rules: forbid(outsideModel) },
   {
     files: ['src/rules/**'],
     ignores: tests,

@@ -1,4 +1,4 @@
-/** Every colour, font and measure of the app. LOOK.md says how they are used. */
+/** Every colour, font and measure of the app. docs/look.md says how they are used. */
 
 export const darkTheme = {
   isDark: true,
