@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import type { Drawing, Paint } from './drawing';
 import type { FlameRole } from './flames';
 
@@ -18,7 +19,8 @@ function ashenPaint(paint: Paint): Paint {
   return { ...paint, stops: paint.stops.map(stop => ({ ...stop, color: ashen(stop.color) })) };
 }
 
-export const unlit = (flame: Drawing<FlameRole>): Drawing<FlameRole> =>
+export const unlit = memoize((flame: Drawing<FlameRole>): Drawing<FlameRole> =>
   flame
     .filter(({ role }) => role !== 'glow')
-    .map(shape => ({ ...shape, paint: ashenPaint(shape.paint) }));
+    .map(shape => ({ ...shape, paint: ashenPaint(shape.paint) })),
+);

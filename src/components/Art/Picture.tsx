@@ -1,4 +1,4 @@
-import { useId, type ReactElement } from 'react';
+import { memo, useId, type ReactElement } from 'react';
 import Svg, { Defs, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
 import { DRAWING_SIZE, type Drawing, type Gradient } from '../../art/drawing';
 
@@ -41,10 +41,16 @@ export function Shapes({ drawing }: { drawing: Drawing }): ReactElement {
 }
 
 /** Draws shapes as a still SVG. */
-export function Picture({ drawing, size }: { drawing: Drawing; size: number }): ReactElement {
+export const Picture = memo(function Picture({
+  drawing,
+  size,
+}: {
+  drawing: Drawing;
+  size: number;
+}): ReactElement {
   return (
     <Svg width={size} height={size} viewBox={`0 0 ${DRAWING_SIZE} ${DRAWING_SIZE}`}>
       <Shapes drawing={drawing} />
     </Svg>
   );
-}
+});

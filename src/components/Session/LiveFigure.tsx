@@ -31,15 +31,16 @@ export function LiveFigure<Extra>({ kind, as: Shape, extra }: Props<Extra>): Rea
   const stepsNote = useLive((live, { pad }) =>
     kind === 'speed' && pad.kmh !== null ? 'fromPad' : live.stepsNote,
   );
-  const labels = {
-    steps: t('common.steps'),
-    distance: formats.distanceUnit,
-    pace: t('session.pace'),
-    speed: formats.speedUnit,
-    xp: t('common.xp'),
-  };
-  const note = kind === 'xp' ? '' : noteText(stepsNote);
-  return (
-    <Shape value={value} label={labels[kind]} note={note} testID={`session-${kind}`} {...extra} />
-  );
+  // Looking up texts would otherwise be the larger part of a tick.
+  const words = useMemo(() => {
+    const labels = {
+      steps: t('common.steps'),
+      distance: formats.distanceUnit,
+      pace: t('session.pace'),
+      speed: formats.speedUnit,
+      xp: t('common.xp'),
+    };
+    return { label: labels[kind], note: kind === 'xp' ? '' : noteText(stepsNote) };
+  }, [t, formats, kind, stepsNote]);
+  return <Shape value={value} {...words} testID={`session-${kind}`} {...extra} />;
 }

@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { useTextScale } from '../../contexts/TextScaleContext';
 import { useColors } from '../../contexts/ThemeContext';
@@ -39,7 +39,7 @@ export function useFontSize(variant: Variant): number {
 }
 
 /** All of the app's text. */
-export function Type(props: TypeProps): ReactElement {
+export const Type = memo(function Type(props: TypeProps): ReactElement {
   const { variant = 'body', color, centred, size, style, children, ...rest } = props;
   const colors = useColors();
   const scaledSize = useFontSize(variant);
@@ -60,4 +60,4 @@ export function Type(props: TypeProps): ReactElement {
       {translationProof(children)}
     </Text>
   );
-}
+});

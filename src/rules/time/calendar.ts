@@ -28,8 +28,17 @@ export function isoDate(time: DateTime): string {
   return date;
 }
 
+/** A zone's offset is slow to look up, and every tick asks for the date of the same minute. */
+let lastAsked = { minute: NaN, zone: '', date: '' };
+
 /** The local date as "YYYY-MM-DD". Dates in this form sort as text. */
-export const dateOf = (moment: Moment): string => isoDate(wallClock(moment));
+export function dateOf(moment: Moment): string {
+  const [minute, { zone }] = [Math.floor(moment.at / MINUTE_MS), moment];
+  if (minute !== lastAsked.minute || zone !== lastAsked.zone) {
+    lastAsked = { minute, zone, date: isoDate(wallClock(moment)) };
+  }
+  return lastAsked.date;
+}
 
 export const hourOf = (moment: Moment): number => wallClock(moment).hour;
 
