@@ -29,6 +29,7 @@ export function drive(engine: Engine, url: string) {
       for (const [id, text] of Object.entries(texts))
         await eventually(async () => assert.equal(await probe('textOf', id), text));
     },
+    has: (id: string) => eventually(() => probe('textOf', id)),
     says: (text: RegExp) => eventually(async () => assert.match(await probe('pageText'), text)),
     async download(id: string) {
       await app.tap(id);

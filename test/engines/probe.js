@@ -22,10 +22,7 @@
   HTMLAnchorElement.prototype.click = function () {
     downloads.push(this);
   };
-  let chooser;
-  HTMLInputElement.prototype.click = function () {
-    chooser = this;
-  };
+  HTMLInputElement.prototype.click = () => {};
 
   /** Tabs and screens that are out of view keep their elements. */
   function find(id) {
@@ -77,7 +74,8 @@
     },
 
     chooseFile(name, base64) {
-      if (!chooser?.isConnected) throw new Error('No file was asked for');
+      const chooser = document.querySelector('input[type=file]');
+      if (!chooser) throw new Error('No file was asked for');
       const chosen = new DataTransfer();
       chosen.items.add(new File([Uint8Array.fromBase64(base64)], name));
       chooser.files = chosen.files;

@@ -1,8 +1,7 @@
 /** Takes Firefox and WebKitGTK through one scenario, on the release build in dist/. */
 import assert from 'node:assert/strict';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { mkdirSync, rmSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { findOnPath, installDebianPackages } from '../../scripts/systemPackages';
 import { drive } from './drive';
 import { findFirefox, startFirefox } from './firefox';
@@ -24,19 +23,20 @@ function installWhatIsMissing() {
   if (missing.length > 0) installDebianPackages(missing);
 }
 
-function temporaryFolder() {
-  const folder = mkdtempSync(join(tmpdir(), 'ambledoro-'));
-  process.once('exit', () => rmSync(folder, { recursive: true, maxRetries: 5 }));
+function emptyHome(name: string) {
+  const folder = resolve('build/engines', name);
+  rmSync(folder, { recursive: true, force: true });
+  mkdirSync(folder, { recursive: true });
   return folder;
 }
 
-/** How many steps pass. Those after a failure cannot run, and so do not. */
+/** How many steps pass. Those after a failure cannot run, and count as failed. */
 async function takeThroughScenario(name: string, start, site: string, proxy: URL) {
   console.log(`\n== ${name}`);
   let passed = 0;
   let engine;
   try {
-    engine = await start({ home: temporaryFolder(), proxy });
+    engine = await start({ home: emptyHome(name), proxy });
     const app = drive(engine, site);
     const assertNoFaults = async () => {
       const faults = await app.takeFaults();

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import sharp from 'sharp';
+import { photoOf } from '../journeys/support/cards';
 import { shareOfPixels } from '../journeys/support/pixels';
 import { assertInOurFont, assertLandscape, assertSize } from './cardChecks';
 import type { drive } from './drive';
@@ -46,9 +46,8 @@ export const SCENARIO: Record<string, (app: ReturnType<typeof drive>) => Promise
   },
 
   async 'a story card holds the profile’s name and photo too'(app) {
-    const photo = sharp({ create: { width: 1200, height: 1600, channels: 3, background: 'blue' } });
     await app.tap('tab-profile', 'avatar');
-    await app.chooseFile('photo-library', 'photo.jpg', await photo.jpeg().toBuffer());
+    await app.chooseFile('photo-library', 'photo.jpg', await photoOf('blue').toBuffer());
     await app.tap('confirm');
     await app.fill('name-input', 'Evening Rambler');
     await app.tap('profile-save', 'share-progress', 'card-story', 'card-profile-switch');
@@ -67,7 +66,7 @@ export const SCENARIO: Record<string, (app: ReturnType<typeof drive>) => Promise
     await app.tap('reset-data');
     await app.fill('reset-input', 'RESET');
     await app.tap('confirm');
-    await app.shows({ 'goal-input': '' });
+    await app.has('onboarding-next');
     await app.chooseFile('backup-restore', name, bytes);
     await app.tap('confirm');
     await app.shows({ 'today-steps': '4,800', 'streak-count': '1' });
@@ -78,7 +77,8 @@ export const SCENARIO: Record<string, (app: ReturnType<typeof drive>) => Promise
     await app.shows({ 'today-steps': '4,800', 'streak-count': '1' });
     await app.says(/8,000/);
     await app.tap('tab-profile');
-    await app.shows({ 'total-xp': '188', 'avatar-photo': '' });
+    await app.shows({ 'total-xp': '188' });
+    await app.has('avatar-photo');
   },
 
   async 'an unhandled error or rejection would have been noticed'(app) {
