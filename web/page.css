@@ -17,6 +17,8 @@
 
 html {
   color-scheme: dark light;
+  /* Left to itself, Firefox can put a white scrollbar on a dark page. */
+  scrollbar-color: gray transparent;
   background: light-dark(white, black);
   font-family: Manrope-Medium, sans-serif;
   text-rendering: geometricPrecision;
