@@ -1,8 +1,9 @@
 import { attempt, mapKeys, omit, uniq } from 'es-toolkit';
 import { nanoid } from 'nanoid/non-secure';
 import * as z from 'zod/mini';
-import { monthName, monthSchema, yearSchema } from '../model/history';
+import { type Month, monthName, monthSchema, yearSchema } from '../model/history';
 import { CORE_KEYS, type CoreRecords, coreSchema, type History } from '../model/records';
+import { type MonthJson, monthJson, rememberMonthJson } from './monthJson';
 
 /** Records as they are stored, by key. */
 export type Texts = Record<string, string>;
@@ -47,11 +48,18 @@ export const recordsOf = (data: History & Partial<CoreRecords>): Record<string, 
   ...mapKeys(data.years, (_, year) => yearKey(year)),
 });
 
-export const encodeRecord = (value: unknown, key: string): string =>
-  JSON.stringify(z.encode(schemaOf(key) ?? z.unknown(), value));
+export function encodeRecord(value: unknown, key: string): string {
+  const schema = schemaOf(key) ?? z.unknown();
+  return JSON.stringify(
+    schema === monthSchema ? monthJson(value as Month) : z.encode(schema, value),
+  );
+}
 
 /** Undefined when the text is not a sound record. */
 export function decodeRecord<T>(schema: z.ZodMiniType<T>, text: string): T | undefined {
   const [, json] = attempt((): unknown => JSON.parse(text));
-  return schema.safeParse(json).data;
+  const { data } = schema.safeParse(json);
+  if (data && Object.is(schema, monthSchema))
+    rememberMonthJson(data as T & Month, json as MonthJson);
+  return data;
 }
