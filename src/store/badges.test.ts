@@ -112,10 +112,12 @@ test('a session from 09:00 is no Early Bird, and a lowered goal wins nothing unt
   const app = await openApp({ at: '09:00' });
   await app.walk(PAD);
   await app.do('updateSettings', { dailyStepGoal: 2400 });
+  await app.do('setTimeOff', { first: '2027-02-01', last: '2027-02-05' }, true);
+  await app.do('editSession', app.sessions()[0], { label: 'Email' });
   await app.restart();
   expect(unlocked(app)).toEqual(['firstTomato']);
   await app.do('countShare');
-  expect(unlocked(app)).toEqual(['firstTomato', 'goalReached']);
+  expect(unlocked(app)).toEqual(['firstTomato', 'goalReached', 'showOff']);
 });
 
 test('a discarded session earns nothing', async () => {

@@ -189,6 +189,14 @@ describe('each round gets its own steps, with the app killed throughout', () => 
   });
 });
 
+test('a round takes no share of what a hardware counter gave the one before', async () => {
+  const sensor = { access: 'ready', counter: 0, walks: [walkOf('10:00', '10:25', 2500)] };
+  const app = await selfStarting({ rounds: 2 }, { sensor });
+  await app.sleep(25);
+  await app.sleep(30);
+  expect(inOrder(app).map(session => session.steps)).toEqual([2500, 0]);
+});
+
 test('however it is killed, a block leaves the history of a run with no kill', async () => {
   const MOVES = {
     pause: app => app.do('pause'),

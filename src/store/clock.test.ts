@@ -122,6 +122,17 @@ describe('a long pause', () => {
   });
 });
 
+test('a session that is over takes no pause while its month cannot be read', async () => {
+  const app = await openApp({ at: '2027-01-31T23:50' });
+  await app.do('start', PAD);
+  app.storage.failsReads = true;
+  await app.sleep(120);
+  expect(await app.actions.pause()).toBe(false);
+  app.storage.failsReads = false;
+  await app.pass(0, 1);
+  expect(app.sessions('2027-01')).toMatchObject([{ state: 'completed', steps: 2400 }]);
+});
+
 test('the 4-hour cap is on active time', async () => {
   const app = await openApp();
   await app.do('start', END_OF_DAY);

@@ -116,10 +116,25 @@ test('outside XP stops at 100 a day, and the goal adds 50', async () => {
   expect(app.xp).toBe(150);
 });
 
-test('a goal crossed by a later walk is not credited to the session', async () => {
-  const { app } = await withHealth([IN_SESSION, walkOf('12:00', '14:00', 9000)]);
+test.each([
+  ['10:00', '10:10', 50],
+  ['10:45', '10:55', 0],
+  ['12:00', '12:10', 0],
+])('with a walk from %s to %s, a session at 10:15 gets %i XP of the goal', async (from, to, xp) => {
+  const felt = [walkOf('10:15', '10:40', 2400)];
+  const options = { at: '10:15', felt, settings: { dailyStepGoal: 3000 } };
+  const { app } = await withHealth([...felt, walkOf(from, to, 1000)], options);
   await app.walk(PAD, 300);
-  expect([app.day().goalMet, goalXpOf(app.data, app.sessions()[0])]).toEqual([true, 0]);
+  expect([app.day().goalMet, goalXpOf(app.data, app.sessions()[0])]).toEqual([true, xp]);
+});
+
+test('sessions that overlap after the clock was set back share the store’s steps', async () => {
+  const { app } = await withHealth([walkOf('10:45', '11:15', 3000)], { at: '10:45', felt: [] });
+  await app.walk(PAD);
+  await app.sleep(-20);
+  await app.walk(PAD);
+  expect(app.sessions()).toMatchObject([{ steps: 1500 }, { steps: 1500 }]);
+  expect(app.day().steps).toBe(3000);
 });
 
 describe('steps in a session that is not kept stay in the day, and earn nothing', () => {

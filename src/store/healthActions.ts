@@ -4,7 +4,7 @@ import type { Session, SessionRef } from '../model/session';
 import type { StepSourceName } from '../model/settings';
 import { type Rule, tellOf } from '../rules/events';
 import { findSession } from '../rules/history/lookup';
-import { historyAround } from '../rules/history/periods';
+import { historyNear } from '../rules/mending/problems';
 import { withHealthCounts } from '../rules/session/finished';
 import { applySettings } from '../rules/settings/applySettings';
 import {
@@ -13,10 +13,10 @@ import {
   fileReadings,
   fileReread,
   isFiled,
+  piecesToRead,
   planSync,
-  type SliceCounts,
-  slicesIn,
 } from '../rules/steps/healthSync';
+import { type Piece, piecesOf, type ReadPiece, stepsIn } from '../rules/steps/pieces';
 import { addDays, monthOf, type TimeWindow } from '../rules/time/calendar';
 import type { StepFault } from '../services/StepSource';
 import type { StateKeeper } from './StateKeeper';
@@ -56,31 +56,34 @@ export function healthActions(keeper: StateKeeper): HealthActions {
       keeper.change((data, now) => (data.healthSync === healthSync ? file(data, now) : data));
   }
 
-  async function readSlices(slices: TimeWindow[]): Promise<SliceCounts | StepFault> {
-    const counts: SliceCounts = new Map();
-    for (const { from, to } of slices) {
-      const reading = await inTime(() => health.readSteps(from, to));
+  async function readPieces(pieces: Piece[]): Promise<ReadPiece[] | StepFault> {
+    const read: ReadPiece[] = [];
+    for (const piece of pieces) {
+      const reading = await inTime(() => health.readSteps(piece.from, piece.to));
       if (reading.status !== 'ready') return reading.status;
-      counts.set(from, reading.steps);
+      read.push({ ...piece, steps: reading.steps });
     }
-    return counts;
+    return read;
   }
+
+  const readSlices = (slices: TimeWindow[]): Promise<ReadPiece[] | StepFault> =>
+    readPieces(piecesOf(slices).filter(piece => piece.sharers > 0));
 
   /** Null when the store holds nothing new for the day. */
   async function readDay(window: DayWindow): Promise<DayReading | StepFault | null> {
     const day = await inTime(() => health.readHours(window.from, window.to));
     if (day.status !== 'ready') return day.status;
     if (isFiled(keeper.current.data, window, day.hours)) return null;
-    const slices = await readSlices(slicesIn(keeper.current.data, window));
-    return typeof slices === 'string' ? slices : { window, hours: day.hours, slices };
+    const pieces = await readPieces(piecesToRead(keeper.current.data, window));
+    return typeof pieces === 'string' ? pieces : { window, hours: day.hours, pieces };
   }
 
   async function reread(ref: SessionRef): Promise<StepFault | null> {
-    if (!(await keeper.inTurn(turn => turn.load(historyAround(ref.date))))) return 'failed';
+    if (!(await keeper.inTurn(turn => turn.load(historyNear(ref.date))))) return 'failed';
     const file = beginReading();
-    const counts = await readSlices(findSession(keeper.current.data, ref)?.slices ?? []);
-    if (typeof counts === 'string') return counts;
-    await file((data, now) => fileReread(data, ref, counts, now));
+    const pieces = await readSlices(findSession(keeper.current.data, ref)?.slices ?? []);
+    if (typeof pieces === 'string') return pieces;
+    await file((data, now) => fileReread(data, ref, slice => stepsIn(pieces, slice), now));
     return null;
   }
 
@@ -132,9 +135,9 @@ export function healthActions(keeper: StateKeeper): HealthActions {
     },
 
     async previewWithHealth(session) {
-      const counts = isTheSource() ? await readSlices(session.slices) : 'unavailable';
-      if (typeof counts === 'string') return session;
-      return withHealthCounts(session, slice => counts.get(slice.from));
+      const pieces = isTheSource() ? await readSlices(session.slices) : 'unavailable';
+      if (typeof pieces === 'string') return session;
+      return withHealthCounts(session, slice => stepsIn(pieces, slice));
     },
   };
 }

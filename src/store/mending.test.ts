@@ -134,6 +134,14 @@ describe('Edit', () => {
     expect(app.sessions()[1]).toEqual(cut);
   });
 
+  test.each([{ distanceM: 1609.34 }, { steps: NaN }, { steps: -4 }, { minutes: -1 }])(
+    '%p could not be stored, and changes nothing',
+    async change => {
+      const { app, measured, edit } = await walked(PAD, 25);
+      expect([await edit(change), app.state.isUnsaved]).toEqual([measured, false]);
+    },
+  );
+
   test('a break takes no label', async () => {
     const app = await openApp();
     await app.do('startBreak');

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { END_OF_DAY, openApp, PAD, TODAY, walkOf } from '../../test/standIns/testApp';
 import { xpGainedBy } from '../rules/experience/sessionXp';
 import { findSession } from '../rules/history/lookup';
+import { dayPeriod, stepBars } from '../rules/history/periods';
 import { addedWalk } from '../rules/mending/addedWalk';
 import { edited } from '../rules/mending/edit';
 import { foresee } from '../rules/mending/foresee';
@@ -64,6 +65,40 @@ describe.each(['ready', 'failed'])('while the store is %s, no step counts twice'
     expect(app.day()).toMatchObject({ steps: 6000, outside: [] });
   });
 
+  test('in a session that is put back and cut to the same length in one edit', async () => {
+    const { app, health } = await withStore([walkOf('10:15', '10:25', 1000)], '10:00');
+    await app.walk(PAD, 3 * 24 * 60);
+    await app.do('editSession', app.sessions(TODAY)[0], { minutes: 10 });
+    health.access = access;
+    await app.do('editSession', app.sessions(TODAY)[0], { putsBack: true, minutes: 10 });
+    expect(app.day(TODAY).steps).toBe(1000);
+  });
+
+  test.each(['Europe/Paris', 'Pacific/Kiritimati'])(
+    'in a session that is cut short after the zone changed to %s while it ran',
+    async zone => {
+      const { app, health } = await withStore([walkOf('10:00', '10:45', 4500)], '10:20');
+      await app.do('start', PAD);
+      app.region.zone = zone;
+      await app.sleep(25);
+      health.access = access;
+      await app.do('editSession', app.sessions(TODAY)[0], { minutes: 10 });
+      expect(app.data.progress.totals).toMatchObject({ steps: 4500, outsideSteps: 3500 });
+    },
+  );
+
+  test.each(['05:00', '05:45'])(
+    'in a walk from %s added after a flight, over hours that were synced before it',
+    async startTime => {
+      const { app, health } = await withStore([walkOf('20:00', '22:00', 11_520)], '20:55');
+      app.region.zone = 'Asia/Tokyo';
+      await app.sleep(600);
+      health.access = access;
+      await app.do('addWalk', { date: '2027-01-08', startTime, minutes: 30 });
+      expect(app.data.progress.totals).toMatchObject({ steps: 11_520, outsideSteps: 8640 });
+    },
+  );
+
   test('in a walk added over part of a deleted session', async () => {
     const { app, health } = await withStore([walkOf('10:00', '10:45', 4500)], '10:00');
     await app.walk(PAD);
@@ -78,6 +113,13 @@ describe.each(['ready', 'failed'])('while the store is %s, no step counts twice'
     expect(app.sessions()[0].steps).toBe(3000);
     expect(app.day()).toMatchObject({ steps: 4500, xp: 110 });
   });
+});
+
+test('the steps that a cut gives back stay in the hours in which they were walked', async () => {
+  const { app } = await withStore([walkOf('10:30', '12:00', 9000)], '10:30');
+  await app.walk(END_OF_DAY, 90);
+  await app.do('editSession', app.sessions()[0], { minutes: 10 });
+  expect(stepBars(app.data, dayPeriod(TODAY)).slice(10, 12)).toEqual([3000, 6000]);
 });
 
 test.each([

@@ -1,4 +1,12 @@
-import { END_OF_DAY, openApp, PAD, STREET, timeIn, walkOf } from '../../test/standIns/testApp';
+import {
+  END_OF_DAY,
+  openApp,
+  PAD,
+  STREET,
+  timeIn,
+  TODAY,
+  walkOf,
+} from '../../test/standIns/testApp';
 import { rewardsOf, unannouncedRewards } from '../rules/awards/rewards';
 import { unlockedBadges } from '../rules/badges/evaluate';
 
@@ -29,6 +37,28 @@ test('a level and a route that a correction takes back are celebrated at the rea
   await app.walk(PAD, 10);
   expect(waiting(app)).toEqual(['level 2', 'route 1']);
   expect(wonBy(app, app.sessions()[0])).toEqual(['level 2', 'route 1']);
+});
+
+describe('with health, a mend that takes nothing back repeats no milestone', () => {
+  const health = { access: 'ready', walks: [walkOf('10:00', '10:45', 5400)] };
+
+  test('a cut', async () => {
+    const app = await openApp({ health });
+    await app.walk(STREET);
+    await app.walkOn('2027-01-08', '2027-01-09');
+    expect(waiting(app)).toEqual(expect.arrayContaining(['level 2', 'route 1', 'streak 3']));
+    await announce(app);
+    await app.do('editSession', app.sessions(TODAY)[0], { minutes: 44 });
+    expect([app.sessions(TODAY)[0].steps, waiting(app)]).toEqual([5280, []]);
+  });
+
+  test('a walk added over the steps that finished a route', async () => {
+    const app = await openApp({ at: '12:00', health });
+    expect(waiting(app)).toContain('route 1');
+    await announce(app);
+    await app.do('addWalk', { date: TODAY, startTime: '10:00', minutes: 30 });
+    expect(waiting(app)).toEqual(['firstTomato']);
+  });
 });
 
 test('a deletion takes its milestones out of what is waiting, and leaves the badges', async () => {

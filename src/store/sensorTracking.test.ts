@@ -64,6 +64,18 @@ describe('the built-in tracker', () => {
     expect([app.sessions()[0].steps, app.xp]).toEqual([2500, 95]);
   });
 
+  test('that answers only after a cut counts the part that was cut off too', async () => {
+    const { app, sensor } = await started(STEADY);
+    sensor.access = 'failed';
+    await app.sleep(25);
+    await app.do('editSession', app.sessions()[0], { minutes: 10 });
+    sensor.access = 'ready';
+    await app.sleep(1);
+    expect(app.day().steps).toBe(1000);
+    await app.do('editSession', app.sessions()[0], { putsBack: true });
+    expect(app.day().steps).toBe(2500);
+  });
+
   test('that is refused counts as no sensor', async () => {
     const app = await openApp({ sensor: { access: 'denied', walks: STEADY } });
     await app.walk(PAD);
@@ -95,6 +107,30 @@ describe('a hardware counter', () => {
     ['falls to more than that', [9000, 9000, 271], 60, 0],
   ])('that %s', async (_, readings, secondsApart, steps) => {
     expect(await stepsAfter(readings, secondsApart)).toBe(steps);
+  });
+
+  test('first read when the session is over, leaves it its estimate', async () => {
+    const sensor = { access: 'failed', counter: 0, walks: STEADY };
+    const app = await openApp({ sensor });
+    await app.do('start', PAD);
+    sensor.access = 'ready';
+    await app.sleep(25);
+    expect(app.sessions()).toMatchObject([{ steps: 2400, stepsOrigin: 'estimate' }]);
+    expect(app.data.timer.closing).toEqual([]);
+  });
+
+  test('that cannot be read at a resume counts on from the pause', async () => {
+    const sensor = { access: 'ready', counter: 0, walks: STEADY };
+    const app = await openApp({ sensor });
+    await app.do('start', PAD);
+    await app.sleep(10);
+    await app.do('pause');
+    sensor.access = 'failed';
+    await app.sleep(5);
+    await app.do('resume');
+    sensor.access = 'ready';
+    await app.restart(15);
+    expect(app.sessions()[0].steps).toBe(2500);
   });
 
   test('read long after the end, gives the session only its share', async () => {

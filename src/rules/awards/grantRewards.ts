@@ -1,7 +1,7 @@
 import { difference, uniq } from 'es-toolkit';
 import type { AppData } from '../../model/records';
 import type { Session } from '../../model/session';
-import { evaluateBadges } from '../badges/evaluate';
+import { evaluateBadges, type Occasion } from '../badges/evaluate';
 import { type Outcome, tellOf } from '../events';
 import { levelOf } from '../experience/levels';
 import { dayOf, monthAt } from '../history/lookup';
@@ -11,7 +11,7 @@ import { countedRuns } from '../streak/runs';
 import { streakOf } from '../streak/streak';
 import { dateOf, dateOfDay, type Moment } from '../time/calendar';
 import { isJudged, withoutUnjudged } from './judgement';
-import { milestonesAfter } from './milestones';
+import { milestonesCrossed, milestonesWith } from './milestones';
 
 const FIGURE_RECORDS = ['months', 'progress', 'settings', 'daysOff', 'awards'] as const;
 
@@ -57,18 +57,21 @@ export function grantRewards(before: AppData, change: Outcome, now: Moment): App
 
   const winner = winnerOf(change);
   const dates = [today, ...changedDates(before, after), ...(winner ? datesTouched(winner) : [])];
-  const occasion = {
+  // Nothing else unlocks a badge, so that a mistyped setting wins none.
+  const unlocksAny = winner !== undefined || tellOf(events, 'stepsSynced', 'shared');
+  const occasion: Occasion = {
+    unlocks: ({ metric }) =>
+      unlocksAny || (metric === 'streak' && tellOf(events, 'timeOffChanged')),
     days: uniq(dates).map(date => dayOf(certain, date)),
     at: winner?.endedAt ?? now.at,
     zone: winner?.zone ?? now.zone,
     sessionId: winner?.id ?? null,
   };
-  // Nothing else unlocks a badge, so that a mistyped setting wins none.
-  const unlocks = winner || tellOf(events, 'stepsSynced', 'shared', 'timeOffChanged');
+  const crossed = milestonesCrossed(withoutUnjudged(before, today), certain, winner, today);
   const awards = {
     ...after.awards,
-    badges: evaluateBadges(certain, today, unlocks ? occasion : null),
-    milestones: milestonesAfter(withoutUnjudged(before, today), certain, winner, today),
+    badges: evaluateBadges(certain, today, occasion),
+    milestones: milestonesWith(crossed, after, today),
   };
   return { ...after, awards: keepIfEqual(after.awards, awards) };
 }

@@ -44,32 +44,39 @@ function streakCrossed(chain: Chain, earlier: Chain[], all: Chain[], date: strin
   return isNewBest ? [...crossed, { kind: 'bestStreak', value: chain.days, date }] : crossed;
 }
 
-/** Drops the milestones that a change took the user back below, and adds those that it crossed. */
-export function milestonesAfter(
+/** The marks that a change crossed, given to the session that it was about. */
+export function milestonesCrossed(
   before: Records,
   after: Records,
   winner: Session | undefined,
   today: string,
 ): Milestone[] {
   const [earlier, chains] = [chainsOf(before), chainsOf(after)];
-  const stillStands = ({ kind, value, date }: Milestone): boolean =>
-    kind === 'streak' || kind === 'bestStreak'
-      ? chains.some(chain => holdsDay(chain, dayNumber(date ?? today)) && chain.days >= value)
-      : REACHED[kind](after.progress.totals) >= value;
-
   const daysFrom = new Map(earlier.map(chain => [chain.first, chain.days]));
   const grown = chains
     .filter(chain => chain.days > (daysFrom.get(chain.first) ?? 0))
     // The later half of a chain that was split is new, but has not grown.
     .filter(({ first, last }) => !earlier.some(each => each.first < first && last <= each.last));
-  const crossed = [
+  return [
     ...totalsCrossed(before.progress.totals, after.progress.totals, winner?.date ?? today),
     ...grown.flatMap(chain =>
       streakCrossed(chain, earlier, chains, winner?.date ?? dateOfDay(chain.last)),
     ),
   ].map(crossing => ({ ...crossing, sessionId: winner?.id ?? null, isAnnounced: false }));
+}
 
-  const milestones = [...after.awards.milestones.filter(stillStands), ...crossed];
+/** Drops the milestones that the user is back below, and adds those just crossed. */
+export function milestonesWith(crossed: Milestone[], data: Records, today: string): Milestone[] {
+  const chains = chainsOf(data);
+  const standing = data.awards.milestones.filter(({ kind, value, date }) =>
+    kind === 'streak' || kind === 'bestStreak'
+      ? chains.some(chain => holdsDay(chain, dayNumber(date ?? today)) && chain.days >= value)
+      : REACHED[kind](data.progress.totals) >= value,
+  );
+  // Steps that move into an added walk leave the totals until it is judged, and then cross again.
+  const isRepeat = ({ kind, value }: Milestone): boolean =>
+    kind in REACHED && standing.some(each => each.kind === kind && each.value === value);
+  const milestones = [...standing, ...crossed.filter(each => !isRepeat(each))];
   return Object.values(groupBy(milestones, milestone => milestone.kind)).flatMap(ofKind =>
     ofKind.slice(-KEPT_PER_KIND),
   );

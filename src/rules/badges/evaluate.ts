@@ -6,8 +6,9 @@ import type { Moment } from '../time/calendar';
 import { type Badge, BADGES } from './catalog';
 import { METRICS } from './metrics';
 
-/** A chance to unlock badges: the days to look at, and the date and session to give them. */
+/** A chance to unlock badges: which, the days to look at, and the date and session to give them. */
 export interface Occasion extends Moment {
+  unlocks(badge: Badge): boolean;
   days: DailySummary[];
   sessionId: string | null;
 }
@@ -26,18 +27,14 @@ export const unlockedBadges = (awards: Pick<Awards, 'badges'>): BadgeProgress[] 
   awards.badges.filter(badge => badge.unlockedAt !== null);
 
 /** Progress shows today's figures. Only an occasion unlocks, and nothing is ever locked again. */
-export function evaluateBadges(
-  data: Records,
-  date: string,
-  occasion: Occasion | null,
-): BadgeProgress[] {
+export function evaluateBadges(data: Records, date: string, occasion: Occasion): BadgeProgress[] {
   const today = dayOf(data, date);
   const unlocked = new Map(unlockedBadges(data.awards).map(each => [each.badgeId, each]));
   return BADGES.map(badge => {
     const kept = unlocked.get(badge.id);
     if (kept) return kept;
     const locked = { badgeId: badge.id, unlockedAt: null, sessionId: null, isAnnounced: false };
-    if (!occasion || !isEarned(badge, data, occasion.days)) {
+    if (!occasion.unlocks(badge) || !isEarned(badge, data, occasion.days)) {
       return { ...locked, current: METRICS[badge.metric](data, today) };
     }
     const { at, zone, sessionId } = occasion;

@@ -46,7 +46,8 @@ export function walksOf(day: DailySummary, sessions: Session[]): Walk[] {
     session: null,
   }));
   const touching = sessions.filter(session => session.slices.some(isOnDay));
-  return [...outside, ...touching.flatMap(walksIn).filter(isOnDay)];
+  // Outside steps that share their start with a session can only have followed it.
+  return [...touching.flatMap(walksIn).filter(isOnDay), ...outside];
 }
 
 export const sessionsOfDay = (day: DailySummary, sessions: Session[]): Session[] =>

@@ -3,7 +3,7 @@ import { isEqual, mapValues, pickBy, sortBy, union, uniq } from 'es-toolkit';
 import type { Month, MonthDigest, Run, Totals, Year } from '../../model/history';
 import type { AppData } from '../../model/records';
 import { withStanding } from '../awards/grantRewards';
-import { milestonesAfter } from '../awards/milestones';
+import { milestonesWith } from '../awards/milestones';
 import { datesTouched } from '../session/finished';
 import { countedRuns, isCounted, markDay, withRuns } from '../streak/runs';
 import { datesOfMonth, dayNumber, monthOf } from '../time/calendar';
@@ -92,6 +92,6 @@ export function reindex(
   const totalled = { ...data, progress: { ...data.progress, totals, firstDate } };
   const counted = isEqual(runs, countedRuns(data)) ? totalled : withRuns(totalled, runs);
   const standing = withStanding(counted, today);
-  const milestones = milestonesAfter(standing, standing, undefined, today);
+  const milestones = milestonesWith([], standing, today);
   return { data: { ...standing, awards: { ...standing.awards, milestones } }, digests };
 }

@@ -2,6 +2,7 @@ import type { AppData } from '../../model/records';
 import type { Session } from '../../model/session';
 import { goalXpOf, xpGainedBy } from '../experience/sessionXp';
 import { findSession } from '../history/lookup';
+import { healthCountIn } from '../session/finished';
 import { fileReread } from '../steps/healthSync';
 import type { Moment } from '../time/calendar';
 import { fileMended } from './mend';
@@ -23,10 +24,11 @@ export function foresee(
   read: Session | null,
   now: Moment,
 ): Foresight {
-  const counts = new Map(read?.slices.map(slice => [slice.from, slice.counts.health ?? 0]));
   const guessed = fileMended(data, draft, now).data;
   const isReread = read && guessed.healthSync.rereads.some(({ id }) => id === draft.id);
-  const filed = isReread ? fileReread(guessed, draft, counts, now).data : guessed;
+  const filed = isReread
+    ? fileReread(guessed, draft, slice => healthCountIn(read, slice), now).data
+    : guessed;
   const session = findSession(filed, draft) ?? draft;
   return { session, xp: xpGainedBy(filed, session), goalXp: goalXpOf(filed, session) };
 }

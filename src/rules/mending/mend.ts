@@ -1,15 +1,16 @@
-import { compact, isEqual, unionBy, uniq } from 'es-toolkit';
+import { isEqual, unionBy } from 'es-toolkit';
+import * as z from 'zod/mini';
 import { isWithin, LIMITS } from '../../model/limits';
 import type { AppData } from '../../model/records';
-import type { Session, SessionRef, Slice } from '../../model/session';
+import { type Session, type SessionRef, sessionSchema, type Slice } from '../../model/session';
 import { holdJudgement } from '../awards/judgement';
 import { type Outcome, outcome } from '../events';
-import { fileHistory, fileSession, loadedMonth, storedSession } from '../history/ledger';
-import { dayOf } from '../history/lookup';
+import { fileSession, loadedMonth, storedSession } from '../history/ledger';
 import { stopAskingIfForgotten } from '../session/controls';
-import { datesTouched, discard, isKept, refOf, withHealthCounts } from '../session/finished';
+import { discard, isKept, refOf } from '../session/finished';
 import { rememberLabel } from '../session/labels';
-import { OutsideSteps } from '../steps/OutsideSteps';
+import type { OutsideSteps } from '../steps/OutsideSteps';
+import { fileReshared } from '../steps/reshare';
 import { dateOf, type Moment } from '../time/calendar';
 import { addedWalk, type WalkEntry } from './addedWalk';
 import { edited, type SessionEdit } from './edit';
@@ -34,46 +35,48 @@ const displacedBy = (session: Session, data: AppData): Session[] =>
     .filter(other => other.startedAt < session.endedAt && session.startedAt < other.endedAt)
     .map(other => ({ ...other, slices: other.slices.flatMap(slice => around(slice, session)) }));
 
+/** A slice that the store was never asked about is taken to hold as many of its steps as it shows. */
+function guessShare(slice: Slice, outside: OutsideSteps): number | undefined {
+  const { health } = slice.counts;
+  const taken = outside.take(slice, health ?? slice.steps);
+  return health === undefined && taken === 0 ? undefined : taken;
+}
+
 /**
  * Files a session over other hours than it had. The health store's steps move between it and the
- * outside ones at once, so that none counts twice, and the next sync reads the exact shares.
+ * outside ones at once, and the next sync reads the exact shares.
  */
 function fileOverNewHours(data: AppData, session: Session, today: string): AppData {
   const moved = [session, ...displacedBy(session, data)];
-  const before = compact(moved.map(each => storedSession(data, each)));
-  const days = uniq([...before, ...moved].flatMap(datesTouched)).map(date => dayOf(data, date));
-  const outside = new Map(days.map(day => [day.date, new OutsideSteps(day.outside)]));
-
-  for (const slice of before.flatMap(each => each.slices)) {
-    outside.get(slice.date)?.add(slice, slice.counts.health ?? 0);
-  }
-  const sessions = moved.map(each =>
-    withHealthCounts(each, slice => {
-      // No outside step comes from after the last sync.
-      const guess = slice.from < data.healthSync.syncedTo ? slice.steps : 0;
-      const taken = outside.get(slice.date)?.take(slice, slice.counts.health ?? guess);
-      return slice.counts.health === undefined ? taken || undefined : taken;
-    }),
-  );
-  const changedDays = days.map(day => ({ ...day, outside: outside.get(day.date)?.hours ?? [] }));
-  const filed = fileHistory(data, { sessions, days: changedDays }, today);
+  const filed = fileReshared(data, moved, guessShare, today);
   if (data.settings.stepSource !== 'health') return filed;
 
   const rereads = unionBy(data.healthSync.rereads, moved.map(refOf), ref => ref.id);
-  return holdJudgement({ ...filed, healthSync: { ...data.healthSync, rereads } }, session);
+  const due = { ...filed, healthSync: { ...data.healthSync, rereads } };
+  // Holding back a session that was judged before would have it win its milestones again.
+  return storedSession(data, session) ? due : holdJudgement(due, session);
 }
+
+const hoursHeld = ({ endedAt, slices }: Session): unknown[] => [
+  endedAt,
+  slices.map(slice => slice.counts.health),
+];
+
+/** One value that the schema refuses would make every later save fail. */
+const canBeStored = (session: Session): boolean => z.safeEncode(sessionSchema, session).success;
 
 /** A session that has a problem, or is as it was, changes nothing. */
 export function fileMended(data: AppData, session: Session, now: Moment): Outcome {
   for (const month of historyNear(session.date).months) loadedMonth(data, month);
   const stored = storedSession(data, session);
-  const surroundings = { months: data.months, open: data.timer.open, now };
-  if (isEqual(session, stored) || problemWith(session, surroundings)) return outcome(data);
+  const problem = problemWith(session, { months: data.months, open: data.timer.open, now });
+  if (problem || isEqual(session, stored) || !canBeStored(session)) return outcome(data);
 
-  const file = session.endedAt === stored?.endedAt ? fileSession : fileOverNewHours;
-  const filed = file(data, session, dateOf(now));
+  const keepsItsHours = stored && isEqual(hoursHeld(stored), hoursHeld(session));
+  const filed = (keepsItsHours ? fileSession : fileOverNewHours)(data, session, dateOf(now));
   const labelled = session.label === stored?.label ? filed : rememberLabel(filed, session.label);
-  return outcome(labelled, { kind: 'sessionMended', session });
+  const isOnlyLabelled = isEqual(session, { ...stored, label: session.label });
+  return isOnlyLabelled ? outcome(labelled) : outcome(labelled, { kind: 'sessionMended', session });
 }
 
 export const addWalk = (data: AppData, id: string, entry: WalkEntry, now: Moment): Outcome =>

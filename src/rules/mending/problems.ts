@@ -5,7 +5,7 @@ import type { Session, SessionBasics } from '../../model/session';
 import { isKept } from '../session/finished';
 import { strideCmOf } from '../steps/distance';
 import { TOP_STEP_RATE } from '../steps/rates';
-import { addDays, dateOf, type Moment, monthOf } from '../time/calendar';
+import { addDays, dateOf, datesBetween, type Moment, monthOf } from '../time/calendar';
 
 /** Why an added walk or an edit cannot be saved. */
 export type Problem =
@@ -19,9 +19,12 @@ interface Surroundings extends Pick<History, 'months'> {
   now: Moment;
 }
 
-/** Where the sessions are that could overlap one of this date: a zone or a long pause shifts them. */
+/** The dates that could hold the same hours as this one: a zone or a long pause shifts them. */
+export const datesNear = (date: string): string[] =>
+  datesBetween(addDays(date, -2), addDays(date, 2));
+
 export const historyNear = (date: string): HistoryRequest => ({
-  months: uniq([-2, 2].map(days => monthOf(addDays(date, days)))),
+  months: uniq(datesNear(date).map(monthOf)),
 });
 
 export const sessionsNear = (months: History['months'], date: string): Session[] =>

@@ -6,13 +6,15 @@ import { limitSec } from './plans';
 
 const ABANDONED_PAUSE_MS = 4 * HOUR_MS;
 
-const spanFrom = (from: number, tally: Tally | null = null): Span => ({
+const spanFrom = (from: number, tally: Tally | null): Span => ({
   from,
   to: null,
   sensorSteps: null,
   tally,
   isFinal: false,
 });
+
+export const lastTally = ({ spans }: OpenSession): Tally | null => spans.at(-1)?.tally ?? null;
 
 export function openSession(
   basics: Omit<SessionBasics, 'date' | 'zone' | 'startedAt' | 'overtimeMin'>,
@@ -69,7 +71,7 @@ export function resume(session: OpenSession, at: number): OpenSession {
     state: 'running',
     pausedSec: pausedSecUntil(session, at),
     pausedAt: null,
-    spans: [...session.spans, spanFrom(at)],
+    spans: [...session.spans, spanFrom(at, lastTally(session))],
   };
 }
 

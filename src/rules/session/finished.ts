@@ -6,6 +6,7 @@ import type { OpenSession } from '../../model/timer';
 import { xpLines } from '../experience/xp';
 import { chooseSteps } from '../steps/chooseSteps';
 import { type MeasuredSlice, slicesOf } from '../steps/slices';
+import type { TimeWindow } from '../time/calendar';
 import { activeSec, pausedSecUntil } from './clock';
 import { limitSec } from './plans';
 
@@ -42,6 +43,10 @@ export function recount(session: Uncounted): Session {
   const chosen = chooseSteps(session, session.slices);
   return { ...session, ...chosen, xpAwarded: xpLines(session, chosen.steps).total };
 }
+
+/** What the health store gave a session for just this window. */
+export const healthCountIn = ({ slices }: Session, { from, to }: TimeWindow): number | undefined =>
+  slices.find(slice => slice.from === from && slice.to === to)?.counts.health;
 
 /** Takes in the health store's counts, for the slices that it gives one for. */
 export const withHealthCounts = (

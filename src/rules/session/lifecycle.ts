@@ -7,7 +7,7 @@ import { fileSession } from '../history/ledger';
 import { followBelt } from '../steps/belt';
 import { countedRuns, isCounted } from '../streak/runs';
 import { dateOf, dayNumber, type Moment } from '../time/calendar';
-import { openSession, pause } from './clock';
+import { lastTally, openSession, pause } from './clock';
 import { discard, finish, mayBeForgotten, refOf } from './finished';
 import { countsAsCompleted } from './plans';
 import { withTimer } from './withTimer';
@@ -51,7 +51,7 @@ export function endSession(
       ...block,
       sessions: [...block.sessions, refOf(session)],
       litStreak: block.litStreak || lightsStreak,
-      tally: open.spans.at(-1)?.tally ?? null,
+      tally: lastTally(open),
     },
   });
   const mayChange = hasCounter || session.stepSource === 'health' || mayBeForgotten(session);

@@ -1,39 +1,51 @@
+import { omit, sortBy } from 'es-toolkit';
 import type { DailySummary } from '../../model/history';
 import type { Slice } from '../../model/session';
-import { HOUR_MS, type TimeWindow } from '../time/calendar';
+import { dateOf, HOUR_MS, hourOf, type TimeWindow } from '../time/calendar';
+import { overlap } from './pieces';
 
-type Hours = DailySummary['outside'];
+type Buckets = DailySummary['outside'];
 
-/** A working copy of a day's outside steps, for moving steps between them and sessions. */
+export type Place = Pick<Slice, 'from' | 'to' | 'date' | 'hour'>;
+
+export function placeIn(zone: string, { from, to }: TimeWindow): Place {
+  const start = { at: from, zone };
+  return { from, to, date: dateOf(start), hour: hourOf(start) };
+}
+
+/** A working copy of some days' outside steps, for moving steps between them and sessions. */
 export class OutsideSteps {
-  private readonly buckets: Hours;
+  private readonly buckets: (Buckets[number] & { date: string })[];
 
-  constructor(hours: Hours) {
-    this.buckets = hours.map(bucket => ({ ...bucket }));
+  constructor(days: Pick<DailySummary, 'date' | 'outside'>[]) {
+    this.buckets = days.flatMap(({ date, outside }) => outside.map(each => ({ ...each, date })));
   }
 
-  get hours(): Hours {
-    return this.buckets.filter(bucket => bucket.steps > 0);
+  on(date: string): Buckets {
+    const held = this.buckets.filter(bucket => bucket.date === date && bucket.steps > 0);
+    return sortBy(held, ['from']).map(bucket => omit(bucket, ['date']));
   }
 
-  add(slice: Slice, steps: number): void {
-    const [bucket] = this.during(slice);
-    if (bucket) bucket.steps += steps;
-    else this.buckets.push({ from: slice.from, hour: slice.hour, steps });
+  add({ from, to, date, hour }: Place, steps: number): void {
+    this.buckets.push({ from, to, date, hour, steps });
   }
 
-  /** Takes as many of the wanted steps as the window's hours hold, and says how many that was. */
+  /** Takes as many of the wanted steps as the window may hold, and says how many that was. */
   take(window: TimeWindow, wanted: number): number {
+    const during = this.buckets.filter(({ from, to = from + HOUR_MS }) =>
+      overlap({ from, to }, window),
+    );
+    // A part of an hour says more closely where its steps fell than the hour around it does.
+    const closestFirst = sortBy(during.reverse(), [
+      ({ from }) => from > window.from,
+      ({ from }) => Math.abs(from - window.from),
+    ]);
     let taken = 0;
-    for (const bucket of this.during(window)) {
+    for (const bucket of closestFirst) {
       const part = Math.min(wanted - taken, bucket.steps);
       bucket.steps -= part;
       taken += part;
     }
     return taken;
-  }
-
-  private during({ from, to }: TimeWindow): Hours {
-    return this.buckets.filter(bucket => bucket.from < to && from < bucket.from + HOUR_MS);
   }
 }

@@ -1,22 +1,25 @@
-import { sumBy, uniqBy } from 'es-toolkit';
+import { partition, range, sumBy, uniqBy } from 'es-toolkit';
 import type { DailySummary, HealthSync } from '../../model/history';
 import type { AppData } from '../../model/records';
 import type { Session, SessionRef, Slice } from '../../model/session';
 import { type Outcome, outcome } from '../events';
 import { fileHistory, storedSession } from '../history/ledger';
 import { dayOf } from '../history/lookup';
-import { datesTouched, withHealthCounts } from '../session/finished';
+import { withHealthCounts } from '../session/finished';
 import {
   dateOf,
   dateOfDay,
   datesBetween,
   dayNumber,
+  HOUR_MS,
   hourOf,
   type Moment,
   type TimeWindow,
   windowOfDate,
 } from '../time/calendar';
-import { OutsideSteps } from './OutsideSteps';
+import { OutsideSteps, placeIn } from './OutsideSteps';
+import { overlap, type Piece, piecesOf, type ReadPiece, shareOf, stepsIn } from './pieces';
+import { fileReshared } from './reshare';
 
 const MAX_DAYS_FILLED = 30;
 
@@ -30,13 +33,10 @@ export interface SyncPlan {
   next: HealthSync;
 }
 
-/** The store's steps inside session slices, by each slice's start. */
-export type SliceCounts = Map<number, number>;
-
 export interface DayReading {
   window: DayWindow;
   hours: { from: number; steps: number }[];
-  slices: SliceCounts;
+  pieces: ReadPiece[];
 }
 
 function sealedUpTo({ zone, sealedAt, syncedTo }: HealthSync, now: Moment): number {
@@ -73,12 +73,20 @@ const startsIn = (window: TimeWindow, { from }: { from: number }): boolean =>
 function sessionsIn(data: AppData, windows: TimeWindow[]): Session[] {
   const sessions = Object.values(data.months)
     .flatMap(month => month.sessions)
-    .filter(({ slices }) => slices.some(slice => windows.some(window => startsIn(window, slice))));
+    .filter(({ slices }) => slices.some(slice => windows.some(window => overlap(window, slice))));
   return uniqBy(sessions, session => session.id);
 }
 
-export const slicesIn = (data: AppData, window: TimeWindow): Slice[] =>
-  sessionsIn(data, [window]).flatMap(({ slices }) => slices.filter(s => startsIn(window, s)));
+const slicesIn = (data: AppData, window: TimeWindow): Slice[] =>
+  sessionsIn(data, [window]).flatMap(({ slices }) => slices.filter(each => overlap(window, each)));
+
+/** A day's sessions, and the rest of the hour after each, which tells who crossed the goal. */
+export function piecesToRead(data: AppData, window: TimeWindow): Piece[] {
+  const hourEdges = [...range(window.from, window.to, HOUR_MS), window.to];
+  return piecesOf(slicesIn(data, window), hourEdges).filter(
+    ({ from, sharers }) => sharers > 0 || !hourEdges.includes(from),
+  );
+}
 
 /** True when the store holds just what is filed, so the day's sessions need no reads of their own. */
 export function isFiled(data: AppData, window: DayWindow, hours: DayReading['hours']): boolean {
@@ -88,14 +96,21 @@ export function isFiled(data: AppData, window: DayWindow, hours: DayReading['hou
   return !counts.includes(undefined) && filed === sumBy(hours, hour => hour.steps);
 }
 
-function outsideSteps(data: AppData, reading: DayReading, zone: string): DailySummary['outside'] {
-  const outside = new OutsideSteps(
-    reading.hours.map(({ from, steps }) => ({ from, hour: hourOf({ at: from, zone }), steps })),
-  );
-  for (const slice of slicesIn(data, reading.window)) {
-    outside.take(slice, reading.slices.get(slice.from) ?? 0);
-  }
-  return outside.hours;
+function outsideSteps(
+  { window, hours, pieces }: DayReading,
+  zone: string,
+): DailySummary['outside'] {
+  const all = hours.map(({ from, steps }) => ({
+    from,
+    ...(window.to < from + HOUR_MS && { to: window.to }),
+    hour: hourOf({ at: from, zone }),
+    steps,
+  }));
+  const outside = new OutsideSteps([{ date: window.date, outside: all }]);
+  const [inSessions, after] = partition(pieces, piece => piece.sharers > 0);
+  for (const piece of inSessions) outside.take(piece, shareOf(piece) * piece.sharers);
+  for (const piece of after) outside.add(placeIn(zone, piece), outside.take(piece, piece.steps));
+  return outside.on(window.date);
 }
 
 /** Files what the store holds, so that each of its steps is in one session or outside them all. */
@@ -105,15 +120,14 @@ export function fileReadings(
   healthSync: HealthSync,
   now: Moment,
 ): Outcome {
-  const counted = new Map(readings.flatMap(reading => [...reading.slices]));
+  const countOf = (slice: Slice): number | undefined =>
+    stepsIn(readings.find(({ window }) => startsIn(window, slice))?.pieces ?? [], slice);
   const windows = readings.map(reading => reading.window);
-  const sessions = sessionsIn(data, windows).map(session =>
-    withHealthCounts(session, slice => counted.get(slice.from)),
-  );
+  const sessions = sessionsIn(data, windows).map(session => withHealthCounts(session, countOf));
   const days = readings.map((reading): DailySummary => {
     const day = dayOf(data, reading.window.date);
     const sealed = day.outside.filter(bucket => bucket.from < reading.window.from);
-    const outside = [...sealed, ...outsideSteps(data, reading, now.zone)];
+    const outside = [...sealed, ...outsideSteps(reading, now.zone)];
     return { ...day, stepsSource: 'health', outside };
   });
   const filed = fileHistory({ ...data, healthSync }, { sessions, days }, dateOf(now));
@@ -124,7 +138,7 @@ export function fileReadings(
 export function fileReread(
   data: AppData,
   ref: SessionRef,
-  counts: SliceCounts,
+  countOf: (slice: Slice) => number | undefined,
   now: Moment,
 ): Outcome {
   const rereads = data.healthSync.rereads.filter(each => each !== ref);
@@ -132,15 +146,10 @@ export function fileReread(
   const guessed = storedSession(data, ref);
   if (!guessed) return outcome(reread);
 
-  const days = datesTouched(guessed).map(date => {
-    const day = dayOf(data, date);
-    const outside = new OutsideSteps(day.outside);
-    const slices = guessed.slices.filter(slice => slice.date === date);
-    for (const slice of slices) outside.add(slice, slice.counts.health ?? 0);
-    for (const slice of slices) outside.take(slice, counts.get(slice.from) ?? 0);
-    return { ...day, outside: outside.hours };
-  });
-  const session = withHealthCounts(guessed, slice => counts.get(slice.from));
-  const filed = fileHistory(reread, { sessions: [session], days }, dateOf(now));
-  return outcome(filed, { kind: 'sessionRecounted', session });
+  const take = (slice: Slice, outside: OutsideSteps): number | undefined => {
+    outside.take(slice, countOf(slice) ?? slice.counts.health ?? 0);
+    return countOf(slice);
+  };
+  const filed = fileReshared(reread, [guessed], take, dateOf(now));
+  return outcome(filed, { kind: 'sessionRecounted', session: withHealthCounts(guessed, countOf) });
 }

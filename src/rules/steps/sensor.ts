@@ -84,6 +84,8 @@ export function recordReading(session: OpenSession, reading: SpanReading): OpenS
     isFinal: span.to !== null && to >= span.to,
   };
   const spans = session.spans.map(each => (each === span ? read : each));
+  // A counter that is first read when the time is over has measured nothing, which is not 0 steps.
+  if ('tally' in reading && !span.tally && read.isFinal) return { ...session, spans };
   const latest = {
     sec: Math.floor(activeMsAt(session, index, to) / SECOND_MS),
     steps: sumBy(spans.slice(0, index + 1), each => each.sensorSteps ?? 0),

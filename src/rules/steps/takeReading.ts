@@ -1,15 +1,36 @@
 import type { AppData } from '../../model/records';
+import type { Session } from '../../model/session';
 import type { OpenSession } from '../../model/timer';
 import { isJudged } from '../awards/judgement';
 import { type Outcome, outcome } from '../events';
 import { fileSession, storedSession } from '../history/ledger';
-import { recount, withHealthCounts } from '../session/finished';
+import { lastTally } from '../session/clock';
+import { healthCountIn, isKept, recount, withHealthCounts } from '../session/finished';
 import { withOpen, withTimer } from '../session/withTimer';
 import { dateOf, DAY_MS, type Moment } from '../time/calendar';
 import { slicesOf } from './slices';
 
 /** No sensor remembers steps for longer. */
 const SENSOR_MEMORY_MS = 7 * DAY_MS;
+
+/** A filed session with what its counters now say, also in the part of it that was cut off. */
+function remeasured(filed: Session, read: OpenSession): Session {
+  const uncut = filed.uncut && {
+    ...filed.uncut,
+    slices: remeasured({ ...filed, ...filed.uncut, uncut: null }, read).slices,
+  };
+  const measured = recount({ ...filed, uncut, slices: slicesOf(read, filed.endedAt) });
+  return withHealthCounts(measured, slice => healthCountIn(filed, slice));
+}
+
+function withClosing(data: AppData, read: OpenSession): AppData {
+  const { block, closing } = data.timer;
+  return withTimer(data, {
+    closing: closing.map(each => (each.id === read.id ? read : each)),
+    // The next round must not take a share of the steps that this one has just been given.
+    block: block?.sessions.at(-1)?.id === read.id ? { ...block, tally: lastTally(read) } : block,
+  });
+}
 
 /** Gives a counter's reading to a session, which may have finished while the counter answered. */
 export function takeReading(
@@ -24,12 +45,9 @@ export function takeReading(
   if (!waiting || !filed) return outcome(data);
 
   const read = record(waiting);
-  const closing = data.timer.closing.map(each => (each === waiting ? read : each));
-  const session = withHealthCounts(
-    recount({ ...filed, slices: slicesOf(read, filed.endedAt) }),
-    ({ from }) => filed.slices.find(slice => slice.from === from)?.counts.health,
-  );
-  const recounted = fileSession(withTimer(data, { closing }), session, dateOf(now));
+  if (!isKept(filed)) return outcome(withClosing(data, read));
+  const session = remeasured(filed, read);
+  const recounted = fileSession(withClosing(data, read), session, dateOf(now));
   return outcome(recounted, { kind: 'sessionRecounted', session });
 }
 
