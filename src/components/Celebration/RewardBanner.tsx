@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppState } from '../../contexts/StoreContext';
 import { bannerRewards } from '../../rules/awards/rewards';
 import { deferred } from '../Navigation/deferred';
+import { REWARDS_REGION } from './rewardsRegion';
 
 const PassingBanner = deferred(async () => (await import('./PassingBanner')).PassingBanner);
 
@@ -17,7 +18,7 @@ export function RewardBanner(): ReactElement {
   const [{ turn, isUp }, setBanner] = useState({ turn: 0, isUp: false });
   if (isDue && !isUp) setBanner({ turn: turn + 1, isUp: true });
   return (
-    <View aria-live="polite" style={[styles.place, { top: useSafeAreaInsets().top + 4 }]}>
+    <View {...REWARDS_REGION} style={[styles.place, { top: useSafeAreaInsets().top + 4 }]}>
       {isUp && <PassingBanner key={turn} onGone={() => setBanner({ turn, isUp: false })} />}
     </View>
   );

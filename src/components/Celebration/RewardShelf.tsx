@@ -2,6 +2,7 @@ import { type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { deferred } from '../Navigation/deferred';
+import { REWARDS_REGION } from './rewardsRegion';
 import type { RewardTilesProps } from './RewardTiles';
 
 const RewardTiles = deferred(async () => (await import('./RewardTiles')).RewardTiles);
@@ -10,7 +11,7 @@ const RewardTiles = deferred(async () => (await import('./RewardTiles')).RewardT
 export function RewardShelf(props: RewardTilesProps): ReactElement {
   const isFilled = useDeferredValue(true, false);
   return (
-    <View aria-live="polite" testID="rewards" style={styles.shelf}>
+    <View {...REWARDS_REGION} testID="rewards" style={styles.shelf}>
       {isFilled && <RewardTiles {...props} />}
     </View>
   );

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../contexts/ThemeContext';
 import { usePinsFooter } from '../../hooks/usePinsFooter';
 import { space } from '../../theme';
+import { browserOnly } from '../Layout/browserOnly';
 import { layout } from '../Layout/layout';
 import { pageMarks } from '../Layout/pageMarks';
 import { watchScrollEdges } from '../Layout/scrollEdges';
@@ -63,7 +64,10 @@ export function Sheet({ label, title, glow, onClose, footer, children }: Props):
               <ScrollCue edges={edges} style={layout.fill}>
                 {watchers => (
                   <BottomSheetScrollView {...watchers}>
-                    <View style={[screenStyles.content, styles.content]} tabIndex={0}>
+                    <View
+                      style={[screenStyles.content, styles.content]}
+                      {...browserOnly({ tabIndex: 0 })}
+                    >
                       {children}
                     </View>
                     {!isPinned && end}

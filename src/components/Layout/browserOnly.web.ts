@@ -1,0 +1,1 @@
+export { identity as browserOnly } from 'es-toolkit';
