@@ -17,6 +17,7 @@ import { Type } from '../Text/Type';
 import { LabelField } from '../Timer/LabelField';
 import { FigureFields } from './FigureFields';
 import { MendDialog } from './MendDialog';
+import { OfferingField } from './OfferingField';
 import { usePreview, useThisMinute } from './usePreview';
 import { XpPreview } from './XpPreview';
 
@@ -77,11 +78,13 @@ export function AddWalkDialog({ date: firstChoice, onClose }: Props): ReactEleme
         testID="walk-day"
       />
       <FieldPair>
-        <Field
+        <OfferingField
           {...shared}
           name="startTime"
           label={t('mending.start')}
-          value={text.startTime ?? formats.timeOfDay(offeredStart)}
+          offered={formats.timeOfDay(offeredStart)}
+          keyboardType="numbers-and-punctuation"
+          autoCapitalize="none"
           testID="start-input"
         />
         <Field
