@@ -2,6 +2,9 @@ import { launchApp } from './mountApp';
 
 const stored = (app, key) => JSON.parse(app.fakeStorage.records[key]);
 
+const pressBack = app =>
+  app.happen(() => require('react-native').DeviceEventEmitter.emit('hardwareBackPress'), 1);
+
 test('the countdown’s Pause, Resume and End work with no screen mounted', async () => {
   const app = await launchApp();
   await app.onboard();
@@ -48,14 +51,31 @@ test('Back leaves the session running, and closes the Summary', async () => {
   const app = await launchApp();
   await app.onboard();
   await app.tap('start-session');
-  const back = () =>
-    app.happen(() => require('react-native').DeviceEventEmitter.emit('hardwareBackPress'), 1);
-  await back();
+  await pressBack(app);
   expect(app.screen.getByTestId('return-to-session')).toBeOnTheScreen();
   await app.walkLocked(25, 2400);
   await app.unlock();
-  await app.celebrate();
-  await back();
+  await app.pass(1);
+  await pressBack(app);
   expect(stored(app, 'timer').summary).toBeNull();
   expect(app.screen.getByTestId('today-session')).toBeOnTheScreen();
+});
+
+test('Back closes stacked overlays one at a time, and asks before it loses typing', async () => {
+  // A sheet warns that it finds no native view.
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const app = await launchApp();
+  await app.onboard();
+  for (const id of ['streak-flame', 'calendar-2027-01-07', 'day-add-walk']) await app.tap(id);
+  await app.happen(() => app.screen.getByTestId('minutes-input').props.onChangeText('45'));
+
+  await pressBack(app);
+  expect(app.screen.queryByTestId('minutes-input')).toBeNull();
+  await pressBack(app);
+  expect(app.screen.getByTestId('minutes-input')).toHaveDisplayValue('45');
+  await pressBack(app);
+  await app.tap('confirm');
+  expect(app.screen.getByTestId('plan-time-off')).toBeOnTheScreen();
+  await pressBack(app);
+  expect(app.screen.getByTestId('start-session')).toBeOnTheScreen();
 });
