@@ -191,3 +191,14 @@ test('a field in a dialog is never handed its old text, which would move the cur
     expect(new Set(values)).toEqual(new Set(['7']));
   }
 });
+
+test('a dialog puts away a keyboard that would cover it, and then focuses its own field', async () => {
+  const app = await launchApp();
+  await app.onboard();
+  const { Keyboard, TextInput } = require('react-native');
+  const calls = [];
+  jest.spyOn(Keyboard, 'dismiss').mockImplementation(() => void calls.push('dismiss'));
+  TextInput.prototype.focus.mockImplementation(() => calls.push('focus'));
+  await app.tap('label-open');
+  expect(calls).toEqual(['dismiss', 'focus']);
+});

@@ -1,5 +1,11 @@
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+} from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { layout } from '../Layout/layout';
 import { useIsCovered, useOverlayPlace } from './openOverlays';
@@ -27,6 +33,8 @@ export function Overlay({ onClose, children }: OverlayProps): ReactElement {
   const { isOnTop } = useOverlayPlace();
   const close = useEffectEvent(onClose);
 
+  // A dialog moves clear only of a keyboard that opens after it. Its own field takes focus later.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   // The newest listener hears Back first, so each overlay listens only once, as it opens.
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
