@@ -15,7 +15,7 @@ async function launchNearPad(phone = {}) {
         services: { fe00: ['fe01', 'fe02'] },
       };
       ble = Object.assign(fakeBle, { nearby: [{ id: 'b', name: 'Headphones' }, pad] }, phone);
-      drawText = jest.spyOn(require('../../src/components/Text/Type'), 'Type');
+      drawText = jest.spyOn(require('../../src/components/Text/Type').Type, 'type');
     },
   });
   await app.onboard();
