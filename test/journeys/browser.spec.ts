@@ -40,7 +40,6 @@ test('a second tab takes the session over, and it is awarded once', async ({ app
   const second = await openSecondTab(page);
   await app.says('Ambledoro is open in another tab');
   await second.runOut();
-  await second.dismissRewards();
   await second.tap('summary-done');
 
   await app.tap('recover', 'tab-profile');
@@ -143,7 +142,6 @@ test('a new version is offered outside a session, and keeps the data', async ({ 
   await app.tap('pause-resume');
   await expect(app.el('update-offer')).toHaveCount(0);
   await app.runOut();
-  await app.dismissRewards();
   await Promise.all([page.waitForEvent('load'), app.tap('summary-done', 'update-now')]);
   await app.shows({ 'today-steps': '2,400' });
   expect(await isWaiting()).toBe(false);
@@ -202,7 +200,6 @@ for (const [mishap, cause] of [
     await app.tap('onboarding-next', 'onboarding-next', 'onboarding-next', 'start-session');
     await page.evaluate(cause);
     await app.runOut();
-    await app.dismissRewards();
     await app.tap('summary-done', 'tab-profile');
     await expect(app.el('unsaved-mark')).toHaveCount(0);
     await app.restart();

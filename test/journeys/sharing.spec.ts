@@ -18,7 +18,6 @@ for (const units of ['km', 'mi']) {
     await app.restore(await demoBackup({ days: 45 }, inUnits));
     await app.tap('start-session');
     await app.runOut();
-    await app.dismissRewards();
     await expectFiguresOf(app, ['summary-steps', 'summary-distance'], 'summary-share');
 
     await app.tap('summary-done', 'tab-profile');
