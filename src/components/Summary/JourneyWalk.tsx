@@ -27,6 +27,12 @@ export const JourneyWalk = memo(function JourneyWalk(props: Props): ReactElement
   const [walked, setWalked] = useState<'finish' | 'all' | null>(walkedM > 0 ? null : 'all');
   const isThere = useStillMotion() || walked === 'all';
   const isWalking = useIsScreenWatched() && !isThere;
+  const [wasWalking, setWasWalking] = useState(isWalking);
+  if (isWalking !== wasWalking) {
+    setWasWalking(isWalking);
+    // Covered on its way, it arrives: the start would show through a sheet's scrim.
+    if (!isWalking) setWalked('all');
+  }
   const isFinishing = finish !== null && walked === null && !isThere;
   const { route, from, to } = isFinishing ? finish : present;
 
