@@ -76,19 +76,14 @@ export function RoutesSheet({ place, onClose, onShare }: Props): ReactElement {
     );
 
   return (
-    <Sheet label={t('journey.title')} onClose={onClose}>
-      <View style={styles.heading}>
-        <Type variant="title" role="heading">
-          {t('journey.title')}
-        </Type>
-        <Type color="secondary" testID="journey-standing">
-          {t(lap > 1 ? 'journey.standingOnLap' : 'journey.standing', {
-            number,
-            lap,
-            total: ROUTES.length,
-          })}
-        </Type>
-      </View>
+    <Sheet label={t('journey.title')} title={t('journey.title')} onClose={onClose}>
+      <Type color="secondary" testID="journey-standing">
+        {t(lap > 1 ? 'journey.standingOnLap' : 'journey.standing', {
+          number,
+          lap,
+          total: ROUTES.length,
+        })}
+      </Type>
       <View style={layout.stack} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
         <PresentRoute place={place} width={width} />
         {section(t('journey.finished'), finished)}
@@ -100,7 +95,6 @@ export function RoutesSheet({ place, onClose, onShare }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: 6, paddingRight: 36 },
   section: { marginTop: 6 },
   present: { borderRadius: radius.card, overflow: 'hidden' },
   words: { position: 'absolute', width: '100%', paddingTop: 13, paddingHorizontal: space.inset },

@@ -79,7 +79,7 @@ export function DayDialog({ day: { date, mark }, onAddWalk, onClose }: Props): R
       onClose={onClose}
     >
       {date <= today && <DayTotals date={date} />}
-      {canChange ? (
+      {canChange && (isMarked || mark !== 'counted') && (
         <Button
           kind="secondary"
           icon={isMarked ? 'calendar-remove-outline' : 'weather-night'}
@@ -87,7 +87,8 @@ export function DayDialog({ day: { date, mark }, onAddWalk, onClose }: Props): R
           testID="day-time-off"
           onPress={toggleTimeOff}
         />
-      ) : (
+      )}
+      {!canChange && (
         <Type variant="caption">{t('streak.day.tooOld', { days: MENDABLE_DAYS })}</Type>
       )}
       {canChange && date <= today && (

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { nextMilestone } from '../../rules/streak/tiers';
 import { ProgressBar } from '../Graphics/ProgressBar';
-import { Card } from '../Layout/Card';
 import { layout } from '../Layout/layout';
 import { Type } from '../Text/Type';
 
@@ -11,7 +10,7 @@ export function NextMilestone({ days }: { days: number }): ReactElement {
   const { t } = useTranslation();
   const milestone = nextMilestone(days);
   return (
-    <Card accessible>
+    <View accessible style={styles.milestone}>
       <View style={layout.spread}>
         <Type variant="strong">
           {t(milestone ? 'streak.nextMilestone' : 'streak.allMilestones')}
@@ -21,6 +20,8 @@ export function NextMilestone({ days }: { days: number }): ReactElement {
         )}
       </View>
       <ProgressBar tone="flame" fraction={days / (milestone ?? days)} />
-    </Card>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ milestone: { gap: 6, paddingHorizontal: 4 } });

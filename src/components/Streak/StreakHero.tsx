@@ -34,7 +34,7 @@ export function StreakHero({ streak }: { streak: Streak }): ReactElement {
   const { number } = useFormats();
   const advice = adviceFor(useRecords(), useToday());
   const { days, todayCounts, best } = streak;
-  const flameSize = Math.round(clamp(useWindowDimensions().height / 8, 52, days > 0 ? 108 : 80));
+  const flameSize = Math.round(clamp(useWindowDimensions().height / 9, 52, days > 0 ? 108 : 80));
   const tier = tierOf(days);
 
   const [title, standing] =
