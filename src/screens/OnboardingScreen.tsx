@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Emblem } from '../components/Art/Emblem';
 import { StillFlame } from '../components/Art/StillFlame';
-import { Tomato } from '../components/Art/Tomato';
 import { Button, RoundButton } from '../components/Controls/Button';
 import { Chip } from '../components/Controls/Chip';
+import { Trailhead } from '../components/Journey/Trailhead';
 import { Card } from '../components/Layout/Card';
 import { layout } from '../components/Layout/layout';
 import { ProgressBar } from '../components/Graphics/ProgressBar';
@@ -32,6 +32,8 @@ const STEPS = ['goal', 'work', 'walking'] as const;
 
 /** Below this, the longer steps give their picture's room to their controls. */
 const ROOMY_HEIGHT = 740;
+/** What the first step needs beside its picture. */
+const FIRST_STEP_HEIGHT = 520;
 
 /** For someone who comes from another device. Its room is kept while its code loads. */
 function RestoreChip(): ReactElement {
@@ -59,6 +61,7 @@ function Steps(): ReactElement {
   const form = useRef<SettingsForm>(null);
   const { height } = useWindowDimensions();
   const artSize = Math.round(clamp(height / 8, 72, 128));
+  const pictureHeight = Math.round(clamp(height - FIRST_STEP_HEIGHT, 96, 230));
   const hasRoom = useIsSideways() || height >= ROOMY_HEIGHT;
   const step = STEPS[index] ?? 'goal';
   const isLast = index === STEPS.length - 1;
@@ -93,7 +96,7 @@ function Steps(): ReactElement {
 
   const welcome = (
     <View style={[layout.centre, styles.welcome]}>
-      {step === 'goal' && <Tomato size={artSize} />}
+      {step === 'goal' && <Trailhead height={pictureHeight} />}
       {step === 'work' && hasRoom && <StillFlame tier="blaze" lit size={artSize} />}
       {step === 'walking' && hasRoom && <Emblem level={1} size={artSize} />}
       <Type variant="display" role="heading" centred>

@@ -4,7 +4,8 @@ export const onboarding = {
   finish: 'Start walking',
   goal: {
     title: 'Walk while you work',
-    message: 'Ambledoro turns focus and steps into XP, levels and a streak. No account, no ads.',
+    message:
+      'Ambledoro is a focus timer for your walking pad. Earn XP, keep a streak and cross famous trails. No account, no ads.',
   },
   work: {
     title: 'When do you work?',
