@@ -132,7 +132,7 @@ test('with health data, a day’s rows add up to its XP', async ({ app, page }) 
   await app.tap('tab-stats');
   await expect(app.el('day-row')).toHaveText([
     /Outside sessions\+50 XP10,000/,
-    /Daily goal met\+50 XP/,
+    /Daily goal reached\+50 XP/,
   ]);
   await app.shows({ 'stats-xp': '100' });
 });

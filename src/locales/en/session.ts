@@ -16,7 +16,7 @@ export const session = {
   startRound: 'Start round\u00a0{{round}}',
   rest: 'Rest',
   breakOver: 'Break over',
-  endsBlock: 'The block ends here too. Finished rounds are kept.',
+  endsBlock: 'No further round will start. Finished rounds are kept.',
   over: 'Your session is over',
   summaryWaits: 'Its Summary opens when you are done here.',
   float: {
@@ -34,7 +34,7 @@ export const session = {
   endEarly: {
     title: 'End early?',
     message:
-      'Keep going for {{time}} more to earn the {{xp}} XP bonus and count toward your streak.',
+      'Keep going for {{time}} more to earn the {{xp}}\u00a0XP bonus and count toward your streak.',
     earned: 'You have just earned the {{xp}} XP bonus. Ending now loses nothing.',
     confirm: 'End now',
   },

@@ -22,7 +22,7 @@ export const stats = {
   changingGoal: 'Goal',
   stepsOfGoal: '{{steps}} of {{goal}} steps',
   open: { day: 'See day', month: 'See month' },
-  entries: { outsideSteps: 'Outside sessions', goalMet: 'Daily goal met' },
+  entries: { outsideSteps: 'Outside sessions', goalMet: 'Daily goal reached' },
   empty: 'No activity in this period.',
   emptyAdvice: 'Start a session on the Timer tab, or look at another date.',
   csv: {

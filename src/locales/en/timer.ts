@@ -30,7 +30,7 @@ export const timer = {
     },
     betweenRounds: 'Between rounds',
     autoStart: 'Start rounds by themselves',
-    autoStartDetail: 'A whole block then takes one tap',
+    autoStartDetail: 'Each begins as its break ends',
     longBreakNote: 'The long break follows the fourth round.',
   },
   label: {
