@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import { type ComponentType, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Formats } from '../../format/formats';
 import { noteText } from '../../format/labels';
