@@ -60,7 +60,7 @@ export function Stepper({ children, ...step }: StepProps & { children: ReactNode
   return (
     <View style={styles.stepper}>
       <StepButton {...step} direction={-1} />
-      <View aria-live="polite" style={[layout.grow, layout.shrink]}>
+      <View aria-live="polite" style={layout.shrink}>
         {children}
       </View>
       <StepButton {...step} direction={1} />
@@ -73,7 +73,7 @@ export function StepperRow({ value, ...step }: StepProps & { value: string }): R
   const fontSize = useFontSize('figure');
   return (
     <View style={styles.row}>
-      <Type variant="strong" style={[layout.grow, layout.shrink]}>
+      <Type variant="strong" style={layout.grow}>
         {step.name}
       </Type>
       <Stepper {...step}>
@@ -91,7 +91,13 @@ export function StepperRow({ value, ...step }: StepProps & { value: string }): R
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', gap: 4, maxWidth: '100%' },
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 4,
+    maxWidth: '100%',
+  },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

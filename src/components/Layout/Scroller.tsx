@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { createRef, type ReactElement, type ReactNode, useState } from 'react';
 import {
   ScrollView,
   type ScrollViewProps,
@@ -12,7 +12,13 @@ import { useColors } from '../../contexts/ThemeContext';
 import { Gradient } from '../Graphics/Gradient';
 import { Icon } from '../Text/Icon';
 import { layout } from './layout';
-import { type Edge, type ScrollEdges, type ScrollWatchers, watchScrollEdges } from './scrollEdges';
+import {
+  type Edge,
+  type ScrollEdges,
+  ScrollFrameContext,
+  type ScrollWatchers,
+  watchScrollEdges,
+} from './scrollEdges';
 
 const SCROLL_EVENT_MS = 16;
 /** Opacities in hex, from the edge inwards. */
@@ -57,10 +63,11 @@ export function ScrollCue({
   edges,
   children,
 }: ListProps): ReactElement {
-  const [{ hasMore, watchers }] = useState(edges ?? watchScrollEdges);
+  const [scroll] = useState(() => ({ ...(edges ?? watchScrollEdges()), frame: createRef<View>() }));
+  const { frame, hasMore, watchers } = scroll;
   return (
-    <View style={[layout.grow, layout.shrink, style]}>
-      {children(watchers)}
+    <View ref={frame} style={[layout.grow, layout.shrink, style]}>
+      <ScrollFrameContext value={scroll}>{children(watchers)}</ScrollFrameContext>
       <EdgeCue edge="top" surface={surface} hasMore={hasMore} />
       <EdgeCue edge="bottom" surface={surface} hasMore={hasMore} />
     </View>

@@ -1,4 +1,5 @@
-import type { ScrollViewProps } from 'react-native';
+import { createContext, type RefObject } from 'react';
+import type { ScrollViewProps, View } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import { space } from '../../theme';
 
@@ -12,10 +13,17 @@ export type ScrollWatchers = Required<
 >;
 
 export interface ScrollEdges {
-  /** Whether there is more content beyond each edge. */
+  /** Whether there is more content beyond each edge. It is set at every scroll and layout. */
   hasMore: StoreApi<Record<Edge, boolean>>;
+  /** Whether any of this stretch of the content is in view. */
+  shows(top: number, height: number): boolean;
   watchers: ScrollWatchers;
 }
+
+type ScrollFrame = ScrollEdges & { frame: RefObject<View | null> };
+
+/** The scroll view that a component is in. */
+export const ScrollFrameContext = createContext<ScrollFrame | null>(null);
 
 /** Follows a scroll view outside React's state, so that scrolling never renders its content. */
 export function watchScrollEdges(): ScrollEdges {
@@ -30,6 +38,7 @@ export function watchScrollEdges(): ScrollEdges {
   }
   return {
     hasMore,
+    shows: (top, height) => top < lengths.offset + lengths.frame && top + height > lengths.offset,
     watchers: {
       onLayout: event => measure({ frame: event.nativeEvent.layout.height }),
       onContentSizeChange: (_, content) => measure({ content }),

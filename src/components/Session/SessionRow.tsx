@@ -55,7 +55,11 @@ export const SessionRow = memo(function SessionRow(props: Props): ReactElement {
       <View style={layout.fill}>
         <View style={styles.top}>
           <Type variant="strong" style={layout.fill}>
-            {sessionName(session)} <Type variant="caption"> {compact(when).join(' · ')}</Type>
+            {sessionName(session)}{' '}
+            <Type inline variant="caption">
+              {' '}
+              {compact(when).join(' · ')}
+            </Type>
           </Type>
           <Type variant="strong" color="accent">
             {t('common.xpGain', { xp: formats.number(xp) })}

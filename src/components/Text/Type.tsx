@@ -31,6 +31,8 @@ export interface TypeProps extends TextProps {
   centred?: boolean;
   /** An exact size, for text that is fitted to a shape and so cannot grow. */
   size?: number;
+  /** Inside other text. On Android, a line height of its own would apply to all of that text. */
+  inline?: boolean;
 }
 
 export function useFontSize(variant: Variant): number {
@@ -40,7 +42,7 @@ export function useFontSize(variant: Variant): number {
 
 /** All of the app's text. */
 export const Type = memo(function Type(props: TypeProps): ReactElement {
-  const { variant = 'body', color, centred, size, style, children, ...rest } = props;
+  const { variant = 'body', color, centred, size, inline, style, children, ...rest } = props;
   const colors = useColors();
   const scaledSize = useFontSize(variant);
   const fontSize = size ?? scaledSize;
@@ -50,7 +52,7 @@ export const Type = memo(function Type(props: TypeProps): ReactElement {
       allowFontScaling={false}
       style={[
         VARIANTS[variant].style,
-        { fontSize, lineHeight: Math.round(fontSize * 1.34) },
+        { fontSize, lineHeight: inline ? undefined : Math.round(fontSize * 1.34) },
         { color: colors[color ?? (isQuiet ? 'secondary' : 'text')] },
         centred && { textAlign: 'center' },
         style,
