@@ -7,7 +7,7 @@ test('a finger and a screen reader each choose a bar, and it opens its day', asy
   await app.walkLocked(25, 2400);
   await app.walkLocked(24 * 60, 0);
   await app.unlock();
-  await app.celebrate();
+  await app.pass(1);
   for (const id of ['summary-done', 'tab-stats', 'stats-week']) await app.tap(id);
   const send = (handler, nativeEvent) =>
     app.happen(() => app.screen.getByTestId('stats-bars').props[handler]({ nativeEvent }));

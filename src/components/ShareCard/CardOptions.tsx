@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useActions } from '../../contexts/StoreContext';
 import { useColors } from '../../contexts/ThemeContext';
 import { useSetting } from '../../hooks/useRecords';
@@ -29,6 +29,9 @@ const PHOTO_FRAMES = {
   story: { width: 1080, height: 1920, isFace: false },
 };
 
+/** The width of an average option, in sizes of its label. */
+const OPTION_EM = 3.6;
+
 interface OptionProps extends TappableProps {
   icon: IconName;
   label: string;
@@ -53,10 +56,15 @@ function Option({ icon, label, isOn, ...rest }: OptionProps): ReactElement {
   );
 }
 
+/** Left to measure itself, a group would claim a whole line on a phone. */
+function useGroupStyle(options: number): StyleProp<ViewStyle> {
+  const flexBasis = options * Math.max(size.target, OPTION_EM * useFontSize('label'));
+  return [styles.group, { backgroundColor: useColors().raised, flexBasis, flexGrow: options }];
+}
+
 function Group({ label, children }: { label: string; children: ReactNode[] }): ReactElement {
-  const look = { backgroundColor: useColors().raised, flexGrow: children.length };
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.group, look]}>
+    <View role="radiogroup" aria-label={label} style={useGroupStyle(children.length)}>
       {children}
     </View>
   );
@@ -107,7 +115,7 @@ export function CardOptions({ backdrop, onPhoto }: Props): ReactElement {
           />
         ))}
       </Group>
-      <View style={[styles.group, { backgroundColor: useColors().raised }]}>
+      <View style={useGroupStyle(1)}>
         <Option
           role="switch"
           icon="account-circle-outline"
@@ -132,7 +140,7 @@ export function CardOptions({ backdrop, onPhoto }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  group: { flexDirection: 'row', flexGrow: 1, borderRadius: radius.pill },
+  group: { flexDirection: 'row', borderRadius: radius.pill },
   option: {
     flexGrow: 1,
     minWidth: size.target,

@@ -27,9 +27,8 @@ export function PeriodFigures({ totals }: { totals: Totals }): ReactElement {
     { id: 'sessions', value: number(sessionsCompleted), name: t('stats.figures.sessions') },
   ];
   const widestEm = Math.max(...figures.map(({ value }) => figureWidth(value)));
-  const width = Math.max(
-    NARROWEST * useTextScale(),
-    widestEm * useFontSize('heading') + space.tight,
+  const width = Math.ceil(
+    Math.max(NARROWEST * useTextScale(), widestEm * useFontSize('heading') + space.tight),
   );
   return (
     <View style={styles.figures}>
@@ -41,7 +40,7 @@ export function PeriodFigures({ totals }: { totals: Totals }): ReactElement {
       </View>
       <View style={styles.pairs}>
         {chunk(figures, 2).map((pair, index) => (
-          <View key={index} style={styles.pair}>
+          <View key={index} style={[styles.pair, { width: 2 * width }]}>
             {pair.map(({ id, value, name }) => (
               <View key={id} accessible style={[styles.figure, { width }]}>
                 <Type variant="heading" testID={`stats-${id}`}>

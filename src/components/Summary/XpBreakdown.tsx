@@ -22,7 +22,10 @@ function XpLine({ name, detail, xp, testID }: LineProps): ReactElement {
   return (
     <View accessible style={layout.row}>
       <Type variant="strong" style={layout.fill}>
-        {name} <Type variant="caption">{detail}</Type>
+        {name}{' '}
+        <Type inline variant="caption">
+          {detail}
+        </Type>
       </Type>
       <Type variant="strong" color={xp > 0 ? 'accent' : 'secondary'} testID={testID}>
         +{useFormats().number(xp)}
