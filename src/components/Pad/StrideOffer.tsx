@@ -1,13 +1,10 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useActions, useAppState } from '../../contexts/StoreContext';
 import { useSetting } from '../../hooks/useRecords';
 import type { Session } from '../../model/session';
 import { strideToOffer } from '../../rules/pad/strideOffer';
-import { Button, ButtonRow } from '../Controls/Button';
-import { Card } from '../Layout/Card';
-import { Type } from '../Text/Type';
+import { QuestionCard } from '../Summary/QuestionCard';
 
 function Offer({ offered }: { offered: number }): ReactElement {
   const { t } = useTranslation();
@@ -18,27 +15,21 @@ function Offer({ offered }: { offered: number }): ReactElement {
   // It is made once, so leaving the Summary is an answer too.
   useEffect(() => () => void updateSettings({ strideOfferAnswered: true }), [updateSettings]);
   return (
-    <Card testID="stride-offer">
-      <View>
-        <Type variant="strong">{t('pad.stride.title', { cm: offered })}</Type>
-        <Type variant="caption">{t('pad.stride.detail')}</Type>
-      </View>
-      <ButtonRow>
-        <Button
-          kind="secondary"
-          label={t('pad.stride.keep', { cm: own })}
-          testID="stride-keep"
-          onPress={() => answer(own)}
-        />
-        <Button
-          kind="secondary"
-          icon="check"
-          label={t('pad.stride.use', { cm: offered })}
-          testID="stride-use"
-          onPress={() => answer(offered)}
-        />
-      </ButtonRow>
-    </Card>
+    <QuestionCard
+      title={t('pad.stride.title', { cm: offered })}
+      detail={t('pad.stride.detail')}
+      yes={{
+        label: t('pad.stride.use', { cm: offered }),
+        testID: 'stride-use',
+        onPress: () => answer(offered),
+      }}
+      no={{
+        label: t('pad.stride.keep', { cm: own }),
+        testID: 'stride-keep',
+        onPress: () => answer(own),
+      }}
+      testID="stride-offer"
+    />
   );
 }
 

@@ -1,12 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useActions } from '../../contexts/StoreContext';
 import { useRecords, useToday } from '../../hooks/useRecords';
 import { isDaysOffOfferDue } from '../../rules/streak/prompts';
-import { Button, ButtonRow } from '../Controls/Button';
+import { QuestionCard } from '../Summary/QuestionCard';
 import { Type } from '../Text/Type';
-import { EmberCard } from './EmberCard';
 
 export function DaysOffOffer(): ReactElement | null {
   const { t } = useTranslation();
@@ -27,25 +25,20 @@ export function DaysOffOffer(): ReactElement | null {
     );
   }
   return isDue ? (
-    <EmberCard testID="days-off-offer">
-      <View>
-        <Type variant="strong">{t('streak.daysOff.offer')}</Type>
-        <Type variant="caption">{t('streak.daysOff.offerDetail')}</Type>
-      </View>
-      <ButtonRow>
-        <Button
-          kind="secondary"
-          label={t('streak.daysOff.accept')}
-          testID="days-off-accept"
-          onPress={() => choose(true)}
-        />
-        <Button
-          kind="secondary"
-          label={t('streak.daysOff.decline')}
-          testID="days-off-decline"
-          onPress={() => choose(false)}
-        />
-      </ButtonRow>
-    </EmberCard>
+    <QuestionCard
+      title={t('streak.daysOff.offer')}
+      detail={t('streak.daysOff.offerDetail')}
+      yes={{
+        label: t('streak.daysOff.accept'),
+        testID: 'days-off-accept',
+        onPress: () => choose(true),
+      }}
+      no={{
+        label: t('streak.daysOff.decline'),
+        testID: 'days-off-decline',
+        onPress: () => choose(false),
+      }}
+      testID="days-off-offer"
+    />
   ) : null;
 }

@@ -28,7 +28,7 @@ export const summary = {
   perStepsOfEach: '1 per {{steps}} in a session',
   bonusFrom: 'from {{time}}',
   streak: {
-    next: 'Next milestone: {{milestone}}',
+    next: 'Next milestone:\u00a0{{milestone}}',
     counted: 'Today counts',
     open: 'Today needs a session',
   },
@@ -41,8 +41,9 @@ export const summary = {
   fewSteps: { title: 'Walked more than that?', detail: "Type the count from your pad's display." },
   forgotten: {
     title: 'Did you stop earlier?',
-    detail: 'The timer ran to its 4-hour limit. Tap to set the real minutes.',
-    no: 'No, I walked it all',
+    detail: 'The timer ran to its 4-hour limit.',
+    yes: 'Yes, fix it',
+    no: 'No, keep it',
   },
   delete: {
     label: 'Delete',
