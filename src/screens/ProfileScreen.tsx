@@ -15,8 +15,8 @@ export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const stack = useStack();
   const draft = useProfileDraft();
-  return (
-    <Screen inTabs footer={<ShareProgressButton draft={draft} />}>
+  const identity = (
+    <>
       <View style={[layout.row, styles.heading]}>
         <ScreenTitle title={t('common.tabs.profile')} />
         <RoundButton
@@ -28,6 +28,10 @@ export function ProfileScreen(): ReactElement {
         />
       </View>
       <ProfileForm draft={draft} />
+    </>
+  );
+  return (
+    <Screen inTabs lead={identity} footer={<ShareProgressButton draft={draft} />}>
       <LevelProgress />
       <LifetimeTotals />
     </Screen>

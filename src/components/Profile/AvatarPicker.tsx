@@ -10,7 +10,7 @@ import { layout } from '../Layout/layout';
 import { Icon } from '../Text/Icon';
 import { PhotoDialog } from './PhotoDialog';
 
-const DIAMETER = 104;
+const DIAMETER = 88;
 const FRAME = { width: 512, height: 512, isFace: true };
 
 interface Props {
@@ -40,7 +40,7 @@ export function AvatarPicker({ photo, onChange }: Props): ReactElement {
           {photo ? (
             <Image source={photoSource(photo)} testID="avatar-photo" style={styles.disc} />
           ) : (
-            <Icon name="camera-plus-outline" size={38} color="accent" />
+            <Icon name="camera-plus-outline" size={34} color="accent" />
           )}
         </Tappable>
       </Pulse>
