@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native';
 import { useColors } from '../../contexts/ThemeContext';
 import type { HistoryLoad } from '../../hooks/useHistory';
 import { size } from '../../theme';
@@ -16,6 +16,7 @@ export function HistoryPending({ load }: { load: HistoryLoad }): ReactElement {
       <ActivityIndicator
         aria-label={t('common.loading')}
         color={accent}
+        size="large"
         style={{ padding: size.target }}
       />
     );

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Tappable, type TappableProps } from '../Controls/Tappable';
@@ -10,7 +9,6 @@ const LevelsSheet = deferred(async () => (await import('./LevelsSheet')).LevelsS
 export function OpensLevels(props: TappableProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
-  if (!useIsFocused() && isOpen) setOpen(false);
   return (
     <>
       <Tappable accessibilityHint={t('level.showAll')} onPress={() => setOpen(true)} {...props} />

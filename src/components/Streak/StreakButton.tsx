@@ -24,7 +24,6 @@ export function StreakButton(): ReactElement {
   const hasQuestion = useGap() !== null;
   const isFocused = useIsFocused();
   const [isOpen, setOpen] = useState(false);
-  if (isOpen && !isFocused) setOpen(false);
 
   const name = [
     t('streak.title', { days: number(days) }),
