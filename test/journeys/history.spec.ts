@@ -196,7 +196,7 @@ test('a badge shows its date once unlocked, and its rule and progress until then
   await app.tap('sheet-close');
   await expect(app.el('badge-near')).toHaveText([
     /Power Hour25 \/ 60/,
-    /Park Loop1.6 \/ 5.0/,
+    /First 5K1.6 \/ 5.0/,
     /Kindling1 \/ 3/,
   ]);
   await tap(tile('First Tomato'));

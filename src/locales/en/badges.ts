@@ -72,7 +72,7 @@ export const badges = {
     beltBreaker: 'Belt Breaker',
     bigDay: 'Big Day',
     legDay: 'Leg Day',
-    parkLoop: 'Park Loop',
+    parkLoop: 'First 5K',
     halfMarathon: 'Half Marathon',
     deskMarathon: 'Desk Marathon',
     longWayRound: 'Long Way Round',
