@@ -31,9 +31,9 @@ const RestoreBackup = deferred(
 const STEPS = ['goal', 'work', 'walking'] as const;
 
 /** Below this, the longer steps give their picture's room to their controls. */
-const ROOMY_HEIGHT = 740;
+const ROOMY_HEIGHT = 700;
 /** What the first step needs beside its picture. */
-const FIRST_STEP_HEIGHT = 520;
+const FIRST_STEP_HEIGHT = 490;
 
 /** For someone who comes from another device. Its room is kept while its code loads. */
 function RestoreChip(): ReactElement {
@@ -60,9 +60,12 @@ function Steps(): ReactElement {
   const [index, setIndex] = useState(0);
   const form = useRef<SettingsForm>(null);
   const { height } = useWindowDimensions();
+  const isSideways = useIsSideways();
   const artSize = Math.round(clamp(height / 8, 72, 128));
-  const pictureHeight = Math.round(clamp(height - FIRST_STEP_HEIGHT, 96, 230));
-  const hasRoom = useIsSideways() || height >= ROOMY_HEIGHT;
+  const pictureHeight = Math.round(
+    clamp(isSideways ? height / 3 : height - FIRST_STEP_HEIGHT, 80, 250),
+  );
+  const hasRoom = isSideways || height >= ROOMY_HEIGHT;
   const step = STEPS[index] ?? 'goal';
   const isLast = index === STEPS.length - 1;
 

@@ -35,6 +35,7 @@ export function StreakHero({ streak }: { streak: Streak }): ReactElement {
   const advice = adviceFor(useRecords(), useToday());
   const { days, todayCounts, best } = streak;
   const flameSize = Math.round(clamp(useWindowDimensions().height / 9, 52, days > 0 ? 108 : 80));
+  const isSideways = useIsSideways();
   const tier = tierOf(days);
 
   const [title, standing] =
@@ -48,8 +49,8 @@ export function StreakHero({ streak }: { streak: Streak }): ReactElement {
           t('streak.yourBest', { best: t('streak.dayCount', { count: best, days: number(best) }) }),
         ];
   return (
-    <View style={[styles.hero, days > 0 && styles.headroom]}>
-      <View style={[layout.centre, useIsSideways() && styles.sideBySide]}>
+    <View style={[styles.hero, days > 0 && !isSideways && styles.headroom]}>
+      <View style={[layout.centre, isSideways && styles.sideBySide]}>
         <Flame tier={tier} lit={todayCounts} size={flameSize} testID="sheet-flame" />
         <View aria-live="polite" style={layout.shrink}>
           <Type variant="display" role="heading" centred testID="streak-title">

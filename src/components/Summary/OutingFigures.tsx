@@ -21,7 +21,8 @@ export function OutingFigures({ totals, onEdit }: Props): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const note = noteText(totals.stepsNote);
-  const figure = [styles.figure, useLargeText() && styles.half];
+  const half = useLargeText() && styles.half;
+  const figure = [styles.figure, half];
   return (
     <View style={styles.row}>
       <View accessible style={figure}>
@@ -34,7 +35,7 @@ export function OutingFigures({ totals, onEdit }: Props): ReactElement {
         testID="edit-steps"
         accessibilityHint={t('mending.edit')}
         onPress={onEdit}
-        style={figure}
+        style={[styles.figure, half || styles.wide]}
       >
         <View style={styles.editable}>
           <Type variant="figure" testID="summary-steps">
@@ -59,6 +60,7 @@ export function OutingFigures({ totals, onEdit }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8, marginHorizontal: -8, marginTop: -4 },
+  wide: { flexBasis: '38%' },
   half: { flexBasis: '45%' },
   figure: {
     flexGrow: 1,

@@ -4,8 +4,7 @@ export const onboarding = {
   finish: 'Start walking',
   goal: {
     title: 'Walk while you work',
-    message:
-      'Ambledoro is a focus timer for your walking pad. Earn XP, keep a streak and cross famous trails. No account, no ads.',
+    message: 'Ambledoro is a focus timer for your walking pad. No account, no ads.',
   },
   work: {
     title: 'When do you work?',

@@ -44,7 +44,7 @@ export const session = {
   },
   desk: {
     beltSpeed: 'Belt speed',
-    noSensor: { label: 'Belt speed', detail: 'Set it for a closer estimate' },
+    noSensor: { label: 'Belt speed', detail: 'For a closer estimate' },
     withSensor: { label: 'Phone on desk', detail: 'Estimate from belt speed' },
     asking: { label: 'Phone on the desk?', detail: 'Tap to estimate your steps' },
   },
