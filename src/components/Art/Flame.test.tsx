@@ -21,7 +21,7 @@ const show = (props = {}) => render(blaze(props), { wrapper });
 const change = props => screen.rerender(blaze(props));
 
 const player = () => screen.UNSAFE_queryByType(AnimationPlayer)?.props;
-const still = () => screen.UNSAFE_queryByType(Picture)?.props.drawing;
+const still = () => screen.UNSAFE_queryByType(Picture.type)?.props.drawing;
 const startPlayer = () => act(() => player().onStart());
 const touch = () =>
   fireEvent(screen.getByTestId('flame', { includeHiddenElements: true }), 'touchStart');
