@@ -32,7 +32,12 @@ export function RoundRewards(): ReactElement | null {
           {t('common.xpGain', { xp: number(xpGainedBy(data, round)) })}
         </Type>
         {round.steps > 0 && ` · ${steps}`}
-        {note && <Type variant="caption"> {note}</Type>}
+        {note && (
+          <Type inline variant="caption">
+            {' '}
+            {note}
+          </Type>
+        )}
       </Type>
       <RewardShelf rewards={rewardsOf(data, since)} />
     </View>
