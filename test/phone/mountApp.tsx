@@ -110,11 +110,6 @@ export async function launchApp({
       await happen(() => fakes.fakeNotifee.deliverDue());
     },
     unlock: () => happen(() => fakes.fakeAppState.set('active')),
-    /** Dismisses the rewards, and lets the figures count up. */
-    async celebrate() {
-      while (screen.queryByTestId('celebration-dismiss')) await app.tap('celebration-dismiss');
-      await app.pass(1);
-    },
   };
   await happen();
   return app;

@@ -24,6 +24,28 @@ test('rewards won with the phone locked are spoken together at the next look, an
   expect(heard()).toEqual(['Route finished: Golden Gate Bridge. New badge: First Tomato.']);
 });
 
+test('a reward below the fold waits until it is scrolled to', async () => {
+  const { app, heard } = await listeningApp();
+  const { ScrollView, View } = require('react-native');
+  View.prototype.measureLayout.mockImplementation((_frame, answer) => answer(0, 700, 100, 40));
+  await app.tap('start-session');
+  await app.walkLocked(25, 2400);
+  await app.unlock();
+  const summary = app.screen.UNSAFE_getAllByType(ScrollView).at(-1);
+  const send = async (handler, nativeEvent) => {
+    await app.happen(() => summary.props[handler]({ nativeEvent }));
+    await app.pass(1);
+  };
+
+  await send('onLayout', { layout: { height: 500 } });
+  await send('onScroll', { contentOffset: { y: 200 } });
+  expect(heard()).toEqual([]);
+  expect(app.screen.queryByTestId('reward-burst', { includeHiddenElements: true })).toBeNull();
+
+  await send('onScroll', { contentOffset: { y: 210 } });
+  expect(heard()).toEqual(['New badge: First Tomato.']);
+});
+
 test('an added walk’s reward is a spoken banner, whose detail leads to a card', async () => {
   const { app, heard } = await listeningApp();
   for (const id of ['tab-stats', 'add-walk', 'confirm']) await app.tap(id);
