@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../hooks/useFormats';
+import { useIsSideways } from '../../hooks/useIsSideways';
 import type { Reward } from '../../rules/awards/rewards';
 import { Tappable } from '../Controls/Tappable';
 import { useCardStyle } from '../Layout/Card';
@@ -42,6 +43,7 @@ interface Props {
 export function RewardSheet({ rewards, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
+  const artSize = useIsSideways() ? 64 : 120;
   const [reward, choose] = useState(rewards.length === 1 ? rewards[0] : undefined);
   if (!reward) {
     const title = t('rewards.several', { count: rewards.length });
@@ -56,7 +58,7 @@ export function RewardSheet({ rewards, onClose }: Props): ReactElement {
   return (
     <Sheet label={rewardText(reward, formats).name} glow="warmGlow" onClose={onClose}>
       <View style={layout.centre}>
-        <RewardArt reward={reward} size={120} />
+        <RewardArt reward={reward} size={artSize} />
       </View>
       <RewardStory reward={reward} />
       <ShareRewardButton reward={reward} onLeave={onClose} />

@@ -22,7 +22,11 @@ export function MendDialog(props: Props): ReactElement {
   const [isAsking, setAsking] = useState(false);
   return (
     <>
-      <Popup label={title} onClose={hasChanges ? () => setAsking(true) : onClose}>
+      <Popup
+        label={title}
+        onClose={hasChanges ? () => setAsking(true) : onClose}
+        footer={<Button label={saveLabel} testID="confirm" onPress={onSave} />}
+      >
         <View style={[layout.row, styles.top]}>
           <Type variant="title" role="heading" style={layout.fill}>
             {title}
@@ -30,7 +34,6 @@ export function MendDialog(props: Props): ReactElement {
           <RoundButton icon="close" label={t('common.cancel')} testID="cancel" onPress={onClose} />
         </View>
         {children}
-        <Button label={saveLabel} testID="confirm" onPress={onSave} />
       </Popup>
       {isAsking && (
         <Dialog
