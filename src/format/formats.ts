@@ -31,7 +31,7 @@ export interface Formats {
   /** "45 min", "12 h 5 min" or "472 h", rounded down. */
   duration(seconds: number): string;
   time(at: number, zone?: string): string;
-  /** A stored "HH:mm" on the user's 12- or 24-hour clock. */
+  /** A stored "HH:mm" as the user would type it, on their 12- or 24-hour clock. */
   timeOfDay(time: string): string;
   hour(hour: number): string;
   date(date: string, style: keyof typeof DATE_STYLES): string;
@@ -62,7 +62,7 @@ export function createFormats(region: Region, units: Units): Formats {
     return number(length, decimals ?? [100, 1000].filter(limit => length < limit).length);
   };
   const distanceUnit = t(`common.distanceUnit.${units}`);
-  const clock = (time: DateTime, twelveHourFormat = 'h:mm a'): string =>
+  const clock = (time: DateTime, twelveHourFormat = 'h:mm\u00a0a'): string =>
     time.toFormat(region.uses24HourClock ? 'HH:mm' : twelveHourFormat, { locale: 'en-US' });
 
   return {
@@ -84,8 +84,9 @@ export function createFormats(region: Region, units: Units): Formats {
       return parts.minutes === 0 || parts.hours >= 100 ? hours : `${hours} ${minutes}`;
     },
     time: (at, zone = region.zone) => clock(wallClock({ at, zone })),
-    timeOfDay: time => (region.uses24HourClock ? time : clock(calendarDay(`${A_SUNDAY}T${time}`))),
-    hour: hour => clock(calendarDay(A_SUNDAY).set({ hour }), 'h a'),
+    timeOfDay: time =>
+      region.uses24HourClock ? time : clock(calendarDay(`${A_SUNDAY}T${time}`), 'h:mm a'),
+    hour: hour => clock(calendarDay(A_SUNDAY).set({ hour }), 'h\u00a0a'),
     date: (date, style) => calendarDay(date).toLocaleString(DATE_STYLES[style], { locale }),
     weekday: (weekday, width) =>
       calendarDay(addDays(A_SUNDAY, weekday)).toLocaleString({ weekday: width }, { locale }),

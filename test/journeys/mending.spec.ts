@@ -121,6 +121,21 @@ test.describe('in the United States', () => {
     await app.says('Add am or pm');
     await type(app, { start: '2pm' });
     await app.tap('confirm');
-    await app.shows({ 'session-row': /2:00 PM.*3,449 steps/ });
+    await app.shows({ 'session-row': /2:00\sPM.*3,449 steps/ });
   });
 });
+
+for (const [width, height] of [
+  [320, 568],
+  [800, 360],
+]) {
+  test(`at ${width} × ${height}, Add a walk can be saved without scrolling`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({ width, height });
+    await app.onboard();
+    await app.tap('tab-stats', 'add-walk');
+    await expect(app.el('confirm')).toBeInViewport({ ratio: 1 });
+  });
+}
