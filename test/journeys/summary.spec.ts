@@ -59,6 +59,15 @@ test('in a hidden tab, rewards and the walk wait to be seen', async ({ app, page
   await expect(app.el('tomato-walking')).toHaveCount(0);
 });
 
+test('a walk that a dialog covers is not walked again', async ({ app }) => {
+  await app.onboard();
+  await finishStreet(app);
+  await expect(app.el('tomato-walking')).toHaveCount(1);
+  await app.tap('edit-steps', 'cancel');
+  await expect(app.el('steps-input')).toHaveCount(0);
+  expect(await app.el('tomato-walking').count()).toBe(0);
+});
+
 test('a level that a correction takes back is on no card, and plays when really reached', async ({
   app,
 }) => {
