@@ -15,11 +15,15 @@ import { deferred } from './deferred';
 import { layout } from '../Layout/layout';
 import { OverlayHost } from '../Overlays/Overlay';
 import { TimerOverlays } from '../Timer/TimerOverlays';
+import { FocusReturn } from './FocusReturn';
 import { FollowTimer, timerRoute } from './FollowTimer';
 import { MainTabs } from './MainTabs';
 import type { StackRoutes } from './routes';
 
 const Stack = createStackNavigator<StackRoutes>();
+
+/** The others come and go with the timer. */
+const OPENED_BY_USER: (keyof StackRoutes)[] = ['SessionDetail', 'Share', 'Settings'];
 
 const ActiveSessionScreen = deferred(
   async () => (await import('../../screens/ActiveSessionScreen')).ActiveSessionScreen,
@@ -64,6 +68,7 @@ export function RootStack(): ReactElement {
           screenLayout={screen => (
             <>
               {screen.route.name !== 'Tabs' && <BrowserBack onBack={screen.navigation.goBack} />}
+              {OPENED_BY_USER.includes(screen.route.name) && <FocusReturn />}
               {screen.children}
             </>
           )}

@@ -16,7 +16,7 @@ import { Stepper } from '../Controls/Stepper';
 import { Type } from '../Text/Type';
 import { SettingSwitch } from '../Settings/SettingSwitch';
 
-const PART_WIDTH = 200;
+const PART_WIDTH = 190;
 
 function BeltSpeed(): ReactElement {
   const { t } = useTranslation();

@@ -23,7 +23,9 @@ export function SessionExtras({ status, room }: LayoutProps): ReactElement {
   return (
     <View style={styles.extras}>
       <View style={styles.row}>
-        {kind === 'round' && <LabelChip testID="session-label" />}
+        {kind === 'round' && (
+          <LabelChip testID="session-label" isCramped={room.isWide && room.isShort} />
+        )}
         {isInSession(status) && (
           <>
             {minutes !== null && <ControlChip {...addFiveControl(status, actions)} />}

@@ -6,9 +6,15 @@ import { Chip } from '../Controls/Chip';
 import { useTimerOverlays } from './TimerOverlays';
 
 /** A long label is cut, so that it pushes no chip beside it onto another line. */
-const SHARES_ROW = { maxWidth: '50%' } as const;
+const WIDEST = { usual: '50%', cramped: 124 } as const;
 
-export function LabelChip({ testID }: { testID: string }): ReactElement {
+interface Props {
+  testID: string;
+  /** It shares its row with the belt's controls too. */
+  isCramped?: boolean;
+}
+
+export function LabelChip({ testID, isCramped }: Props): ReactElement {
   const { t } = useTranslation();
   const label = useAppState(state => state.data.timer.label);
   return (
@@ -18,7 +24,7 @@ export function LabelChip({ testID }: { testID: string }): ReactElement {
       aria-label={label === null ? undefined : t('timer.label.change', { label })}
       testID={testID}
       onPress={() => useTimerOverlays.setState({ isLabelling: true })}
-      style={!useLargeText() && SHARES_ROW}
+      style={!useLargeText() && { maxWidth: isCramped ? WIDEST.cramped : WIDEST.usual }}
     />
   );
 }
