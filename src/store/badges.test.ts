@@ -59,7 +59,10 @@ const RAISE = {
 test.each(uniq(BADGES.map(badge => badge.metric)))(
   'each %s badge is locked one short of its target, and unlocks on it',
   async metric => {
-    const app = await openApp({ at: '2027-01-09T10:00', settings: { strideCm: 100 } });
+    const app = await openApp({
+      at: '2027-01-09T10:00',
+      settings: { strideCm: 100, remindersOn: false },
+    });
     let reached = metric === 'level' ? 1 : 0;
     for (const badge of BADGES.filter(each => each.metric === metric)) {
       const target = metric === 'dayGoal' ? 10_000 : badge.target;

@@ -1,6 +1,6 @@
 import { withTimeout } from 'es-toolkit';
 import { coalesce } from '../async/coalesce';
-import type { Session, SessionRef } from '../model/session';
+import type { Session } from '../model/session';
 import type { StepSourceName } from '../model/settings';
 import { type Rule, tellOf } from '../rules/events';
 import { findSession } from '../rules/history/lookup';
@@ -11,7 +11,7 @@ import {
   type DayReading,
   type DayWindow,
   fileReadings,
-  fileReread,
+  fileRereads,
   isFiled,
   piecesToRead,
   planSync,
@@ -44,16 +44,18 @@ export function healthActions(keeper: StateKeeper): HealthActions {
     keeper.change((data, now) => applySettings(data, { stepSource }, now));
 
   async function handleFault(fault: StepFault): Promise<void> {
-    if (fault === 'failed') return;
+    if (fault === 'failed' || !isTheSource()) return;
     keeper.notify(fault === 'denied' ? 'healthDenied' : 'healthUnavailable');
     await setSource('builtin');
   }
 
-  /** A restore, a reset or a mended session while the store answers makes its readings stale. */
+  /** A restore, a reset, a mend or another source while the store answers makes its readings stale. */
   function beginReading(): (file: Rule) => Promise<boolean> {
     const { healthSync } = keeper.current.data;
     return file =>
-      keeper.change((data, now) => (data.healthSync === healthSync ? file(data, now) : data));
+      keeper.change((data, now) =>
+        data.healthSync === healthSync && isTheSource() ? file(data, now) : data,
+      );
   }
 
   async function readPieces(pieces: Piece[]): Promise<ReadPiece[] | StepFault> {
@@ -78,12 +80,16 @@ export function healthActions(keeper: StateKeeper): HealthActions {
     return typeof pieces === 'string' ? pieces : { window, hours: day.hours, pieces };
   }
 
-  async function reread(ref: SessionRef): Promise<StepFault | null> {
-    if (!(await keeper.inTurn(turn => turn.load(historyNear(ref.date))))) return 'failed';
+  async function rereadMended(): Promise<StepFault | null> {
+    const { rereads } = keeper.current.data.healthSync;
+    if (rereads.length === 0) return null;
     const file = beginReading();
-    const pieces = await readSlices(findSession(keeper.current.data, ref)?.slices ?? []);
+    const months = rereads.flatMap(({ date }) => historyNear(date).months);
+    if (!(await keeper.inTurn(turn => turn.load({ months })))) return 'failed';
+    const slices = rereads.flatMap(ref => findSession(keeper.current.data, ref)?.slices ?? []);
+    const pieces = await readSlices(slices);
     if (typeof pieces === 'string') return pieces;
-    await file((data, now) => fileReread(data, ref, slice => stepsIn(pieces, slice), now));
+    await file((data, now) => fileRereads(data, slice => stepsIn(pieces, slice), now));
     return null;
   }
 
@@ -108,9 +114,7 @@ export function healthActions(keeper: StateKeeper): HealthActions {
   const syncHealth = coalesce(async () => {
     if (keeper.current.phase !== 'ready' || !isTheSource() || isAsking) return;
     const { status } = await inTime(async () => ({ status: await health.available() }));
-    let fault = status === 'ready' ? null : status;
-    for (const ref of keeper.current.data.healthSync.rereads) fault ??= await reread(ref);
-    fault ??= await syncDays();
+    const fault = status === 'ready' ? ((await rereadMended()) ?? (await syncDays())) : status;
     if (fault) await handleFault(fault);
   });
 

@@ -115,6 +115,22 @@ describe.each(['ready', 'failed'])('while the store is %s, no step counts twice'
   });
 });
 
+test('a walk finds the steps that an earlier one in its hour was wrongly guessed to hold', async () => {
+  const { app } = await withStore([walkOf('10:30', '11:00', 2400)]);
+  await app.sleepUntil('2027-01-12T09:00');
+  await app.do('addWalk', { ...WALK, startTime: '10:00', minutes: 5 });
+  await app.do('addWalk', { ...WALK, startTime: '10:30' });
+  expect(app.day(TODAY).steps).toBe(480 + 2400);
+});
+
+test('a walk finds the steps that a deleted session around it was guessed to hold', async () => {
+  const { app } = await withStore([walkOf('10:10', '10:15', 600)], '10:00');
+  await app.walk(PAD, 5 * 24 * 60);
+  await app.do('deleteSession', app.sessions(TODAY)[0]);
+  await app.do('addWalk', { ...WALK, startTime: '10:10', minutes: 5 });
+  expect(app.day(TODAY).steps).toBe(600);
+});
+
 test('the steps that a cut gives back stay in the hours in which they were walked', async () => {
   const { app } = await withStore([walkOf('10:30', '12:00', 9000)], '10:30');
   await app.walk(END_OF_DAY, 90);
@@ -166,9 +182,11 @@ test('any run of mends keeps each of the store’s steps once, and earns what wa
   });
   const property = fc.asyncProperty(
     fc.array(mend, { minLength: 4, maxLength: 10 }),
-    async mends => {
+    // Days that are older than yesterday get no sync that could put a mistake right.
+    fc.constantFrom('09:00', '2027-01-12T09:00'),
+    async (mends, now) => {
       const { app, health } = await withStore(walks, `${YESTERDAY}T20:00`);
-      await app.sleepUntil('09:00');
+      await app.sleepUntil(now);
       const month = () => app.data.months['2027-01'];
 
       for (const { kind, start, minutes, answers } of mends) {

@@ -159,11 +159,49 @@ describe('a session that stopped at the 4-hour cap', () => {
     expect(waiting(app)).toEqual(expect.arrayContaining(['level 3', 'bigDay', 'tunnelVision']));
   });
 
+  test('repeats no streak milestone that it kept standing meanwhile', async () => {
+    const app = await openApp();
+    await app.walkOn(TODAY, '2027-01-08', '2027-01-09');
+    await announce(app);
+    await app.walk(END_OF_DAY, 300);
+    await app.do('deleteSession', app.sessions()[1]);
+    await app.do('keepWholeSession');
+    expect(waiting(app)).toContain('level 3');
+    expect(waiting(app)).not.toContain('streak 3');
+  });
+
   test('holds back only its own badges meanwhile', async () => {
     const app = await forgotten();
     await app.do('countShare');
     expect(unannouncedRewards(app.data)).toMatchObject([
       { badge: { id: 'showOff' }, sessionId: null },
     ]);
+  });
+});
+
+describe('reads that answer after the data was replaced', () => {
+  async function closingWithSlowReads() {
+    const slow = { access: 'ready', walks: [walkOf('10:00', '10:45', 5400)], answersAfterMs: 0 };
+    const app = await openApp({ sensor: slow, health: slow });
+    await app.do('start', STREET);
+    slow.answersAfterMs = 1000;
+    await app.sleep(45);
+    expect(app.data.awards.unjudged).toHaveLength(1);
+    return app;
+  }
+
+  test('leave nothing in a reset app', async () => {
+    const app = await closingWithSlowReads();
+    await app.do('resetAllData');
+    await app.pass(0, 30);
+    expect([app.xp, waiting(app), app.storage.records]).toEqual([0, [], {}]);
+  });
+
+  test('leave no restored session waiting to be judged', async () => {
+    const app = await closingWithSlowReads();
+    await app.restore(await app.exportBackup());
+    await app.pass(0, 30);
+    expect([app.data.awards.unjudged, app.data.timer.closing]).toEqual([[], []]);
+    expect(app.day().steps).toBe(5400);
   });
 });

@@ -6,7 +6,7 @@ import { type Outcome, tellOf } from '../events';
 import { levelOf } from '../experience/levels';
 import { dayOf, monthAt } from '../history/lookup';
 import { keepIfEqual } from '../keepIfEqual';
-import { datesTouched } from '../session/finished';
+import { datesTouched, isKept } from '../session/finished';
 import { countedRuns } from '../streak/runs';
 import { streakOf } from '../streak/streak';
 import { dateOf, dateOfDay, type Moment } from '../time/calendar';
@@ -45,7 +45,7 @@ export function withStanding(data: AppData, today: string): AppData {
 const winnerOf = ({ data, events }: Outcome): Session | undefined =>
   events
     .flatMap(event => ('session' in event ? event.session : []))
-    .find(session => isJudged(data, session.id));
+    .find(session => isKept(session) && isJudged(data, session.id));
 
 /** Brings the level, the streak, the milestones and the badges in line with a change. */
 export function grantRewards(before: AppData, change: Outcome, now: Moment): AppData {

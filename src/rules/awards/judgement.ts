@@ -3,7 +3,7 @@ import type { AppData, Records } from '../../model/records';
 import type { SessionRef } from '../../model/session';
 import { type Outcome, outcome } from '../events';
 import { fileHistory, storedSession } from '../history/ledger';
-import { discard, isKept, refOf } from '../session/finished';
+import { discard, refOf } from '../session/finished';
 
 const withUnjudged = (data: AppData, unjudged: SessionRef[]): AppData => ({
   ...data,
@@ -29,9 +29,7 @@ export function judgeNext(data: AppData, sessionIds: string[]): Outcome {
   if (!next) return outcome(data);
   const others = data.awards.unjudged.filter(each => each !== next);
   const [judged, session] = [withUnjudged(data, others), storedSession(data, next)];
-  return session && isKept(session)
-    ? outcome(judged, { kind: 'sessionJudged', session })
-    : outcome(judged);
+  return session ? outcome(judged, { kind: 'sessionJudged', session }) : outcome(judged);
 }
 
 /** The data as it would be had the unjudged sessions never happened. */

@@ -73,9 +73,11 @@ export function milestonesWith(crossed: Milestone[], data: Records, today: strin
       ? chains.some(chain => holdsDay(chain, dayNumber(date ?? today)) && chain.days >= value)
       : REACHED[kind](data.progress.totals) >= value,
   );
-  // Steps that move into an added walk leave the totals until it is judged, and then cross again.
-  const isRepeat = ({ kind, value }: Milestone): boolean =>
-    kind in REACHED && standing.some(each => each.kind === kind && each.value === value);
+  // A session that awaited judgement may have kept one standing, which it now crosses again.
+  const isRepeat = ({ kind, value, date }: Milestone): boolean =>
+    standing.some(
+      each => each.kind === kind && each.value === value && (kind in REACHED || each.date === date),
+    );
   const milestones = [...standing, ...crossed.filter(each => !isRepeat(each))];
   return Object.values(groupBy(milestones, milestone => milestone.kind)).flatMap(ofKind =>
     ofKind.slice(-KEPT_PER_KIND),

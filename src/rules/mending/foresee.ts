@@ -3,7 +3,7 @@ import type { Session } from '../../model/session';
 import { goalXpOf, xpGainedBy } from '../experience/sessionXp';
 import { findSession } from '../history/lookup';
 import { healthCountIn } from '../session/finished';
-import { fileReread } from '../steps/healthSync';
+import { fileRereads } from '../steps/healthSync';
 import type { Moment } from '../time/calendar';
 import { fileMended } from './mend';
 
@@ -27,7 +27,7 @@ export function foresee(
   const guessed = fileMended(data, draft, now).data;
   const isReread = read && guessed.healthSync.rereads.some(({ id }) => id === draft.id);
   const filed = isReread
-    ? fileReread(guessed, draft, slice => healthCountIn(read, slice), now).data
+    ? fileRereads(guessed, slice => healthCountIn(read, slice), now).data
     : guessed;
   const session = findSession(filed, draft) ?? draft;
   return { session, xp: xpGainedBy(filed, session), goalXp: goalXpOf(filed, session) };

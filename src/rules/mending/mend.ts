@@ -38,8 +38,8 @@ const displacedBy = (session: Session, data: AppData): Session[] =>
 /** A slice that the store was never asked about is taken to hold as many of its steps as it shows. */
 function guessShare(slice: Slice, outside: OutsideSteps): number | undefined {
   const { health } = slice.counts;
-  const taken = outside.take(slice, health ?? slice.steps);
-  return health === undefined && taken === 0 ? undefined : taken;
+  if (health !== undefined) return outside.takeCounted(slice, health);
+  return outside.take(slice, slice.steps) || undefined;
 }
 
 /**

@@ -48,4 +48,10 @@ export class OutsideSteps {
     }
     return taken;
   }
+
+  /** For the store's own count. An earlier guess may have left some of it up to an hour away. */
+  takeCounted({ from, to }: TimeWindow, count: number): number {
+    const taken = this.take({ from, to }, count);
+    return taken + this.take({ from: from - HOUR_MS, to: to + HOUR_MS }, count - taken);
+  }
 }

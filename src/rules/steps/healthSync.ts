@@ -1,7 +1,7 @@
-import { partition, range, sumBy, uniqBy } from 'es-toolkit';
+import { compact, partition, range, sumBy, uniqBy } from 'es-toolkit';
 import type { DailySummary, HealthSync } from '../../model/history';
 import type { AppData } from '../../model/records';
-import type { Session, SessionRef, Slice } from '../../model/session';
+import type { Session, Slice } from '../../model/session';
 import { type Outcome, outcome } from '../events';
 import { fileHistory, storedSession } from '../history/ledger';
 import { dayOf } from '../history/lookup';
@@ -134,22 +134,26 @@ export function fileReadings(
   return outcome(filed, { kind: 'stepsSynced' });
 }
 
-/** Replaces the guess at a mended session's share of the store's steps with the store's own count. */
-export function fileReread(
+/**
+ * Replaces the guesses at mended sessions' shares of the store's steps with the store's own counts.
+ * They go together, since one may hold what another lacks.
+ */
+export function fileRereads(
   data: AppData,
-  ref: SessionRef,
   countOf: (slice: Slice) => number | undefined,
   now: Moment,
 ): Outcome {
-  const rereads = data.healthSync.rereads.filter(each => each !== ref);
-  const reread = { ...data, healthSync: { ...data.healthSync, rereads } };
-  const guessed = storedSession(data, ref);
-  if (!guessed) return outcome(reread);
-
+  const guessed = compact(data.healthSync.rereads.map(ref => storedSession(data, ref)));
   const take = (slice: Slice, outside: OutsideSteps): number | undefined => {
-    outside.take(slice, countOf(slice) ?? slice.counts.health ?? 0);
+    outside.takeCounted(slice, countOf(slice) ?? slice.counts.health ?? 0);
     return countOf(slice);
   };
-  const filed = fileReshared(reread, [guessed], take, dateOf(now));
-  return outcome(filed, { kind: 'sessionRecounted', session: withHealthCounts(guessed, countOf) });
+  const reread = { ...data, healthSync: { ...data.healthSync, rereads: [] } };
+  return {
+    data: fileReshared(reread, guessed, take, dateOf(now)),
+    events: guessed.map(each => ({
+      kind: 'sessionRecounted',
+      session: withHealthCounts(each, countOf),
+    })),
+  };
 }
