@@ -100,7 +100,7 @@ test('there are 52, each with its own title, icon and rule', () => {
   }
   expect(BADGES).toHaveLength(52);
   expect(rules).toEqual(
-    expect.arrayContaining(['Start a session before 9 AM.', 'Walk 26.2\u00a0mi in all.']),
+    expect.arrayContaining(['Start a session before 9\u00a0AM.', 'Walk 26.2\u00a0mi in all.']),
   );
 });
 

@@ -42,7 +42,7 @@ function goOnFrom({ at, next, nextStartsByItself }: Ending, data: AppData, zone:
 }
 
 /** When a block whose next round is waiting for a tap gives up. */
-export const waitEndsAt = ({ rest }: Block): number | null =>
+const waitEndsAt = ({ rest }: Block): number | null =>
   rest?.isOver ? rest.to + LONGEST_WAIT_MS : null;
 
 function stageEndedAt(block: Block, open: OpenSession | null, now: Moment): number | null {

@@ -47,7 +47,7 @@ export interface TimerStatus {
 export const stageMs = ({ minutes }: Stage): number =>
   limitSec({ plannedMin: minutes, overtimeMin: 0 }) * SECOND_MS;
 
-export const breakAfter = (round: number, options: BlockOptions): Stage => ({
+const breakAfter = (round: number, options: BlockOptions): Stage => ({
   kind: options.walksIn === 'focus' ? 'rest' : 'walkingBreak',
   round,
   minutes: round === LONG_BREAK_AFTER_ROUND ? options.longBreakMin : options.shortBreakMin,
