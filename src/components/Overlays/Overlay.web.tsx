@@ -9,9 +9,9 @@ export { Fragment as OverlayHost } from 'react';
 
 /** The browser's modal traps the keyboard focus, but loses its opener to a field that takes it. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
-  useOverlayPlace();
+  const { isOnTop } = useOverlayPlace();
   return (
-    <Modal transparent aria-label={label}>
+    <Modal transparent aria-label={label} aria-hidden={!isOnTop}>
       <FocusReturn />
       <BrowserBack onBack={onClose} />
       {children}
