@@ -30,7 +30,7 @@ async function singleSession(app, visit) {
 async function block(app, visit) {
   await visit('session options', 'walk-focus', ['rounds-up', 'session-options']);
   await app.tap('sheet-close', 'label-open');
-  await app.el('label-input').fill('Quarterly invoices');
+  await app.el('label-input').fill('Invoices');
   await visit('label', 'label-input');
   await visit('planned block', 'done-at', ['confirm']);
   await visit('round', 'session-title', ['start-session']);
