@@ -5,16 +5,20 @@
 import * as z from 'zod/mini';
 import { type Month, monthSchema } from '../model/history';
 
-export type MonthJson = Record<keyof Month, unknown[]>;
+type MonthJson = Record<keyof Month, unknown[]>;
 
 const LISTS = z.keyof(monthSchema).options;
 
 const known = new WeakMap<object, unknown>();
 
-export function rememberMonthJson(month: Month, json: MonthJson): void {
+/** Throws zod's error if the JSON is not a month. */
+export function parseMonth(json: unknown): Month {
+  const month = monthSchema.parse(json);
   for (const list of LISTS) {
-    for (const [index, entry] of month[list].entries()) known.set(entry, json[list][index]);
+    const read = (json as MonthJson)[list];
+    for (const [index, entry] of month[list].entries()) known.set(entry, read[index]);
   }
+  return month;
 }
 
 export function monthJson(month: Month): MonthJson {

@@ -3,7 +3,7 @@ import { nanoid } from 'nanoid/non-secure';
 import * as z from 'zod/mini';
 import { type Month, monthName, monthSchema, yearSchema } from '../model/history';
 import { CORE_KEYS, type CoreRecords, coreSchema, type History } from '../model/records';
-import { type MonthJson, monthJson, rememberMonthJson } from './monthJson';
+import { monthJson, parseMonth } from './monthJson';
 
 /** Records as they are stored, by key. */
 export type Texts = Record<string, string>;
@@ -57,9 +57,9 @@ export function encodeRecord(value: unknown, key: string): string {
 
 /** Undefined when the text is not a sound record. */
 export function decodeRecord<T>(schema: z.ZodMiniType<T>, text: string): T | undefined {
-  const [, json] = attempt((): unknown => JSON.parse(text));
-  const { data } = schema.safeParse(json);
-  if (data && Object.is(schema, monthSchema))
-    rememberMonthJson(data as T & Month, json as MonthJson);
-  return data;
+  const [, record] = attempt(() => {
+    const json: unknown = JSON.parse(text);
+    return Object.is(schema, monthSchema) ? (parseMonth(json) as T) : schema.parse(json);
+  });
+  return record ?? undefined;
 }

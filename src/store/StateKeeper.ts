@@ -1,4 +1,4 @@
-import { isEqual, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import { nanoid } from 'nanoid/non-secure';
 import { subscribeWithSelector } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';

@@ -23,6 +23,8 @@ import type { StateKeeper } from './StateKeeper';
 
 const READ_LIMIT_MS = 15_000;
 
+type FileUnlessStale = (file: Rule) => Promise<boolean>;
+
 export interface HealthActions {
   /** Falls back to the built-in tracker, with a notice, if the store is missing or refused. */
   chooseStepSource(source: StepSourceName): Promise<void>;
@@ -50,7 +52,7 @@ export function healthActions(keeper: StateKeeper): HealthActions {
   }
 
   /** A restore, a reset, a mend or another source while the store answers makes its readings stale. */
-  function beginReading(): (file: Rule) => Promise<boolean> {
+  function beginReading(): FileUnlessStale {
     const { healthSync } = keeper.current.data;
     return file =>
       keeper.change((data, now) =>
@@ -80,10 +82,9 @@ export function healthActions(keeper: StateKeeper): HealthActions {
     return typeof pieces === 'string' ? pieces : { window, hours: day.hours, pieces };
   }
 
-  async function rereadMended(): Promise<StepFault | null> {
+  async function rereadMended(file: FileUnlessStale): Promise<StepFault | null> {
     const { rereads } = keeper.current.data.healthSync;
     if (rereads.length === 0) return null;
-    const file = beginReading();
     const months = rereads.flatMap(({ date }) => historyNear(date).months);
     if (!(await keeper.inTurn(turn => turn.load({ months })))) return 'failed';
     const slices = rereads.flatMap(ref => findSession(keeper.current.data, ref)?.slices ?? []);
@@ -93,9 +94,8 @@ export function healthActions(keeper: StateKeeper): HealthActions {
     return null;
   }
 
-  async function syncDays(): Promise<StepFault | null> {
+  async function syncDays(file: FileUnlessStale): Promise<StepFault | null> {
     await keeper.tick();
-    const file = beginReading();
     const plan = planSync(keeper.current.data, keeper.moment);
     // A session filed in another zone can sit under a neighbouring date.
     const months = plan.days.flatMap(({ date }) => [-1, 1].map(by => monthOf(addDays(date, by))));
@@ -114,7 +114,9 @@ export function healthActions(keeper: StateKeeper): HealthActions {
   const syncHealth = coalesce(async () => {
     if (keeper.current.phase !== 'ready' || !isTheSource() || isAsking) return;
     const { status } = await inTime(async () => ({ status: await health.available() }));
-    const fault = status === 'ready' ? ((await rereadMended()) ?? (await syncDays())) : status;
+    const file = beginReading();
+    const fault =
+      status === 'ready' ? ((await rereadMended(file)) ?? (await syncDays(file))) : status;
     if (fault) await handleFault(fault);
   });
 

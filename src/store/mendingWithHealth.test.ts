@@ -168,6 +168,15 @@ describe('after a switch to the built-in tracker', () => {
   });
 });
 
+test('a mended day and the one before are read again whole, so that no guess outlives a sync', async () => {
+  const { app, health } = await withStore([walkOf('10:15', '10:45', 2400)], `${YESTERDAY}T08:00`);
+  await app.sleepUntil('2027-01-12T09:00');
+  health.walks.push(walkOf(`${YESTERDAY}T23:30`, '00:30', 1000));
+  await app.do('addWalk', WALK);
+  expect([app.day(YESTERDAY).steps, app.day(TODAY).steps]).toEqual([500, 2900]);
+  expect(app.data.healthSync.rereads).toEqual([]);
+});
+
 test('any run of mends keeps each of the store’s steps once, and earns what was foreseen', async () => {
   const walks = [
     walkOf(`${YESTERDAY}T21:10`, `${YESTERDAY}T22:20`, 7000),
@@ -182,7 +191,7 @@ test('any run of mends keeps each of the store’s steps once, and earns what wa
   });
   const property = fc.asyncProperty(
     fc.array(mend, { minLength: 4, maxLength: 10 }),
-    // Days that are older than yesterday get no sync that could put a mistake right.
+    // Days that are older than yesterday are read again only because they were mended.
     fc.constantFrom('09:00', '2027-01-12T09:00'),
     async (mends, now) => {
       const { app, health } = await withStore(walks, `${YESTERDAY}T20:00`);
@@ -220,4 +229,4 @@ test('any run of mends keeps each of the store’s steps once, and earns what wa
     },
   );
   await fc.assert(property, { seed: 12, numRuns: 60 });
-}, 60_000);
+});

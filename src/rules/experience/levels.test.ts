@@ -11,7 +11,11 @@ test.each([
   [1e9, 12],
 ])('%i XP is level %i', (xp, level) => expect(levelOf(xp)).toBe(level));
 
-test('the bar fills between two levels, and stays full at the top', () => {
-  expect(levelStanding(375)).toEqual({ level: 2, fraction: 0.5, xpToNext: 225 });
-  expect(levelStanding(20_000)).toEqual({ level: 12, fraction: 1, xpToNext: null });
-});
+test.each([
+  [375, { level: 2, goldenTomatoes: 0, fraction: 0.5, xpToNext: 225 }],
+  [18_150, { level: 12, goldenTomatoes: 1, fraction: 0, xpToNext: 5000 }],
+  [23_149, { level: 12, goldenTomatoes: 1, fraction: 0.9998, xpToNext: 1 }],
+  [23_150, { level: 12, goldenTomatoes: 2, fraction: 0, xpToNext: 5000 }],
+])('at %i XP the bar fills toward the next level or Golden Tomato', (xp, standing) =>
+  expect(levelStanding(xp)).toEqual(standing),
+);

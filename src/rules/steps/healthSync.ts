@@ -52,8 +52,14 @@ export function planSync(data: AppData, now: Moment): SyncPlan {
   // An open session's steps must not be filed as outside steps.
   const syncedTo = data.timer.open?.startedAt ?? now.at;
   const today = dayNumber(dateOf(now));
+  // A mended session's guess may have drawn on the evening before.
+  const guessed = last.rereads.map(({ date }) => dayNumber(date) - 1);
   // Yesterday is always read again, since a watch can sync late.
-  const oldestDue = Math.min(today - 1, dayNumber(dateOf({ ...now, at: last.syncedTo })));
+  const oldestDue = Math.min(
+    today - 1,
+    dayNumber(dateOf({ ...now, at: last.syncedTo })),
+    ...guessed,
+  );
   const days = datesBetween(
     dateOfDay(Math.max(oldestDue, today - MAX_DAYS_FILLED + 1)),
     dateOf(now),
@@ -63,7 +69,7 @@ export function planSync(data: AppData, now: Moment): SyncPlan {
       return { date, from: Math.max(from, sealedAt), to: Math.min(to, syncedTo) };
     })
     .filter(({ from, to }) => from < to);
-  const next = { ...last, syncedTo: Math.max(syncedTo, sealedAt), zone: now.zone, sealedAt };
+  const next = { syncedTo: Math.max(syncedTo, sealedAt), zone: now.zone, sealedAt, rereads: [] };
   return { days, next };
 }
 
@@ -148,9 +154,8 @@ export function fileRereads(
     outside.takeCounted(slice, countOf(slice) ?? slice.counts.health ?? 0);
     return countOf(slice);
   };
-  const reread = { ...data, healthSync: { ...data.healthSync, rereads: [] } };
   return {
-    data: fileReshared(reread, guessed, take, dateOf(now)),
+    data: fileReshared(data, guessed, take, dateOf(now)),
     events: guessed.map(each => ({
       kind: 'sessionRecounted',
       session: withHealthCounts(each, countOf),

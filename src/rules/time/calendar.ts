@@ -22,7 +22,7 @@ export const wallClock = ({ at, zone }: Moment): DateTime => DateTime.fromMillis
 /** A date with no zone. In UTC every day is as long as the next, so arithmetic on it is exact. */
 export const calendarDay = (date: string): DateTime => DateTime.fromISO(date, { zone: 'utc' });
 
-export function isoDate(time: DateTime): string {
+function isoDate(time: DateTime): string {
   const date = time.toISODate();
   if (date === null) throw new RangeError(time.invalidReason ?? undefined);
   return date;

@@ -2,7 +2,7 @@ import { isEqual, mapValues, omit, pick } from 'es-toolkit';
 import * as z from 'zod/mini';
 import type { OnProgress } from '../../async/inBatches';
 import { i18n } from '../../locales/i18n';
-import { type Month, monthSchema, type Year, yearSchema } from '../../model/history';
+import { type Month, type Year, yearSchema } from '../../model/history';
 import { LIMITS } from '../../model/limits';
 import { type AppData, type CoreRecords, coreSchema } from '../../model/records';
 import { NO_TOTALS } from '../../rules/history/totals';
@@ -11,6 +11,7 @@ import { countedRuns } from '../../rules/streak/runs';
 import { dateOf } from '../../rules/time/calendar';
 import type { PickedFile } from '../../services/BackupFiles';
 import { migrate } from '../migrations';
+import { parseMonth } from '../monthJson';
 import { rebuildRecords } from '../rebuildRecords';
 import {
   damagedAmong,
@@ -62,7 +63,7 @@ function migrated({ format, records }: BackupFile, key: string): Record<string, 
 
 function readMonth(file: BackupFile, name: string): Month {
   const key = monthKey(name);
-  const month = checked(() => monthSchema.parse(migrated(file, key)[key]), key);
+  const month = checked(() => parseMonth(migrated(file, key)[key]), key);
   const place = impossibleValueIn(name, month);
   if (place) throw new BackupRefusal('impossible', [key, ...place]);
   return month;
