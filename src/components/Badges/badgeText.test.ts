@@ -1,6 +1,6 @@
 import { END_OF_DAY, openApp, PAD } from '../../../test/standIns/testApp';
 import { createFormats } from '../../format/formats';
-import { badgesWithIds } from '../../rules/badges/catalog';
+import { BADGES } from '../../rules/badges/catalog';
 import { badgeStandings, byKind, nearestFirst } from '../../rules/badges/standing';
 import { badgeProgressText } from './badgeText';
 
@@ -18,7 +18,7 @@ test.each([
   ['halfMarathon', 21_097, 'mi', '13.0 / 13.1 mi'],
   ['deskMarathon', 1680, 'km', '1.6 / 42.2 km'],
 ])('%s at %i m, in %s, reads %s', (id, current, units, text) => {
-  const [badge] = badgesWithIds([id]);
+  const badge = BADGES.find(each => each.id === id);
   expect(textOf({ badge, current, target: badge.target }, units)).toBe(text);
 });
 

@@ -90,6 +90,3 @@ export const BADGES = TABLE.map(([id, icon, metric, target, kind, metal]) => ({
 }));
 
 export type Badge = (typeof BADGES)[number];
-
-export const badgesWithIds = (ids: string[]): Badge[] =>
-  BADGES.filter(badge => ids.includes(badge.id));
