@@ -16,6 +16,9 @@ for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme, forcedColors: 'active', reducedMotion: 'reduce' });
     await app.onboard();
     await app.walk();
+    // A reward that Done outran comes as a banner, over the level's bar.
+    await expect(app.el('start-session')).toBeVisible();
+    await expect(app.el('reward-banner')).toHaveCount(0);
     await expectMarked(app.el('type-pad'), app.el('type-quick'));
     await expectMarked(app.el('tab-timer'), app.el('tab-stats'));
     const bar = page.locator('[style*="linear-gradient(90deg"]').filter({ visible: true }).first();

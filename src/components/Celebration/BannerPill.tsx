@@ -32,13 +32,14 @@ export function BannerPill({ rewards, stayMs, onPress }: Props): ReactElement | 
   const { raised, goldFill, scrim } = useColors();
   const look = { backgroundColor: raised, borderColor: goldFill, boxShadow: `0 4px 18px ${scrim}` };
   const still = useStillMotion();
-  const [first] = rewards;
-  if (!first) return null;
+  // Of several levels or routes, the picture shows the furthest.
+  const pictured = rewards.findLast(({ kind }) => kind === rewards[0]?.kind);
+  if (!pictured) return null;
 
   const title =
     rewards.length > 1
       ? t('rewards.several', { count: rewards.length })
-      : rewardText(first, formats).occasion;
+      : rewardText(pictured, formats).occasion;
   return (
     <Animated.View
       style={[
@@ -53,7 +54,7 @@ export function BannerPill({ rewards, stayMs, onPress }: Props): ReactElement | 
         style={[layout.row, styles.pill, look]}
       >
         <Burst entrance="playing" size={ART} delayMs={150}>
-          <RewardArt reward={first} size={ART} />
+          <RewardArt reward={pictured} size={ART} />
         </Burst>
         <View style={layout.shrink}>
           <Type variant="label" color="gold">
