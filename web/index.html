@@ -16,9 +16,10 @@
     <link rel="preload" href="../assets/fonts/Manrope-Bold.ttf" as="font" crossorigin />
     <link rel="preload" href="../assets/fonts/Manrope-ExtraBold.ttf" as="font" crossorigin />
     <script>
-      // The first use of a time zone or of the database is slow. Here it overlaps with loading the app.
+      // The first use of each of these is slow. Here it overlaps with loading the app.
       indexedDB.databases();
-      new Intl.DateTimeFormat();
+      new Intl.DateTimeFormat().format();
+      new Intl.NumberFormat().format(0);
     </script>
     <link rel="stylesheet" href="./page.css" />
     <script type="module" src="./main.tsx"></script>
@@ -29,5 +30,9 @@
       <img src="/favicon.svg" alt="Ambledoro" width="96" height="96" />
       <noscript>Ambledoro needs JavaScript.</noscript>
     </div>
+    <script>
+      // Likewise, or the first layout would wait for each font to be decoded.
+      document.fonts.forEach(font => font.load().catch(() => {}));
+    </script>
   </body>
 </html>

@@ -22,7 +22,11 @@ function remindWhenDue(later: Iterator<Reminder, undefined>, next = later.next()
 
 /** A page cannot schedule with the system, so these last only while its tab is open. */
 export const reminders: ReminderScheduler = {
-  scheduleWindow: async settings => remindWhenDue(upcomingReminders(settings)),
+  async scheduleWindow(settings) {
+    clearTimeout(timer);
+    // This follows a launch or a tap, whose screen should not wait for it.
+    timer = setTimeout(() => remindWhenDue(upcomingReminders(settings)));
+  },
   async cancelAll() {
     clearTimeout(timer);
     await notifier.dismiss();

@@ -15,8 +15,11 @@ for (const colorScheme of ['dark', 'light'] as const) {
     }
     await page.emulateMedia({ colorScheme, forcedColors: 'active', reducedMotion: 'reduce' });
     await app.onboard();
-    await app.walk();
-    // A reward that Done outran comes as a banner, over the level's bar.
+    await app.tap('start-session');
+    await app.runOut();
+    // A reward that Done outruns comes as a banner, over the level's bar.
+    await app.el('reward').hover();
+    await app.tap('summary-done');
     await expect(app.el('start-session')).toBeVisible();
     await expect(app.el('reward-banner')).toHaveCount(0);
     await expectMarked(app.el('type-pad'), app.el('type-quick'));
@@ -25,8 +28,7 @@ for (const colorScheme of ['dark', 'light'] as const) {
     expect(await colourIn(bar)).toBeGreaterThan(0.5);
 
     await app.tap('streak-flame');
-    const day = name => page.getByRole('dialog').getByLabel(name);
-    await expectMarked(day(/^Today/), day(/^5 Jan/));
+    await expectMarked(app.el('calendar-2027-01-07'), app.el('calendar-2027-01-05'));
     await app.tap('sheet-close', 'tab-stats', 'stats-month');
     await expectMarked(app.el('stats-month'), app.el('stats-year'));
     expect(await colourIn(app.el('stats-chart'))).toBeGreaterThan(0.002);
