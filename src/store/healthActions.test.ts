@@ -101,7 +101,8 @@ test('after onboarding with the clock a year fast, everything goes on from today
 });
 
 test('a read that answers after a restore files nothing in the restored data', async () => {
-  const backup = await (await openApp()).exportBackup();
+  // Its morning was synced in another zone, so it is final and no new read would change it.
+  const backup = await (await withHealth([], { zone: 'Europe/London' })).app.exportBackup();
   const { app, health } = await withHealth([]);
   Object.assign(health, { walks: [COMMUTE], answersAfterMs: 2000 });
   await app.do('syncHealth');

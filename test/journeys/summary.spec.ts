@@ -204,7 +204,7 @@ test('the first Golden Tomato takes the screen until it is dismissed', async ({ 
   await expect(app.el('summary-streak').getByTestId('reward-burst')).toHaveCount(1);
 
   await app.tap('summary-done');
-  await app.shows({ 'golden-count': '× 1', 'level-progress': '4,976 XP to the next one' });
+  await app.shows({ 'golden-count': '× 1', 'level-progress': '4,976 XP to × 2' });
   await app.tap('level-emblem', 'level-5');
   await expect(app.el('share-card')).toContainText(/Meeting\s*Marcher/);
 });

@@ -2,9 +2,11 @@ import type { Formats } from '../../format/formats';
 import { i18n } from '../../locales/i18n';
 import type { LevelStanding } from '../../rules/experience/levels';
 
-/** "to level 6", or from the top level "to the next" Golden Tomato. */
+/** "to level 6", or from the top level "to × 2" Golden Tomatoes. */
 export const levelTarget = ({ level, goldenTomatoes }: LevelStanding): string =>
-  goldenTomatoes > 0 ? i18n.t('level.toTomato') : i18n.t('level.toLevel', { level: level + 1 });
+  goldenTomatoes > 0
+    ? i18n.t('level.toTomato', { nth: goldenTomatoes + 1 })
+    : i18n.t('level.toLevel', { level: level + 1 });
 
 /** "630 XP to level 6". */
 export const xpToTarget = (standing: LevelStanding, formats: Formats): string =>

@@ -18,7 +18,7 @@ export const level = {
   standing: 'Level {{level}} · {{xp}} XP. Tap a level you have reached to share it.',
   xpTo: '{{xp}} XP {{target}}',
   toLevel: 'to level {{level}}',
-  toTomato: 'to the next one',
+  toTomato: 'to ×\u00a0{{nth}}',
   tomatoCount: '×\u00a0{{nth}}',
   toGo: '{{xp}} XP to go',
   reached: 'Share level {{level}}, {{title}}, reached at {{xp}} XP',
