@@ -1,5 +1,4 @@
 import { transformAsync } from '@babel/core';
-import { fileURLToPath } from 'node:url';
 import type { Plugin, UserConfig } from 'vite';
 
 const HOLDS_WORKLETS =
@@ -47,17 +46,7 @@ export function reactNativeWeb(isDevelopment: boolean): UserConfig {
     define,
     resolve: {
       extensions,
-      alias: [
-        { find: /^react-native$/, replacement: 'react-native-web' },
-        // Paper asks for the entry that bundles the whole icon font a second time.
-        {
-          find: /^@react-native-vector-icons\/material-design-icons$/,
-          replacement: fileURLToPath(
-            import.meta.resolve('@react-native-vector-icons/material-design-icons/static'),
-          ),
-        },
-        { find: /^expo-font$/, replacement: fileURLToPath(new URL('empty.ts', import.meta.url)) },
-      ],
+      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     },
     optimizeDeps: {
       rolldownOptions: {

@@ -5,6 +5,7 @@ import { METRES_PER } from '../rules/steps/distance';
 import { addDays, calendarDay, wallClock } from '../rules/time/calendar';
 import type { Region } from '../services/Device';
 import type { Units } from '../model/settings';
+import { tenthsToward } from './tenths';
 
 const A_SUNDAY = '2023-01-01';
 
@@ -71,10 +72,7 @@ export function createFormats(region: Region, units: Units): Formats {
     units,
     distanceUnit,
     distanceWithUnit: metres => `${distance(metres, 1)}\u00a0${distanceUnit}`,
-    distanceToward(metres, targetM) {
-      const tenths = (length: number): number => (length * 10) / METRES_PER[units];
-      return number(Math.min(Math.floor(tenths(metres)), Math.round(tenths(targetM)) - 1) / 10, 1);
-    },
+    distanceToward: (metres, targetM) => number(tenthsToward(metres, targetM, units) / 10, 1),
     speedUnit: t(`common.speedUnit.${units}`),
     duration(seconds) {
       const parts = Duration.fromObject({ seconds }).shiftTo('hours', 'minutes', 'seconds');

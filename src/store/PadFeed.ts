@@ -1,5 +1,5 @@
 import { delay, noop, withTimeout } from 'es-toolkit';
-import type { Rule } from '../rules/events';
+import { type Rule, tellOf } from '../rules/events';
 import { decodeFrame, type PadProtocol } from '../rules/pad/decode';
 import { GAP_SEC } from '../rules/pad/stretches';
 import { beginWithPad, cutOffPad, type LastHeard, takeFrame } from '../rules/pad/takeFrame';
@@ -19,7 +19,7 @@ export class PadFeed {
 
   constructor(private readonly keeper: StateKeeper) {
     keeper.onEvents(events => {
-      const hasStarted = events.some(({ kind }) => kind === 'sessionStarted');
+      const hasStarted = tellOf(events, 'sessionStarted');
       return hasStarted && this.change(data => beginWithPad(data, this.heard));
     });
     // A connection that broke before a block says nothing about it.
