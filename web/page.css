@@ -56,9 +56,23 @@ input:focus-visible {
   outline-offset: -2px;
 }
 
-/* Keeps a covered screen from the keyboard. With `display: none`, its lists would draw every row. */
-[aria-hidden='true'] [data-coverable] {
+.glyph {
+  position: relative;
+  width: 1em;
+  height: 1em;
+  font-family: MaterialDesignIcons;
+  line-height: 1;
+  user-select: none;
+}
+
+/* Hides a covered screen, from the keyboard too. With `display: none`, its lists would draw every row. */
+[data-coverable][aria-hidden='true'] {
   visibility: hidden;
+
+  /* This skips all styling inside it, which a pulse needs in order to stop. */
+  &:not(:has([data-pulse])) {
+    content-visibility: hidden;
+  }
 }
 
 /* A `hidden` overflow would scroll to a focused button that is still sliding in, and stay there. */

@@ -1,29 +1,38 @@
 import { transformAsync } from '@babel/core';
+import { compact } from 'es-toolkit';
 import type { Plugin, UserConfig } from 'vite';
 
 const HOLDS_WORKLETS =
   /node_modules\/(react-native-(reanimated|worklets|gesture-handler)|@gorhom\/bottom-sheet)\//;
 
 /** Reanimated needs its Babel plugin in a browser too, to learn what each animated style reads. */
-const worklets: Plugin = {
-  name: 'worklets',
+const holdsWorklets = (code: string, id: string): boolean =>
+  id.includes('node_modules')
+    ? HOLDS_WORKLETS.test(id) && /worklet|reanimated/i.test(code)
+    : code.includes('react-native-reanimated');
+
+/** One library can `require` another, and then all that it imports joins the launch's script. */
+const importsWholeIndex = (code: string, id: string): boolean =>
+  id.includes('node_modules') && /from ['"]react-native['"]/.test(code);
+
+const babel: Plugin = {
+  name: 'babel',
   enforce: 'pre',
   async transform(code, id) {
-    const needsPlugin = id.includes('node_modules')
-      ? HOLDS_WORKLETS.test(id) && /worklet|reanimated/i.test(code)
-      : code.includes('react-native-reanimated');
-    if (!needsPlugin || !/\.[jt]sx?$/.test(id)) return null;
+    const plugins = compact([
+      holdsWorklets(code, id) && [
+        'react-native-worklets/plugin',
+        { omitNativeOnlyData: true, substituteWebPlatformChecks: true },
+      ],
+      importsWholeIndex(code, id) && 'react-native-web',
+    ]);
+    if (plugins.length === 0 || !/\.[jt]sx?$/.test(id)) return null;
     const result = await transformAsync(code, {
       filename: id,
       babelrc: false,
       configFile: false,
       parserOpts: { plugins: id.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
-      plugins: [
-        [
-          'react-native-worklets/plugin',
-          { omitNativeOnlyData: true, substituteWebPlatformChecks: true },
-        ],
-      ],
+      plugins,
     });
     return result?.code ? { code: result.code, map: null } : null;
   },
@@ -42,7 +51,7 @@ export function reactNativeWeb(isDevelopment: boolean): UserConfig {
     'process.env.JEST_WORKER_ID': 'undefined',
   };
   return {
-    plugins: [worklets],
+    plugins: [babel],
     define,
     resolve: {
       extensions,
@@ -50,7 +59,7 @@ export function reactNativeWeb(isDevelopment: boolean): UserConfig {
     },
     optimizeDeps: {
       rolldownOptions: {
-        plugins: [worklets],
+        plugins: [babel],
         moduleTypes,
         resolve: { extensions },
         transform: { define },

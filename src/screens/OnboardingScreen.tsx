@@ -12,7 +12,7 @@ import { layout } from '../components/Layout/layout';
 import { ProgressBar } from '../components/Graphics/ProgressBar';
 import { Screen } from '../components/Layout/Screen';
 import { deferred } from '../components/Navigation/deferred';
-import { OverlayHost } from '../components/Overlays/Overlay';
+import { OverlayHost } from '../components/Overlays/OverlayHost';
 import { Type } from '../components/Text/Type';
 import { NumberSettingField } from '../components/Settings/NumberSettingField';
 import { WalkingSettings } from '../components/Settings/WalkingSettings';

@@ -5,6 +5,7 @@ import Animated, { css, type CSSAnimationProperties } from 'react-native-reanima
 import { useColors } from '../../contexts/ThemeContext';
 import { useIsScrolledTo } from '../../hooks/useIsScrolledTo';
 import { useStillMotion } from '../../hooks/useStillMotion';
+import { pageMarks } from '../Layout/pageMarks';
 
 const HALO = 4;
 
@@ -38,7 +39,7 @@ export function Pulse({ active, cornerRadius, testID, children }: Props): ReactE
   const { ref, isScrolledTo } = useIsScrolledTo();
   const isBeating = !useStillMotion() && active && isFocused && isScrolledTo;
   return (
-    <View ref={ref}>
+    <View ref={ref} {...pageMarks.pulse}>
       {active && <Animated.View testID={testID} style={[styles.halo, halo, isBeating && SWELL]} />}
       <Animated.View style={isBeating && BEAT}>{children}</Animated.View>
     </View>

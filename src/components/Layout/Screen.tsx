@@ -7,7 +7,6 @@ import { usePinsFooter } from '../../hooks/usePinsFooter';
 import { size, space } from '../../theme';
 import { Type } from '../Text/Type';
 import { layout } from './layout';
-import { pageMarks } from './pageMarks';
 import { Scroller } from './Scroller';
 
 interface FrameProps {
@@ -30,7 +29,7 @@ export function ScreenFrame({ inTabs, underStatusBar, children }: FrameProps): R
     paddingBottom: inTabs ? 0 : insets.bottom,
   };
   return (
-    <View {...pageMarks.coverable} style={[layout.fill, frame]}>
+    <View style={[layout.fill, frame]}>
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
         {children}
       </KeyboardAvoidingView>

@@ -1,7 +1,7 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { TimerScreen } from '../../screens/TimerScreen';
 import { deferred } from './deferred';
+import { createBottomTabNavigator } from './navigators';
 import type { TabRoutes } from './routes';
 import { StillWhileCovered } from './StillWhileCovered';
 import { TabBar } from './TabBar';

@@ -1,9 +1,4 @@
-import {
-  DefaultTheme,
-  NavigationContainer,
-  useNavigationContainerRef,
-} from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
+import { DefaultTheme, useNavigationContainerRef } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useAppStore } from '../../contexts/StoreContext';
@@ -13,11 +8,12 @@ import { RewardBanner } from '../Celebration/RewardBanner';
 import { BrowserBack } from './BrowserBack';
 import { deferred } from './deferred';
 import { layout } from '../Layout/layout';
-import { OverlayHost } from '../Overlays/Overlay';
+import { OverlayHost } from '../Overlays/OverlayHost';
 import { TimerOverlays } from '../Timer/TimerOverlays';
 import { FocusReturn } from './FocusReturn';
 import { FollowTimer, timerRoute } from './FollowTimer';
 import { MainTabs } from './MainTabs';
+import { createStackNavigator, NavigationContainer } from './navigators';
 import type { StackRoutes } from './routes';
 
 const Stack = createStackNavigator<StackRoutes>();

@@ -1,11 +1,11 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { NavigationState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../contexts/ThemeContext';
 import { Icon } from '../Text/Icon';
 import { layout } from '../Layout/layout';
-import { pageMarks } from '../Layout/pageMarks';
 import { Tappable } from '../Controls/Tappable';
 import { Type, useFontSize } from '../Text/Type';
 
@@ -19,13 +19,19 @@ const TABS = [
 /** Four labels of this size still fit side by side at 320 points. */
 const LARGEST_LABEL = 18;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export interface TabBarProps {
+  state: NavigationState;
+  navigation: { navigate(tab: string): void };
+}
+
+export function TabBar({ state, navigation }: TabBarProps): ReactElement {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const colors = useColors();
   const labelSize = Math.min(useFontSize('label'), LARGEST_LABEL);
   const bar = { borderTopWidth: 1, borderColor: colors.border, paddingBottom: insets.bottom };
   return (
-    <View {...pageMarks.coverable} style={bar}>
+    <View style={bar}>
       <View role="tablist" style={[layout.column, styles.tabs]}>
         {TABS.map(({ name, icon }) => {
           const selected = state.routes[state.index]?.name === name;

@@ -6,7 +6,7 @@ import { BackHandler } from 'react-native';
 import '../../locales/i18n';
 import { Button } from '../Controls/Button';
 import { Dialog } from './Dialog';
-import { OverlayHost } from './Overlay';
+import { OverlayHost } from './OverlayHost';
 import { Sheet } from './Sheet';
 
 jest.mock(

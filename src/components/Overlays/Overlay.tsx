@@ -7,25 +7,12 @@ import {
 } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import { layout } from '../Layout/layout';
-import { useIsCovered, useOverlayPlace } from './openOverlays';
+import { useOverlayPlace } from './openOverlays';
 
 export interface OverlayProps {
   label: string;
   onClose(): void;
   children: ReactNode;
-}
-
-/** Draws overlays above its children, and hides the children from screen readers meanwhile. */
-export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
-  const isCovered = useIsCovered();
-  return (
-    <Portal.Host>
-      <View aria-hidden={isCovered} collapsable={false} style={layout.fill}>
-        {children}
-      </View>
-    </Portal.Host>
-  );
 }
 
 /** A portal rather than a native modal, because iOS drops one that opens as another closes. */

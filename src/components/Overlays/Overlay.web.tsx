@@ -5,8 +5,6 @@ import { FocusReturn } from '../Navigation/FocusReturn';
 import { useOverlayPlace } from './openOverlays';
 import type { OverlayProps } from './Overlay';
 
-export { Fragment as OverlayHost } from 'react';
-
 /** The browser's modal traps the keyboard focus, but loses its opener to a field that takes it. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
   const { isOnTop } = useOverlayPlace();

@@ -1,9 +1,9 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useColors } from '../../contexts/ThemeContext';
 import type { ThemeColor } from '../../theme';
-import { Glyph } from './Glyph';
+import { Glyph, type GlyphProps } from './Glyph';
 
-export type IconName = ComponentProps<typeof Glyph>['name'];
+export type IconName = GlyphProps['name'];
 
 interface Props {
   name: IconName;
@@ -12,6 +12,5 @@ interface Props {
 }
 
 export function Icon({ name, size = 20, color = 'text' }: Props): ReactElement {
-  const box = { width: size, height: size, fontSize: size, lineHeight: size };
-  return <Glyph aria-hidden name={name} style={{ ...box, color: useColors()[color] }} />;
+  return <Glyph name={name} size={size} color={useColors()[color]} />;
 }

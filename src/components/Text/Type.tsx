@@ -1,26 +1,32 @@
 import { clamp } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useTextScale } from '../../contexts/TextScaleContext';
 import { useColors } from '../../contexts/ThemeContext';
 import { fonts, type ThemeColor } from '../../theme';
 import { translationProof } from './pageTranslation';
 
-const FIGURE: TextStyle = { fontFamily: fonts.extraBold, fontVariant: ['tabular-nums'] };
-const LABEL: TextStyle = { fontFamily: fonts.bold, textTransform: 'uppercase', letterSpacing: 0.8 };
+const styles = StyleSheet.create({
+  medium: { fontFamily: fonts.medium },
+  bold: { fontFamily: fonts.bold },
+  extraBold: { fontFamily: fonts.extraBold },
+  figure: { fontFamily: fonts.extraBold, fontVariant: ['tabular-nums'] },
+  label: { fontFamily: fonts.bold, textTransform: 'uppercase', letterSpacing: 0.8 },
+  centred: { textAlign: 'center' },
+});
 
 const SHRINKS_TO = 14;
 
 /** Text that is large already grows less with the user's text size. */
 const VARIANTS = {
-  display: { size: 32, maxScale: 1.25, style: { fontFamily: fonts.extraBold } },
-  figure: { size: 22, maxScale: 1.6, style: FIGURE },
-  title: { size: 22, maxScale: 1.6, style: { fontFamily: fonts.extraBold } },
-  heading: { size: 17, maxScale: 1.8, style: { fontFamily: fonts.extraBold } },
-  strong: { size: 15, maxScale: 2, style: { fontFamily: fonts.bold } },
-  body: { size: 15, maxScale: 2, style: { fontFamily: fonts.medium } },
-  caption: { size: 13, maxScale: 2, style: { fontFamily: fonts.medium } },
-  label: { size: 11, maxScale: 2, style: LABEL },
+  display: { size: 32, maxScale: 1.25, style: styles.extraBold },
+  figure: { size: 22, maxScale: 1.6, style: styles.figure },
+  title: { size: 22, maxScale: 1.6, style: styles.extraBold },
+  heading: { size: 17, maxScale: 1.8, style: styles.extraBold },
+  strong: { size: 15, maxScale: 2, style: styles.bold },
+  body: { size: 15, maxScale: 2, style: styles.medium },
+  caption: { size: 13, maxScale: 2, style: styles.medium },
+  label: { size: 11, maxScale: 2, style: styles.label },
 };
 
 type Variant = keyof typeof VARIANTS;
@@ -54,7 +60,7 @@ export const Type = memo(function Type(props: TypeProps): ReactElement {
         VARIANTS[variant].style,
         { fontSize, lineHeight: inline ? undefined : Math.round(fontSize * 1.34) },
         { color: colors[color ?? (isQuiet ? 'secondary' : 'text')] },
-        centred && { textAlign: 'center' },
+        centred && styles.centred,
         style,
       ]}
       {...rest}

@@ -1,0 +1,2 @@
+// A browser's modal needs no host.
+export { Fragment as OverlayHost } from 'react';

@@ -1,1 +1,0 @@
-export { MaterialDesignIcons as Glyph } from '@react-native-vector-icons/material-design-icons/static';
