@@ -1,6 +1,6 @@
 import { memo, useId, type ReactElement } from 'react';
-import Svg, { Defs, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
 import { DRAWING_SIZE, type Drawing, type Gradient } from '../../art/drawing';
+import { Defs, LinearGradient, Path, RadialGradient, Stop, Svg } from '../Graphics/svg';
 
 const ROUND_LINE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 

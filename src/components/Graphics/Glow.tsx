@@ -1,9 +1,9 @@
 import { type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { useColors } from '../../contexts/ThemeContext';
 import type { ThemeColor } from '../../theme';
 import { layout } from '../Layout/layout';
+import { Defs, RadialGradient, Rect, Stop, Svg } from './svg';
 
 interface Props {
   color: ThemeColor;

@@ -1,13 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import { launchIsOver } from '../../async/launchIsOver';
 import { useColors } from '../../contexts/ThemeContext';
 import type { ThemeColor } from '../../theme';
 import { deferred } from '../Navigation/deferred';
 import type { ArcProps } from './GlidingArc';
+import { Circle, Svg } from './svg';
 
 const StillArc = (props: ArcProps): ReactElement => <Circle {...props} />;
-const GlidingArc = deferred(async () => (await import('./GlidingArc')).GlidingArc, StillArc);
+const GlidingArc = deferred(async () => {
+  await launchIsOver;
+  return (await import('./GlidingArc')).GlidingArc;
+}, StillArc);
 
 const MARK_OVERHANG = 3;
 const LAP_CASING = 4;

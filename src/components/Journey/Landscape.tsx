@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G } from 'react-native-svg';
 import { scenery } from '../../art/landscape/scenery';
 import { type Layer, type Stage, stageOf } from '../../art/landscape/stage';
 import { trail, walker } from '../../art/landscape/trail';
 import type { RouteId } from '../../rules/journey/routes';
 import { Shapes } from '../Art/Picture';
+import { G, Svg } from '../Graphics/svg';
 
 interface LandscapeProps {
   route: RouteId;

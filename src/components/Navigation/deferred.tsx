@@ -1,5 +1,7 @@
 import { delay } from 'es-toolkit';
 import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
+import { endLaunch } from '../../async/launchIsOver';
+import { loadAllTexts } from '../../locales/i18n';
 
 const loaders: (() => Promise<unknown>)[] = [];
 
@@ -12,7 +14,8 @@ export function deferred<Props extends object>(
   Meanwhile?: ComponentType<NoInfer<Props>>,
 ): ComponentType<Props> {
   let Loaded: ComponentType<Props> | undefined;
-  const fetchCode = async (): Promise<unknown> => (Loaded ??= await load());
+  const fetchCode = async (): Promise<unknown> =>
+    (Loaded ??= (await Promise.all([load(), loadAllTexts()]))[0]);
   loaders.push(fetchCode);
 
   return function Deferred(props: Props): ReactElement | null {
@@ -30,6 +33,7 @@ export function deferred<Props extends object>(
 
 /** Fetches the rest of the app, one part at a time. A part that fails is tried again when shown. */
 export async function preloadDeferred(): Promise<void> {
+  endLaunch();
   for (const fetchCode of loaders) {
     await fetchCode().catch(() => undefined);
     // Lets a tap through between parts.
