@@ -10,7 +10,7 @@
     <meta name="theme-color" media="(prefers-color-scheme: light)" content="#ffffff" />
     <meta name="theme-color" content="#000000" />
     <title>Ambledoro</title>
-    <link rel="icon" href="/favicon.svg" />
+    <link rel="icon" href="/favicon.png" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <link rel="preload" href="../assets/fonts/Manrope-Medium.ttf" as="font" crossorigin />
     <link rel="preload" href="../assets/fonts/Manrope-Bold.ttf" as="font" crossorigin />
@@ -27,7 +27,7 @@
   <body>
     <main id="root"></main>
     <div id="splash">
-      <img src="/favicon.svg" alt="Ambledoro" width="96" height="96" />
+      <img src="/splash.svg" alt="Ambledoro" width="96" height="96" />
       <noscript>Ambledoro needs JavaScript.</noscript>
     </div>
     <script>
