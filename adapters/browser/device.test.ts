@@ -31,13 +31,18 @@ test.each([
   expect(regionFor(`${language}-${region}`).firstWeekday).toBe(firstWeekday);
 });
 
-test('a change of zone is seen at the next call', () => {
-  device.region();
-  jest
-    .spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions')
-    .mockReturnValue({ timeZone: 'Pacific/Chatham' });
+test('a zone with a new offset is seen at the next call, and any other within a minute', () => {
+  function zoneSeen(timeZone, offset, time) {
+    jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions').mockReturnValue({ timeZone });
+    jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(offset);
+    jest.spyOn(Date, 'now').mockReturnValue(Date.parse(`2027-01-07T${time}Z`));
+    return device.region().zone;
+  }
 
-  expect(device.region().zone).toBe('Pacific/Chatham');
+  expect(zoneSeen('Europe/London', 0, '10:00')).toBe('Europe/London');
+  expect(zoneSeen('Europe/Paris', -60, '10:00')).toBe('Europe/Paris');
+  expect(zoneSeen('Africa/Lagos', -60, '10:01')).toBe('Africa/Lagos');
+  expect(zoneSeen('Europe/London', 0, '11:01')).toBe('Europe/London');
 });
 
 test.each([

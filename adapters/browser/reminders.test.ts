@@ -64,7 +64,7 @@ test.each([
   'waking just after the 16:00 one, with work ending at %s, gives %j',
   async (workEnd, expected) => {
     await schedule({ workEnd });
-    await jest.advanceTimersByTimeAsync(0);
+    await jest.advanceTimersByTimeAsync(500);
     sleepUntil('16:02');
     runUntil('19:00');
     expect(arrivals()).toEqual(expected);

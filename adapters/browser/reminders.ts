@@ -6,6 +6,8 @@ import { createNotifier, notificationPermission } from './notifier';
 
 /** Timers stand still while a laptop sleeps, so one long wait would overshoot. */
 const LONGEST_WAIT_MS = MINUTE_MS;
+/** A new schedule follows a launch or a tap, whose screen should not wait for it. */
+const AFTER_PAINT_MS = 500;
 
 const notifier = createNotifier('reminder');
 let timer: ReturnType<typeof setTimeout> | undefined;
@@ -24,8 +26,7 @@ function remindWhenDue(later: Iterator<Reminder, undefined>, next = later.next()
 export const reminders: ReminderScheduler = {
   async scheduleWindow(settings) {
     clearTimeout(timer);
-    // This follows a launch or a tap, whose screen should not wait for it.
-    timer = setTimeout(() => remindWhenDue(upcomingReminders(settings)));
+    timer = setTimeout(() => remindWhenDue(upcomingReminders(settings)), AFTER_PAINT_MS);
   },
   async cancelAll() {
     clearTimeout(timer);

@@ -1,5 +1,6 @@
 import { mapValues, once } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
+import { launchIsOver } from '../../src/async/launchIsOver';
 import { END_SOUNDS, type EndSound } from '../common/endSounds';
 import { atNextTap } from './nextTap';
 
@@ -7,6 +8,9 @@ export const soundIsBlocked = createStore(() => false);
 
 const players = once(() => mapValues(END_SOUNDS, url => new Audio(url)));
 const unlocked = new Set<HTMLAudioElement>();
+
+// Or the first Start would wait for it.
+void launchIsOver.then(players);
 
 async function play(player: HTMLAudioElement): Promise<void> {
   const isRefused = await player.play().then(

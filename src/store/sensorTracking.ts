@@ -72,7 +72,9 @@ export function sensorTracking(keeper: StateKeeper): SensorTracking {
   keeper.onEvents(events => {
     // A prompt needs the user in front of it, which a round that starts by itself may not have.
     if (tellOf(events, 'sessionStarted') && !tellOf(events, 'timeUp')) {
-      keeper.state.setState({ sensorAccess: 'asking' });
+      if (keeper.current.sensorAccess !== 'unavailable') {
+        keeper.state.setState({ sensorAccess: 'asking' });
+      }
       return pollWith(sensor.requestAccess());
     }
     return (
@@ -82,9 +84,6 @@ export function sensorTracking(keeper: StateKeeper): SensorTracking {
 
   return {
     poll,
-    async recheck() {
-      if (sessionsToRead().length === 0) return;
-      await pollWith(withTimeout(sensor.available, READ_LIMIT_MS).catch(() => 'failed'));
-    },
+    recheck: () => pollWith(withTimeout(sensor.available, READ_LIMIT_MS).catch(() => 'failed')),
   };
 }

@@ -158,8 +158,8 @@ test.each([true, false])(
 test('a crash in a screen shows a way back, with the session intact', async () => {
   const app = await inSession();
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  const { Duration } = require('luxon');
-  const broken = jest.spyOn(Duration.prototype, 'toFormat').mockImplementation(() => {
+  const figureWidth = require('../../src/format/figureWidth');
+  const broken = jest.spyOn(figureWidth, 'sizeToFit').mockImplementation(() => {
     throw new Error('a fault while drawing');
   });
   await app.pass(1);

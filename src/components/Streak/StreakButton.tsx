@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../contexts/ThemeContext';
@@ -22,7 +22,8 @@ export function StreakButton(): ReactElement {
   const colors = useColors();
   const { days, todayCounts } = useStreak();
   const hasQuestion = useGap() !== null;
-  const isFocused = useIsFocused();
+  // The screen that covers this one is drawn before the flame is put to rest.
+  const isFocused = useDeferredValue(useIsFocused());
   const [isOpen, setOpen] = useState(false);
 
   const name = [
