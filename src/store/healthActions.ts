@@ -1,17 +1,20 @@
 import { withTimeout } from 'es-toolkit';
 import { coalesce } from '../async/coalesce';
+import type { AppData } from '../model/records';
 import type { Session } from '../model/session';
 import type { StepSourceName } from '../model/settings';
 import { type Rule, tellOf } from '../rules/events';
 import { findSession } from '../rules/history/lookup';
+import type { ReadAhead } from '../rules/mending/foresee';
+import { fileMended } from '../rules/mending/mend';
 import { historyNear } from '../rules/mending/problems';
-import { withHealthCounts } from '../rules/session/finished';
 import { applySettings } from '../rules/settings/applySettings';
 import {
   type DayReading,
   type DayWindow,
   fileReadings,
   fileRereads,
+  holdsGuess,
   isFiled,
   piecesToRead,
   planSync,
@@ -29,8 +32,8 @@ export interface HealthActions {
   /** Falls back to the built-in tracker, with a notice, if the store is missing or refused. */
   chooseStepSource(source: StepSourceName): Promise<void>;
   syncHealth(): Promise<void>;
-  /** A session that is not saved yet, with what the store holds for its hours. It files nothing. */
-  previewWithHealth(session: Session): Promise<Session>;
+  /** For a draft whose history is loaded. It files nothing, and is null if no store answers. */
+  previewWithHealth(draft: Session): Promise<ReadAhead | null>;
 }
 
 const inTime = <Reading>(read: () => Promise<Reading>): Promise<Reading | { status: 'failed' }> =>
@@ -73,13 +76,21 @@ export function healthActions(keeper: StateKeeper): HealthActions {
   const readSlices = (slices: TimeWindow[]): Promise<ReadPiece[] | StepFault> =>
     readPieces(piecesOf(slices).filter(piece => piece.sharers > 0));
 
-  /** Null when the store holds nothing new for the day. */
-  async function readDay(window: DayWindow): Promise<DayReading | StepFault | null> {
-    const day = await inTime(() => health.readHours(window.from, window.to));
-    if (day.status !== 'ready') return day.status;
-    if (isFiled(keeper.current.data, window, day.hours)) return null;
-    const pieces = await readPieces(piecesToRead(keeper.current.data, window));
-    return typeof pieces === 'string' ? pieces : { window, hours: day.hours, pieces };
+  /** Leaves out a day for which the store holds nothing new. */
+  async function readDays(
+    windows: DayWindow[],
+    latest: () => AppData,
+  ): Promise<DayReading[] | StepFault> {
+    const readings: DayReading[] = [];
+    for (const window of windows) {
+      const day = await inTime(() => health.readHours(window.from, window.to));
+      if (day.status !== 'ready') return day.status;
+      if (isFiled(latest(), window, day.hours)) continue;
+      const pieces = await readPieces(piecesToRead(latest(), window));
+      if (typeof pieces === 'string') return pieces;
+      readings.push({ window, hours: day.hours, pieces });
+    }
+    return readings;
   }
 
   async function rereadMended(file: FileUnlessStale): Promise<StepFault | null> {
@@ -101,12 +112,8 @@ export function healthActions(keeper: StateKeeper): HealthActions {
     const months = plan.days.flatMap(({ date }) => [-1, 1].map(by => monthOf(addDays(date, by))));
     if (!(await keeper.inTurn(turn => turn.load({ months })))) return 'failed';
 
-    const readings: DayReading[] = [];
-    for (const window of plan.days) {
-      const reading = await readDay(window);
-      if (typeof reading === 'string') return reading;
-      if (reading) readings.push(reading);
-    }
+    const readings = await readDays(plan.days, () => keeper.current.data);
+    if (typeof readings === 'string') return readings;
     await file((data, now) => fileReadings(data, readings, plan.next, now));
     return null;
   }
@@ -140,10 +147,14 @@ export function healthActions(keeper: StateKeeper): HealthActions {
       await (access === 'ready' ? syncHealth() : handleFault(access));
     },
 
-    async previewWithHealth(session) {
-      const pieces = isTheSource() ? await readSlices(session.slices) : 'unavailable';
-      if (typeof pieces === 'string') return session;
-      return withHealthCounts(session, slice => stepsIn(pieces, slice));
+    async previewWithHealth(draft) {
+      if (!isTheSource()) return null;
+      const { data } = fileMended(keeper.current.data, draft, keeper.moment);
+      const pieces = await readSlices((findSession(data, draft) ?? draft).slices);
+      if (typeof pieces === 'string') return null;
+      const guessed = planSync(data, keeper.moment).days.filter(day => holdsGuess(data, day));
+      const days = await readDays(guessed, () => data);
+      return typeof days === 'string' ? null : { pieces, days };
     },
   };
 }

@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { END_OF_DAY, openApp, PAD, TODAY, walkOf } from '../../test/standIns/testApp';
+import { allRewards, unannouncedRewards } from '../rules/awards/rewards';
 import { xpGainedBy } from '../rules/experience/sessionXp';
 import { findSession } from '../rules/history/lookup';
 import { dayPeriod, stepBars } from '../rules/history/periods';
@@ -175,6 +176,42 @@ test('a mended day and the one before are read again whole, so that no guess out
   await app.do('addWalk', WALK);
   expect([app.day(YESTERDAY).steps, app.day(TODAY).steps]).toEqual([500, 2900]);
   expect(app.data.healthSync.rereads).toEqual([]);
+});
+
+test.each([
+  ['before', walkOf('10:00', '10:10', 2000), 108 + 50],
+  ['after', walkOf('10:50', '11:00', 2000), 108],
+])('with the hour’s other steps %s a walk, its goal XP is foreseen', async (_, other, xp) => {
+  const { app } = await withStore([walkOf('08:00', '09:00', 6000), other]);
+  await app.sleepUntil('18:00');
+  const draft = addedWalk('draft', WALK, app.data.settings, 'UTC');
+  const read = await app.actions.previewWithHealth(draft);
+  const foreseen = foresee(app.data, draft, read, { at: Date.now(), zone: 'UTC' });
+  await app.do('addWalk', WALK);
+  expect(app.day()).toMatchObject({ steps: 10_880, goalMet: true });
+  expect([foreseen.xp, xpGainedBy(app.data, app.sessions()[0])]).toEqual([xp, xp]);
+});
+
+test.each([
+  [4000, [2]],
+  [2000, []],
+])('a cut that holds %i steps keeps the levels %j, uncelebrated', async (steps, kept) => {
+  const { app, health } = await withStore([walkOf('10:00', '10:45', steps)], '10:00');
+  const levelsAmong = all => all.filter(({ kind }) => kind === 'level').map(({ value }) => value);
+  await app.do('start', END_OF_DAY);
+  await app.sleep(60);
+  await app.do('end');
+  await app.do('markAnnounced', unannouncedRewards(app.data));
+
+  // The guess, three quarters of the steps, comes to less than level 2's 150 XP.
+  health.access = 'failed';
+  await app.do('editSession', app.sessions()[0], { minutes: 45 });
+  expect(levelsAmong(allRewards(app.data))).toEqual([]);
+
+  health.access = 'ready';
+  await app.sleep(1);
+  expect(levelsAmong(app.data.awards.milestones)).toEqual(kept);
+  expect(unannouncedRewards(app.data)).toEqual([]);
 });
 
 test('any run of mends keeps each of the store’s steps once, and earns what was foreseen', async () => {

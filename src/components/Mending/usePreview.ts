@@ -4,7 +4,7 @@ import { useActions, useAppState } from '../../contexts/StoreContext';
 import { useFormats } from '../../hooks/useFormats';
 import { type HistoryLoad, useHistory } from '../../hooks/useHistory';
 import type { Session } from '../../model/session';
-import { foresee, type Foresight } from '../../rules/mending/foresee';
+import { foresee, type Foresight, type ReadAhead } from '../../rules/mending/foresee';
 import { historyNear, problemWith } from '../../rules/mending/problems';
 import { MINUTE_MS, type Moment } from '../../rules/time/calendar';
 import { problemText } from './problemText';
@@ -24,23 +24,20 @@ export const useThisMinute = (): Moment =>
 
 const hoursOf = (session: Session): string => `${session.startedAt} ${session.endedAt}`;
 
-/** The draft's hours with the health store's counts, once it has given them. */
-function useHealthRead(draft: Session | null): Session | null {
+/** The health store's counts for the draft's hours, once it has given them. */
+function useHealthRead(draft: Session | null): ReadAhead | null {
   const { previewWithHealth } = useActions();
-  const [read, setRead] = useState<Session | null>(null);
+  const [answer, setAnswer] = useState<{ hours: string | null; read: ReadAhead }>();
   const hours = draft && hoursOf(draft);
 
-  const ask = useEffectEvent(async () => {
-    const answer = draft && (await previewWithHealth(draft));
-    return answer === draft ? null : answer;
-  });
+  const ask = useEffectEvent(async () => draft && previewWithHealth(draft));
   useEffect(() => {
     let isWanted = true;
-    void ask().then(answer => isWanted && setRead(answer));
+    void ask().then(read => isWanted && read && setAnswer({ hours, read }));
     return () => void (isWanted = false);
   }, [hours]);
 
-  return read && hoursOf(read) === hours ? read : null;
+  return answer?.hours === hours ? answer.read : null;
 }
 
 /** What saving a draft of this date would do. The draft is null while a field cannot be read. */

@@ -1,7 +1,7 @@
 import { groupBy, range } from 'es-toolkit';
 import type { Milestone } from '../../model/awards';
 import type { Totals } from '../../model/history';
-import type { Records } from '../../model/records';
+import type { AppData, Records } from '../../model/records';
 import type { Session } from '../../model/session';
 import { goldenTomatoesOf, levelOf } from '../experience/levels';
 import { routesFinished } from '../journey/journey';
@@ -65,13 +65,20 @@ export function milestonesCrossed(
   ].map(crossing => ({ ...crossing, sessionId: winner?.id ?? null, isAnnounced: false }));
 }
 
+export const isAboveTotals = (
+  { kind, value }: Pick<Milestone, 'kind' | 'value'>,
+  totals: Totals,
+): boolean => kind !== 'streak' && kind !== 'bestStreak' && REACHED[kind](totals) < value;
+
 /** Drops the milestones that the user is back below, and adds those just crossed. */
-export function milestonesWith(crossed: Milestone[], data: Records, today: string): Milestone[] {
+export function milestonesWith(crossed: Milestone[], data: AppData, today: string): Milestone[] {
   const chains = chainsOf(data);
+  // The health store's count may yet lift the totals back, and that would be no new crossing.
+  const areGuessed = data.settings.stepSource === 'health' && data.healthSync.rereads.length > 0;
   const standing = data.awards.milestones.filter(({ kind, value, date }) =>
     kind === 'streak' || kind === 'bestStreak'
       ? chains.some(chain => holdsDay(chain, dayNumber(date ?? today)) && chain.days >= value)
-      : REACHED[kind](data.progress.totals) >= value,
+      : areGuessed || !isAboveTotals({ kind, value }, data.progress.totals),
   );
   // A session that awaited judgement may have kept one standing, which it now crosses again.
   const isRepeat = ({ kind, value, date }: Milestone): boolean =>

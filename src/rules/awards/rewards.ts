@@ -5,6 +5,7 @@ import { unlockedBadges } from '../badges/evaluate';
 import { TOP_LEVEL } from '../experience/levels';
 import type { Achievement } from '../sharing/cardRequest';
 import { isJudged } from './judgement';
+import { isAboveTotals } from './milestones';
 
 type Winning = Pick<Milestone, 'sessionId' | 'isAnnounced'>;
 
@@ -15,12 +16,12 @@ const badgeKey = (badgeId: string): string => `badge:${badgeId}`;
 
 const milestoneKey = ({ kind, value, date }: Milestone): string => `${kind}:${value}:${date}`;
 
-type Awarded = Pick<Records, 'awards'>;
+type Awarded = Pick<Records, 'awards' | 'progress'>;
 
 /** The wanted ones among the rewards that stand, but for those of sessions still to be judged. */
 function rewardsWhere(data: Awarded, isWanted: (won: Winning) => boolean): Reward[] {
   const milestones = data.awards.milestones
-    .filter(isWanted)
+    .filter(each => isWanted(each) && !isAboveTotals(each, data.progress.totals))
     .map(each => ({ ...each, key: milestoneKey(each) }));
   const badges = unlockedBadges(data.awards)
     .filter(isWanted)
@@ -47,7 +48,7 @@ export const isFirstGoldenTomato = (reward: Reward): boolean =>
 export const isMidRound = ({ open }: AppData['timer']): boolean => open !== null && !open.isBreak;
 
 /** Those that no Summary or break is going to show. They wait for the end of a round. */
-export function bannerRewards(data: Pick<AppData, 'awards' | 'timer'>): Reward[] {
+export function bannerRewards(data: Awarded & Pick<AppData, 'timer'>): Reward[] {
   const { block, summary } = data.timer;
   if (isMidRound(data.timer)) return [];
   const inPlace = (block ?? summary)?.sessions ?? [];

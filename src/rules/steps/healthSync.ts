@@ -94,8 +94,13 @@ export function piecesToRead(data: AppData, window: TimeWindow): Piece[] {
   );
 }
 
+/** A guess at a mended session's share may have moved some of the day's steps to the wrong time. */
+export const holdsGuess = ({ healthSync }: AppData, { date }: DayWindow): boolean =>
+  healthSync.rereads.some(mended => Math.abs(dayNumber(mended.date) - dayNumber(date)) <= 1);
+
 /** True when the store holds just what is filed, so the day's sessions need no reads of their own. */
 export function isFiled(data: AppData, window: DayWindow, hours: DayReading['hours']): boolean {
+  if (holdsGuess(data, window)) return false;
   const counts = slicesIn(data, window).map(slice => slice.counts.health);
   const outside = dayOf(data, window.date).outside.filter(bucket => startsIn(window, bucket));
   const filed = sumBy(outside, bucket => bucket.steps) + sumBy(counts, count => count ?? 0);
