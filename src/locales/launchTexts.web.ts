@@ -3,7 +3,6 @@ export * from './en/common';
 export * from './en/journey';
 export * from './en/level';
 export * from './en/notifications';
-export * from './en/pad';
 export * from './en/problems';
 export * from './en/session';
 export * from './en/streak';

@@ -22,7 +22,7 @@ export function PadChip({ isHidden, ...rest }: Props): ReactElement {
     <>
       {!isHidden && (
         <Chip
-          label={t(`pad.chip.${chip}`)}
+          label={t(`timer.padChip.${chip}`)}
           icon={icon}
           tint={tint}
           testID="pad-open"

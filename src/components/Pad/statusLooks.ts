@@ -1,10 +1,10 @@
-import type { pad } from '../../locales/en/pad';
+import type { timer } from '../../locales/en/timer';
 import type { PadStatus } from '../../store/padState';
 import type { ThemeColor } from '../../theme';
 import type { IconName } from '../Text/Icon';
 
 interface StatusLook {
-  chip: keyof typeof pad.chip;
+  chip: keyof typeof timer.padChip;
   icon: IconName;
   tint: ThemeColor;
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ComponentProps, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../contexts/ThemeContext';
@@ -15,6 +15,11 @@ import { Type } from '../Text/Type';
 
 const StreakSheet = deferred(async () => (await import('./StreakSheet')).StreakSheet);
 
+/** It alone follows the focus, so that covering the Timer renders nothing else. */
+function HeaderFlame({ visible, ...rest }: ComponentProps<typeof Flame>): ReactElement {
+  return <Flame {...rest} visible={useIsFocused() && visible} />;
+}
+
 /** The flame and its count, which open the streak's sheet. A dot says that a question waits there. */
 export function StreakButton(): ReactElement {
   const { t } = useTranslation();
@@ -22,8 +27,6 @@ export function StreakButton(): ReactElement {
   const colors = useColors();
   const { days, todayCounts } = useStreak();
   const hasQuestion = useGap() !== null;
-  // The screen that covers this one is drawn before the flame is put to rest.
-  const isFocused = useDeferredValue(useIsFocused());
   const [isOpen, setOpen] = useState(false);
 
   const name = [
@@ -39,11 +42,11 @@ export function StreakButton(): ReactElement {
         onPress={() => setOpen(true)}
         style={[useCardStyle(), styles.pill]}
       >
-        <Flame
+        <HeaderFlame
           tier={tierOf(days)}
           lit={todayCounts}
           size={30}
-          visible={isFocused && !isOpen}
+          visible={!isOpen}
           testID="header-flame"
         />
         <Type variant="heading" testID="streak-count">

@@ -11,6 +11,7 @@ export * from './pad';
 export * from './privacy';
 export * from './problems';
 export * from './profile';
+export * from './rewards';
 export * from './session';
 export * from './settings';
 export * from './share';

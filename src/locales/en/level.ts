@@ -24,30 +24,3 @@ export const level = {
   reached: 'Share level {{level}}, {{title}}, reached at {{xp}} XP',
   ahead: 'Level {{level}}, {{title}}, needs {{xp}} XP',
 } as const;
-
-export const rewards = {
-  newBadge: 'New badge',
-  level: 'Level {{level}}',
-  tomato: 'Freshly ripened',
-  route: 'Route finished',
-  streak: 'Streak milestone',
-  bestStreak: 'New best',
-  streakDays: '{{days}}-day streak',
-  several: '{{count}} new rewards',
-  spoken: '{{occasion}}: {{name}}.',
-  showDetail: 'Shows more, and its card',
-  shareCard: 'Share its card',
-  dismiss: 'Continue',
-  nextLevel: 'Next is {{title}}, at {{xp}} XP.',
-  topLevel: 'The top level.\nEach further {{xp}} XP ripens another.',
-  nextTomato: 'The next one ripens at {{xp}} XP.',
-  nextRoute: 'You walked all {{length}} of it.\nNext up: {{next}}.',
-  longestYet: 'That is your longest yet.',
-  tiers: {
-    spark: 'Your spark is glowing.',
-    flame: 'Your spark has grown into a Flame.',
-    blaze: 'Your flame is a Blaze.',
-    bonfire: 'Your flame is a Bonfire.',
-    beacon: 'Your flame is a Beacon.',
-  },
-} as const;

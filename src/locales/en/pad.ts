@@ -11,16 +11,6 @@ export const pad = {
   done: 'Done',
   foundPads: 'Pads nearby',
   foundOthers: 'Other devices',
-  chip: {
-    standby: 'Pad on standby',
-    connect: 'Connect pad',
-    searching: 'Searching…',
-    connecting: 'Connecting…',
-    connected: 'Pad connected',
-    silent: 'Pad is silent',
-    lost: 'Looking for pad…',
-    off: 'Bluetooth is off',
-  },
   states: {
     idle: {
       title: 'Count with your pad',
