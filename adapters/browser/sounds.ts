@@ -9,7 +9,7 @@ export const soundIsBlocked = createStore(() => false);
 const players = once(() => mapValues(END_SOUNDS, url => new Audio(url)));
 const unlocked = new Set<HTMLAudioElement>();
 
-// Or the first Start would wait for it.
+// Or the first Start would wait for the players to be made.
 void launchIsOver.then(players);
 
 async function play(player: HTMLAudioElement): Promise<void> {

@@ -76,6 +76,15 @@ describe('the built-in tracker', () => {
     expect(app.day().steps).toBe(2500);
   });
 
+  test('that is missing is known from the launch, so that Start draws its screen once', async () => {
+    const sensor = { access: 'unavailable' };
+    const app = await openApp({ sensor });
+    expect(app.state.sensorAccess).toBe('unavailable');
+    sensor.neverAnswers = true;
+    await app.do('start', PAD);
+    expect(app.state.sensorAccess).toBe('unavailable');
+  });
+
   test('that is refused counts as no sensor', async () => {
     const app = await openApp({ sensor: { access: 'denied', walks: STEADY } });
     await app.walk(PAD);
