@@ -51,9 +51,11 @@ const config: ToastConfig = {
 /** Shows each new message for a while. */
 export function ToastLayer({ message }: { message: ToastMessage }): ReactElement {
   useEffect(() => {
-    const { visibilityTime } = KINDS[message.type];
-    Toast.show({ type: 'card', props: message, visibilityTime });
+    // The library's own timer restarts a render late, and can meanwhile hide the new message.
+    Toast.show({ type: 'card', props: message, autoHide: false });
     AccessibilityInfo.announceForAccessibility(message.text);
+    const timer = setTimeout(() => Toast.hide(), KINDS[message.type].visibilityTime);
+    return () => clearTimeout(timer);
   }, [message]);
 
   return <Toast type="card" config={config} topOffset={useSafeAreaInsets().top + size.control} />;
