@@ -51,13 +51,7 @@ export function RootStack(): ReactElement {
   }, [colors]);
 
   return (
-    <NavigationContainer
-      ref={navigation}
-      theme={theme}
-      initialState={initialState}
-      // The browser tab's title shows the countdown.
-      documentTitle={{ enabled: false }}
-    >
+    <NavigationContainer ref={navigation} theme={theme} initialState={initialState}>
       <FollowTimer navigation={navigation} />
       <OverlayHost>
         <Stack.Navigator

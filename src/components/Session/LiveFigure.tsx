@@ -34,13 +34,13 @@ export function LiveFigure<Extra>({ kind, as: Shape, extra }: Props<Extra>): Rea
   // Looking up texts would otherwise be the larger part of a tick.
   const words = useMemo(() => {
     const labels = {
-      steps: 'common.steps',
-      distance: `common.distanceUnit.${formats.units}`,
-      pace: 'session.pace',
-      speed: `common.speedUnit.${formats.units}`,
-      xp: 'common.xp',
-    } as const;
-    return { label: t(labels[kind]), note: kind === 'xp' ? '' : noteText(stepsNote) };
+      steps: t('common.steps'),
+      distance: formats.distanceUnit,
+      pace: t('session.pace'),
+      speed: formats.speedUnit,
+      xp: t('common.xp'),
+    };
+    return { label: labels[kind], note: kind === 'xp' ? '' : noteText(stepsNote) };
   }, [t, formats, kind, stepsNote]);
   return <Shape value={value} {...words} testID={`session-${kind}`} {...extra} />;
 }
